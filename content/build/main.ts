@@ -1,0 +1,4 @@
+import { runScript } from '../../scripts/project';
+import { buildContent } from './buildContent';
+
+runScript(() => buildContent(process.argv.slice(2)));
