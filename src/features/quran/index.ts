@@ -1,0 +1,4 @@
+export * from './divisions';
+export * from './editions';
+export * from './surahs';
+export * from './words';

@@ -1,0 +1,8 @@
+import * as v from 'valibot';
+import { TRANSLATIONS } from '../quran/editions';
+import { setting } from '../values';
+
+export const READER_SETTINGS = {
+  redVowels: setting(v.boolean(), true),
+  translationEdition: setting(v.picklist(TRANSLATIONS), 'sahih'),
+};

@@ -1,0 +1,4 @@
+import type { ArabicOf } from '../arabicOf';
+import type * as english from '../en/place';
+
+export const place: ArabicOf<typeof english.place> = {};

@@ -1,0 +1,4 @@
+import type { ArabicOf } from '../arabicOf';
+import type * as english from '../en/today';
+
+export const today: ArabicOf<typeof english.today> = {};

@@ -1,0 +1,15 @@
+export const settings = {
+  language: 'Language',
+  languages: { en: 'English', ar: 'العربية' },
+  theme: 'Theme',
+  themes: { light: 'Light', dark: 'Dark', system: 'System' },
+  display: 'Display',
+  textSize: 'Text size',
+  digits: 'Digits',
+  digitStyles: { language: 'By language', western: 'Western 123', arabic: 'Arabic ١٢٣' },
+  clock: 'Clock',
+  hours: '{{value}} hours',
+  prayer: 'Prayer',
+  alerts: 'Alerts',
+  about: 'About and privacy',
+};

@@ -1,0 +1,3 @@
+import type { AlertsServices } from '../groups/alerts';
+
+export const alertsServices = (): AlertsServices => ({});

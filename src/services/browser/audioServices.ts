@@ -1,0 +1,3 @@
+import type { AudioServices } from '../groups/audio';
+
+export const audioServices = (): AudioServices => ({});

@@ -1,0 +1,32 @@
+import type { Device, Haptics } from '../device';
+
+function keepAwake(): () => void {
+  let lock: Promise<WakeLockSentinel | null> | undefined;
+  // The browser drops the lock whenever the tab is hidden, and may refuse it on low battery.
+  const hold = () => {
+    if (!document.hidden) lock = navigator.wakeLock?.request().catch(() => null);
+  };
+  hold();
+  document.addEventListener('visibilitychange', hold);
+  return () => {
+    document.removeEventListener('visibilitychange', hold);
+    void lock?.then(held => held?.release());
+  };
+}
+
+export const browserDevice: Device = {
+  preferences: () => ({
+    language: navigator.language.startsWith('ar') ? 'ar' : 'en',
+    hourCycle: new Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12 ? 12 : 24,
+  }),
+  copy: text => navigator.clipboard.writeText(text),
+  keepAwake,
+  hideSplash: () => document.getElementById('splash')?.remove(),
+  restart: () => location.reload(),
+};
+
+const VIBRATIONS = { light: [10], strong: [80], success: [30, 60, 30] };
+
+export const browserHaptics: Haptics = {
+  pulse: grade => void navigator.vibrate?.(VIBRATIONS[grade]),
+};

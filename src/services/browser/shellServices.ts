@@ -1,0 +1,3 @@
+import type { ShellServices } from '../groups/shell';
+
+export const shellServices = (): ShellServices => ({});

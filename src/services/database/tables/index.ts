@@ -1,0 +1,19 @@
+import type { Table } from '../table';
+import { AUDIO_TABLES } from './audio';
+import { DHIKR_TABLES } from './dhikr';
+import { LEARN_TABLES } from './learn';
+import { PRAYER_TABLES } from './prayer';
+import { READER_TABLES } from './reader';
+import { STUDY_TABLES } from './study';
+import { TRACKER_TABLES } from './tracker';
+
+/** Every kind of user record. Backup and restore follow this list. */
+export const USER_TABLES: Table[] = [
+  ...AUDIO_TABLES,
+  ...DHIKR_TABLES,
+  ...LEARN_TABLES,
+  ...PRAYER_TABLES,
+  ...READER_TABLES,
+  ...STUDY_TABLES,
+  ...TRACKER_TABLES,
+];

@@ -1,0 +1,3 @@
+import type { Table } from '../table';
+
+export const LEARN_TABLES: Table[] = [];

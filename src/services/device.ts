@@ -1,0 +1,18 @@
+import type { Settings } from '../features/settings';
+
+/** Light for a bead or a small choice, strong for a target reached, success for a deed done. */
+export type HapticGrade = 'light' | 'strong' | 'success';
+
+export interface Haptics {
+  pulse(grade: HapticGrade): void;
+}
+
+export interface Device {
+  /** What the system is set to, which a new user starts with. */
+  preferences(): Pick<Settings, 'language' | 'hourCycle'>;
+  copy(text: string): Promise<void>;
+  /** Keeps the screen on until the returned function is called. */
+  keepAwake(): () => void;
+  hideSplash(): void;
+  restart(): void;
+}

@@ -1,0 +1,3 @@
+import type { BackupServices } from '../groups/backup';
+
+export const backupServices = (): BackupServices => ({});

@@ -1,0 +1,3 @@
+import type { CardsServices } from '../groups/cards';
+
+export const cardsServices = (): CardsServices => ({});

@@ -1,0 +1,3 @@
+import type { PlaceServices } from '../groups/place';
+
+export const placeServices = (): PlaceServices => ({});

@@ -1,0 +1,3 @@
+import type { PrayerServices } from '../groups/prayer';
+
+export const prayerServices = (): PrayerServices => ({});

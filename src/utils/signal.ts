@@ -1,0 +1,12 @@
+export type Unsubscribe = () => void;
+
+export function createSignal<T = void>() {
+  const listeners = new Set<(value: T) => void>();
+  return {
+    emit: (value: T) => [...listeners].forEach(listener => listener(value)),
+    subscribe(listener: (value: T) => void): Unsubscribe {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
