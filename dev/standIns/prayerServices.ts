@@ -1,0 +1,4 @@
+import type { Services } from '../../src/services/services';
+import type { Panel } from '../panel';
+
+export const prayerStandIns = (_panel: Panel, _real: Services): Partial<Services> => ({});

@@ -1,0 +1,9 @@
+import './src/services/phone/installGlobals';
+import { startApp } from './src/app/startApp';
+import { registerAlertsBackground } from './src/app/tasks/alerts';
+import { phoneServices } from './src/services/phone/phoneServices';
+
+const services = phoneServices();
+
+registerAlertsBackground(services);
+startApp(services);

@@ -1,0 +1,56 @@
+import { Text, type TextProps } from 'react-native';
+import type { Language } from '../../features/values';
+import { useLocale } from '../../hooks/useLocale';
+import type { Ink } from '../../theme/palettes';
+import { textStyle, type TextVariant } from '../../theme/textVariants';
+import { useSurface, useTheme } from '../../theme/useTheme';
+import { scriptOf } from '../../utils/text';
+import { FLOW } from './direction';
+
+type Props = TextProps & {
+  variant?: TextVariant;
+  ink?: Ink;
+  align?: 'start' | 'center' | 'end';
+  /** The text's own language, if it may differ from the app's. `auto` suits what users wrote. */
+  language?: Language | 'auto';
+  grow?: boolean;
+};
+
+export function AppText({
+  variant = 'body',
+  ink = 'text',
+  align = 'start',
+  language: own,
+  grow,
+  style,
+  ...rest
+}: Props) {
+  const { language: appLanguage } = useLocale();
+  const { textScale } = useTheme();
+  const color = useSurface()[ink];
+  const language = (own === 'auto' ? scriptOf(String(rest.children)) : own) ?? appLanguage;
+  const flow = FLOW[language];
+
+  return (
+    <Text
+      allowFontScaling={false}
+      accessibilityLanguage={language}
+      {...{ lang: language, ...flow.props }}
+      {...rest}
+      style={[
+        textStyle(variant, language, textScale),
+        flow.style,
+        {
+          color,
+          textAlign: align === 'center' ? align : flow[align],
+          writingDirection: flow.direction,
+          flexShrink: 1,
+          minWidth: 0,
+          maxWidth: '100%',
+        },
+        grow && { flex: 1 },
+        style,
+      ]}
+    />
+  );
+}

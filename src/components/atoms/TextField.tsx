@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useLocale } from '../../hooks/useLocale';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { textStyle } from '../../theme/textVariants';
+import { ToneContext, useSurface, useTheme } from '../../theme/useTheme';
+import { scriptOf } from '../../utils/text';
+import { AppText } from './AppText';
+import { FLOW } from './direction';
+import { Column, Row } from './Flex';
+
+export type TextFieldProps = TextInputProps & {
+  label: string;
+  /** Keeps the label for screen readers only, where the field's purpose is plain to see. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string | null;
+  leading?: React.ReactNode;
+  trailing?: React.ReactNode;
+};
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  leading,
+  trailing,
+  style,
+  ...input
+}: TextFieldProps) {
+  const { language: appLanguage } = useLocale();
+  const { textScale, faintLine, scheme } = useTheme();
+  const { inset } = useSurface();
+  const field = useSurface(inset);
+  const [isFocused, setFocused] = useState(false);
+  const language = scriptOf(input.value ?? '') ?? appLanguage;
+  const { fontFamily, fontSize, lineHeight } = textStyle('body', language, textScale);
+  const ring = error ? field.error : isFocused ? field.heading : faintLine;
+
+  return (
+    <Column gap="sm">
+      {!hideLabel && (
+        <AppText variant="label" ink="heading">
+          {label}
+        </AppText>
+      )}
+      <ToneContext value={inset}>
+        <Row
+          gap="sm"
+          style={[
+            styles.frame,
+            { backgroundColor: field.background, borderColor: ring },
+            !!trailing && styles.tight,
+          ]}
+        >
+          {leading}
+          <TextInput
+            aria-label={label}
+            allowFontScaling={false}
+            placeholderTextColor={field.muted}
+            keyboardAppearance={scheme}
+            {...input}
+            onFocus={event => {
+              setFocused(true);
+              input.onFocus?.(event);
+            }}
+            onBlur={event => {
+              setFocused(false);
+              input.onBlur?.(event);
+            }}
+            style={[
+              styles.input,
+              // Laid out left to right, an input's alignment means the same on every platform.
+              FLOW.en.style,
+              {
+                fontFamily,
+                fontSize,
+                color: field.text,
+                textAlign: language === 'ar' ? 'right' : 'left',
+              },
+              input.multiline && [styles.multiline, { lineHeight }],
+              style,
+            ]}
+          />
+          {trailing}
+        </Row>
+      </ToneContext>
+      {!!error && (
+        <AppText variant="small" ink="error" role="alert">
+          {error}
+        </AppText>
+      )}
+      {!error && !!hint && (
+        <AppText variant="small" ink="muted">
+          {hint}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: RADIUS.row, borderWidth: 2, paddingStart: SPACE.lg, paddingEnd: SPACE.lg },
+  tight: { paddingEnd: SPACE.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 160, paddingVertical: SPACE.md, verticalAlign: 'top' },
+});

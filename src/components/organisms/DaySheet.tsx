@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { daysBetween, monthStart, type Day } from '../../features/time';
+import { useLocale } from '../../hooks/useLocale';
+import { AppText } from '../atoms/AppText';
+import { Disc } from '../atoms/Disc';
+import { Touch } from '../atoms/Touch';
+import { MonthGrid } from '../molecules/MonthGrid';
+import { Pager } from '../molecules/Pager';
+import { Sheet, type SheetProps } from './Sheet';
+
+type PickerProps = { value: Day; onChange: (day: Day) => void; min?: Day; max?: Day };
+
+function DayPicker({ value, onChange, min = '2010-01-01', max = '2099-12-31' }: PickerProps) {
+  const { t, format } = useLocale();
+  const [first, setFirst] = useState(monthStart(value));
+  const nextFirst = monthStart(first, 1);
+
+  return (
+    <>
+      <Pager
+        title={format.day(first, 'monthYear')}
+        previous={{
+          label: t('dates.previousMonth'),
+          disabled: first <= min,
+          onPress: () => setFirst(monthStart(first, -1)),
+        }}
+        next={{
+          label: t('dates.nextMonth'),
+          disabled: nextFirst > max,
+          onPress: () => setFirst(nextFirst),
+        }}
+      />
+      <MonthGrid first={first} length={daysBetween(first, nextFirst)}>
+        {day => {
+          const figure = (
+            <AppText variant="cellFigure" ink="heading">
+              {format.digits(+day.slice(8))}
+            </AppText>
+          );
+          return (
+            <Touch
+              role="radio"
+              aria-checked={day === value}
+              label={format.day(day, 'full')}
+              disabled={day < min || day > max}
+              onPress={() => onChange(day)}
+              style={styles.cell}
+            >
+              {day === value ? (
+                <Disc tone="emerald" size={40}>
+                  {figure}
+                </Disc>
+              ) : (
+                figure
+              )}
+            </Touch>
+          );
+        }}
+      </MonthGrid>
+    </>
+  );
+}
+
+type Props = PickerProps & Pick<SheetProps, 'open' | 'onClose' | 'title'>;
+
+/** A month grid in a sheet, which closes when a day is chosen. */
+export function DaySheet({ open, onClose, title, onChange, ...picker }: Props) {
+  function choose(day: Day) {
+    onClose();
+    onChange(day);
+  }
+  return (
+    <Sheet open={open} onClose={onClose} title={title}>
+      <DayPicker {...picker} onChange={choose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { minWidth: 0, alignItems: 'center', justifyContent: 'center' },
+});

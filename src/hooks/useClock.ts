@@ -1,0 +1,44 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { dayAt, displayZone, type Day, type Instant, type Zone } from '../features/time';
+import { useSettings } from '../store/settingsStore';
+import { useServices } from './useServices';
+
+const listeners = new Set<() => void>();
+let stopTicking = () => {};
+
+const tick = () => listeners.forEach(listener => listener());
+
+function onEachSecond(listener: () => void) {
+  if (listeners.size === 0) {
+    const timer = setInterval(tick, 1000);
+    const foreground = AppState.addEventListener('change', tick);
+    stopTicking = () => {
+      clearInterval(timer);
+      foreground.remove();
+    };
+  }
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) stopTicking();
+  };
+}
+
+/**
+ * A value worked out from the time, each second and on return to the foreground. The caller renders
+ * again only when it changes, so `select` must give a primitive or an unchanged object.
+ */
+export function useClock<T>(select: (now: Instant, phoneZone: Zone) => T): T {
+  const { clock } = useServices();
+  return useSyncExternalStore(onEachSecond, () => select(clock.now(), clock.zone()));
+}
+
+/** Today in `zone`, or on the phone. It rolls over at midnight. */
+export const useToday = (zone?: Zone): Day => useClock((now, phone) => dayAt(now, zone ?? phone));
+
+/** The clock that the place's times are shown on. */
+export function usePlaceZone(): Zone {
+  const name = useSettings(settings => settings.place?.timezone);
+  return useClock((_, phone) => (name ? displayZone(name, phone) : phone));
+}

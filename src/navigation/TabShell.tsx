@@ -1,0 +1,76 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { findFocusedRoute, type NavigationState } from '@react-navigation/native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Dock } from '../components/organisms/Dock';
+import { ToastHost } from '../components/organisms/ToastHost';
+import type { RoutePattern } from '../features/links';
+import { useLocale } from '../hooks/useLocale';
+import { PlayerBar } from '../screens/audio/PlayerBar';
+import { openPath } from '../store/navigator';
+import { useTheme } from '../theme/useTheme';
+import { SCREENS } from './screens';
+import { TABS } from './tabs';
+import { TabStack } from './TabStack';
+
+const Tabs = createBottomTabNavigator();
+
+type FrameProps = {
+  state: NavigationState;
+  navigation: { navigate: (name: string) => void };
+  children: React.ReactNode;
+};
+
+function ShellFrame({ state, navigation, children }: FrameProps) {
+  const { t } = useLocale();
+  const { isWide } = useTheme();
+  const insets = useSafeAreaInsets();
+  const route = findFocusedRoute(state)?.name as RoutePattern;
+  const hasDock = !SCREENS[route]?.fullScreen;
+
+  const slots = TABS.map(({ name, root, icon }, index) => {
+    const isActive = index === state.index;
+    const onPress = () => (isActive ? openPath(root) : navigation.navigate(name));
+    return { key: name, label: t(`common.tabs.${name}`), icon, isActive, onPress };
+  });
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        isWide && styles.besideRail,
+        { paddingHorizontal: Math.max(insets.left, insets.right) },
+      ]}
+    >
+      <View style={[styles.fill, (isWide || !hasDock) && { paddingBottom: insets.bottom }]}>
+        <View role="main" style={styles.fill}>
+          {children}
+          <ToastHost />
+        </View>
+        {route !== '/audio/player' && <PlayerBar />}
+      </View>
+      {hasDock && <Dock slots={slots} />}
+    </View>
+  );
+}
+
+export function TabShell() {
+  return (
+    <Tabs.Navigator
+      tabBar={() => null}
+      layout={frame => <ShellFrame {...frame} />}
+      detachInactiveScreens
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      screenOptions={{ headerShown: false }}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} component={TabStack} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  besideRail: { flexDirection: 'row-reverse' },
+});

@@ -1,0 +1,54 @@
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import type { RoutePattern } from '../features/links';
+import { SCREENS } from './screens';
+import { rootOfTab } from './tabs';
+
+export const UNKNOWN_ROUTE = 'unknown';
+
+/** A route is named by its path's pattern, so the two cannot drift apart. */
+const FLAT = {
+  screens: Object.fromEntries(
+    [...Object.keys(SCREENS), '/onboarding'].map(name => [name, name.slice(1)]),
+  ),
+};
+
+export function routeOfPath(path: string): { name: string; params?: object } {
+  try {
+    const [route] = getStateFromPath(path, FLAT)?.routes ?? [];
+    if (route) return { name: route.name, params: route.params && asText(route.params) };
+  } catch {
+    // A broken percent escape: as unknown as any other mistyped link.
+  }
+  return { name: UNKNOWN_ROUTE };
+}
+
+/** A query can repeat a key or leave out its value. Screens get one string for each. */
+const asText = (params: object) =>
+  Object.fromEntries(Object.entries(params).map(([key, value]) => [key, [value].flat()[0] ?? '']));
+
+/** A link opens its screen on top of its tab's first one, so that Back leads somewhere. */
+export function stateOfPath(path: string) {
+  const route = routeOfPath(path);
+  if (route.name === '/onboarding') return { routes: [route] };
+  const tab = SCREENS[route.name as RoutePattern]?.tab ?? 'today';
+  const routes = route.name === rootOfTab(tab) ? [route] : [{ name: rootOfTab(tab) }, route];
+  const stack = { routes, index: routes.length - 1 };
+  return { routes: [{ name: 'tabs', state: { routes: [{ name: tab, state: stack }] } }] };
+}
+
+export const LINKING: LinkingOptions<ParamListBase> = {
+  prefixes: ['munis://'],
+  getStateFromPath: stateOfPath,
+  getPathFromState(state) {
+    const route = findFocusedRoute(state);
+    return route
+      ? getPathFromState({ routes: [{ name: route.name, params: route.params }] }, FLAT)
+      : '/';
+  },
+};

@@ -1,0 +1,14 @@
+import type { ComponentType } from 'react';
+import type { RoutePattern } from '../features/links';
+import type { TabName } from './tabs';
+
+type ScreenEntry = {
+  /** The tab that a link from outside opens it in. From inside, it opens in the present tab. */
+  tab: TabName;
+  /** A function, so that the screen's modules run only when it is first opened. */
+  screen: () => ComponentType;
+  /** Hides the dock. */
+  fullScreen?: boolean;
+};
+
+export type ScreenMap = Partial<Record<RoutePattern, ScreenEntry>>;

@@ -1,0 +1,3 @@
+import type { ScreenMap } from '../screenMap';
+
+export const ALERTS_SCREENS: ScreenMap = {};

@@ -1,0 +1,4 @@
+import { BadLink } from '../../components/organisms/BadLink';
+import type { ScreenMap } from '../screenMap';
+
+export const DHIKR_SCREENS: ScreenMap = { '/worship': { tab: 'worship', screen: () => BadLink } };

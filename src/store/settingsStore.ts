@@ -1,0 +1,66 @@
+import { create } from 'zustand';
+import { INITIAL_SETTINGS, type SettingName, type Settings } from '../features/settings';
+import { localeFor } from '../i18n/locale';
+import type { Services } from '../services/services';
+import {
+  readSettings,
+  setDamagedAside,
+  writeSettings,
+  type KeyValueStore,
+} from '../services/settingsStorage';
+import { createQueue } from '../utils/async';
+import { inform } from './dialogStore';
+
+export const useSettings = create<Settings>(() => INITIAL_SETTINGS);
+
+export const useSetting = <Name extends SettingName>(name: Name): Settings[Name] =>
+  useSettings(settings => settings[name]);
+
+/** Strings and formats for code that runs outside React. */
+export const currentLocale = () => localeFor(useSettings.getState());
+
+const inTurn = createQueue();
+let storage: KeyValueStore;
+let lastStored = INITIAL_SETTINGS;
+
+function report(problem: 'saveFailed' | 'settingsDamaged') {
+  const { t } = currentLocale();
+  return inform({
+    tone: 'danger',
+    title: t(`common.${problem}.title`),
+    message: t(`common.${problem}.message`),
+  });
+}
+
+export const reportFailedSave = () => void report('saveFailed');
+
+/** Fills the store from storage: at start-up, and after a restore. */
+export async function loadSettings({ keyValue, device }: Pick<Services, 'keyValue' | 'device'>) {
+  const { stored, damaged } = await inTurn(() => readSettings(keyValue));
+  storage = keyValue;
+  lastStored = { ...INITIAL_SETTINGS, ...device.preferences(), ...stored };
+  useSettings.setState(lastStored, true);
+  if (damaged.length === 0) return;
+  // They stay where they are until the user has seen the message, and if moving them fails.
+  report('settingsDamaged')
+    .then(() => inTurn(() => setDamagedAside(keyValue, damaged)))
+    .catch(() => {});
+}
+
+/** Shows the change at once. If it cannot be stored, takes it back, says so and gives false. */
+export async function saveSettings(changes: Partial<Settings>): Promise<boolean> {
+  useSettings.setState(changes);
+  try {
+    await inTurn(() => writeSettings(storage, changes));
+    lastStored = { ...lastStored, ...changes };
+    return true;
+  } catch {
+    const shown = useSettings.getState();
+    const unsaved = (Object.keys(changes) as SettingName[]).filter(
+      name => shown[name] === changes[name],
+    );
+    useSettings.setState(Object.fromEntries(unsaved.map(name => [name, lastStored[name]])));
+    reportFailedSave();
+    return false;
+  }
+}

@@ -1,0 +1,11 @@
+export function memoryKeyValue(initial = {}) {
+  const items = new Map<string, string>(Object.entries(initial));
+  return {
+    items,
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async key => void items.delete(key),
+    multiGet: async keys => keys.map(key => [key, items.get(key) ?? null]),
+    multiSet: async pairs => pairs.forEach(([key, value]) => items.set(key, value)),
+  };
+}
