@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
@@ -12,7 +12,7 @@ export type FolderModule<T> = { name: string; file: string; load: () => T };
 
 /** The modules of a folder, or those whose names start with one of `only`. */
 export function modulesIn<T>(folder: string, only: string[] = []): FolderModule<T>[] {
-  return readdirSync(inProject(folder))
+  return (existsSync(inProject(folder)) ? readdirSync(inProject(folder)) : [])
     .filter(name => name.endsWith('.ts'))
     .filter(name => only.length === 0 || only.some(wanted => name.startsWith(wanted)))
     .map(name => {
