@@ -1,0 +1,73 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import type { RecordWriter } from '../services/database/records';
+import { askToConfirm } from '../store/dialogStore';
+import { createDraftSaver, type SaveStatus } from '../utils/draftSaver';
+import { useLocale } from './useLocale';
+import { useServices } from './useServices';
+
+type Editor<Draft> = {
+  /** Read once. Give the editor a `key` to start it on another record. */
+  initial: Draft;
+  /** Writes the whole draft, under an id that stays the same. */
+  store: (records: RecordWriter, draft: Draft) => Promise<unknown>;
+  /** A draft that fails this stays on screen unwritten. The editor says why, beside the field. */
+  accepts?: (draft: Draft) => boolean;
+};
+
+/**
+ * An editor's draft, stored at every change so that killing the app loses nothing. Leaving waits for
+ * the last write, and asks first if the draft could not be stored. Show `SaveState` beside it.
+ */
+export function useAutosave<Draft extends object>(editor: Editor<Draft>) {
+  const { database } = useServices();
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const [draft, setDraft] = useState(editor.initial);
+  const [status, setStatus] = useState<SaveStatus>('untouched');
+  const newest = useRef({ editor, draft });
+  useEffect(() => {
+    newest.current.editor = editor;
+  });
+
+  const [saver] = useState(() =>
+    createDraftSaver(async (unsaved: Draft) => {
+      const { store, accepts } = newest.current.editor;
+      if (accepts?.(unsaved) === false) return false;
+      await database.write(records => store(records, unsaved));
+      return true;
+    }, setStatus),
+  );
+
+  useEffect(() => {
+    // The user may have left to free some space, or be about to close the app.
+    const watch = AppState.addEventListener('change', saver.settle);
+    return () => watch.remove();
+  }, [saver]);
+
+  usePreventRemove(status !== 'untouched' && status !== 'saved', async ({ data }) => {
+    const mayLeave =
+      (await saver.settle()) ||
+      (await askToConfirm({
+        tone: 'danger',
+        title: t('reflections.autosave.leaveTitle'),
+        message: t('reflections.autosave.leaveMessage'),
+        action: t('reflections.autosave.leave'),
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return {
+    draft,
+    status,
+    change(changes: Partial<Draft>): void {
+      newest.current.draft = { ...newest.current.draft, ...changes };
+      setDraft(newest.current.draft);
+      saver.save(newest.current.draft);
+    },
+    retry: saver.settle,
+    /** Call it before deleting the record, so that no waiting write brings it back. */
+    discard: saver.discard,
+  };
+}
