@@ -1,1 +1,27 @@
-export const sources = {};
+export const sources = {
+  books: {
+    bukhari: 'Sahih al-Bukhari',
+    muslim: 'Sahih Muslim',
+    abudawud: 'Sunan Abi Dawud',
+    tirmidhi: 'Jami’ at-Tirmidhi',
+    nasai: 'Sunan an-Nasa’i',
+    ibnmajah: 'Sunan Ibn Majah',
+    ahmad: 'Musnad Ahmad',
+    hakim: 'Al-Hakim’s Mustadrak',
+    'nasai-kubra': 'An-Nasa’i’s Sunan al-Kubra',
+  },
+  grades: {
+    sahih: 'sahih',
+    'hasan-sahih': 'hasan sahih',
+    hasan: 'hasan',
+    'sahih-isnad': 'sahih in its chain',
+    'hasan-isnad': 'hasan in its chain',
+    daif: 'weak',
+  },
+  hadith: '{{book}} {{number}}',
+  graded: '{{hadith}}, graded {{grade}} by al-Albani',
+  surah: 'Surah {{name}}',
+  verses: '{{first}}–{{last}}',
+  partOf: 'From {{verses}}',
+  separator: '; ',
+};

@@ -1,0 +1,2 @@
+export * from './citations';
+export * from './texts';
