@@ -1,1 +1,4 @@
-export const place = {};
+export const place = {
+  coordinatesLabel: '{{lat}}° {{latSide}}, {{lng}}° {{lngSide}}',
+  sides: { north: 'N', south: 'S', east: 'E', west: 'W' },
+};
