@@ -30,4 +30,4 @@ export const runExpo = (args: string[], env = {}) =>
 
 /** A production browser build of the entry in `project`. */
 export const exportWeb = (project: string, output: string) =>
-  runExpo(['export', project, '--platform', 'web', '--output-dir', inProject(output)]);
+  runExpo(['export', '--platform', 'web', '--output-dir', inProject(output), project]);
