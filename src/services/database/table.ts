@@ -16,6 +16,9 @@ export type RowOf<T> = T extends Table<infer Row> ? Row : never;
 
 type RecordSchema<Row> = v.GenericSchema<unknown, Row> & { entries: v.ObjectEntries };
 
+/** expo-sqlite ends a text at a NUL, and half a surrogate pair swallows the next letter. */
+const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+
 const typeOf = (field: { type: string; wrapped?: { type: string } }) =>
   field.wrapped?.type ?? field.type;
 
@@ -41,6 +44,7 @@ export function defineTable<Row extends Record<string, unknown>>(
       return columns.map(column => {
         const value = row[column];
         if (nested.includes(column)) return JSON.stringify(value);
+        if (typeof value === 'string') return value.replace(UNSTORABLE, '\ufffd');
         return typeof value === 'boolean' ? Number(value) : (value as SqlValue);
       });
     },
