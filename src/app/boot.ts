@@ -1,8 +1,10 @@
+import { undoUnfinishedRestore } from '../services/backup/restore';
 import type { Services } from '../services/services';
 import { loadSettings } from '../store/settingsStore';
 import { loadedOnce } from '../utils/async';
 
 /** What must be done before a screen or a background task reads the settings. */
 export const boot = loadedOnce(async (services: Services) => {
+  await undoUnfinishedRestore(services);
   await loadSettings(services);
 });

@@ -1,3 +1,4 @@
 import type { BackupServices } from '../groups/backup';
+import { browserCipher } from './browserCipher';
 
-export const backupServices = (): BackupServices => ({});
+export const backupServices = (): BackupServices => ({ cipher: browserCipher });

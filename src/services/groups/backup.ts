@@ -1,1 +1,3 @@
-export type BackupServices = object;
+import type { Cipher } from '../cipher';
+
+export type BackupServices = { cipher: Cipher };

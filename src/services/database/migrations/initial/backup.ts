@@ -1,1 +1,3 @@
-export const BACKUP_SQL = ``;
+export const BACKUP_SQL = `
+CREATE TABLE restore_journal (id INTEGER PRIMARY KEY, settings TEXT NOT NULL);
+`;

@@ -1,0 +1,36 @@
+import { AppText } from '../../components/atoms/AppText';
+import { Grid } from '../../components/molecules/Grid';
+import { HeroCard } from '../../components/molecules/HeroCard';
+import { Section } from '../../components/molecules/Section';
+import { Card } from '../../components/atoms/Card';
+import { Screen } from '../../components/organisms/Screen';
+import { useLocale } from '../../hooks/useLocale';
+import { BackupForm } from './BackupForm';
+import { RestoreForm } from './RestoreForm';
+import { useLastBackup } from './useLastBackup';
+
+export function BackupScreen() {
+  const { t } = useLocale();
+  return (
+    <Screen title={t('backup.title')}>
+      <HeroCard>
+        <AppText variant="section" ink="accent">
+          {useLastBackup()}
+        </AppText>
+        <AppText variant="small">{t('backup.onlyWay')}</AppText>
+      </HeroCard>
+      <Grid gap="xl">
+        <Section title={t('backup.make')}>
+          <Card padding="lg" gap="lg">
+            <BackupForm />
+          </Card>
+        </Section>
+        <Section title={t('backup.restore')}>
+          <Card padding="lg" gap="lg">
+            <RestoreForm />
+          </Card>
+        </Section>
+      </Grid>
+    </Screen>
+  );
+}
