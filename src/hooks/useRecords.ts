@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { RecordReader, RecordWriter } from '../services/database/records';
 import type { Table } from '../services/database/table';
@@ -10,11 +10,13 @@ export function useRecords<T>(
   key: readonly unknown[],
   tables: Table<unknown>[],
   read: (records: RecordReader) => Promise<T>,
+  { keepPrevious = false } = {},
 ): UseQueryResult<T> {
   const { database } = useServices();
   return useQuery({
     queryKey: ['records', ...key],
     queryFn: () => database.read(read),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
     meta: { tables: tables.map(table => table.name) },
   });
 }

@@ -16,6 +16,7 @@ type Props<Item> = FrameProps & {
   /** Shown while there are no items: an empty, loading or error state. */
   empty: React.ReactElement | null;
   columns?: { phone: number; wide: number };
+  onEndReached?: () => void;
   /** Stands above the items and scrolls with them. */
   children?: React.ReactNode;
 };
@@ -27,6 +28,7 @@ export function ListScreen<Item>({
   renderItem,
   empty,
   columns = { phone: 1, wide: 2 },
+  onEndReached,
   children,
   ...frame
 }: Props<Item>) {
@@ -51,6 +53,7 @@ export function ListScreen<Item>({
           </View>
         )}
         windowSize={5}
+        onEndReached={onEndReached}
         ListHeaderComponent={
           <Column
             gap="lg"
