@@ -1,1 +1,5 @@
+export * from './methods';
 export * from './prayers';
+export * from './suggestedMethod';
+export * from './timesForDay';
+export * from './timetable';

@@ -1,7 +1,28 @@
 import * as v from 'valibot';
 import { setting, wholeNumber } from '../values';
+import { ASR_SCHOOLS, CUSTOM_ANGLE_RANGE, METHOD_NAMES } from './methods';
+import { PRAYERS } from './prayers';
+
+export const NIGHT_RULES = ['angle', 'seventh', 'middle'] as const;
+
+export type NightRule = (typeof NIGHT_RULES)[number];
+
+export const LARGEST_OFFSET = 60;
+
+const angleSchema = v.pipe(
+  v.number(),
+  v.minValue(CUSTOM_ANGLE_RANGE.min),
+  v.maxValue(CUSTOM_ANGLE_RANGE.max),
+);
 
 export const PRAYER_SETTINGS = {
-  method: setting(wholeNumber(0, 23), 0),
-  asrSchool: setting(v.picklist(['shafi', 'hanafi']), 'shafi'),
+  method: setting(wholeNumber(0, METHOD_NAMES.length - 1), 0),
+  asrSchool: setting(v.picklist(ASR_SCHOOLS), 'shafi'),
+  customAngles: setting(v.object({ fajr: angleSchema, isha: angleSchema }), { fajr: 18, isha: 17 }),
+  nightRule: setting(v.picklist(NIGHT_RULES), 'angle'),
+  /** Minutes. */
+  prayerOffsets: setting(
+    v.object(v.entriesFromList(PRAYERS, wholeNumber(-LARGEST_OFFSET, LARGEST_OFFSET))),
+    { fajr: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 0 },
+  ),
 };

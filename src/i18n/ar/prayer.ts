@@ -1,4 +1,41 @@
 import type { ArabicOf } from '../arabicOf';
 import type * as english from '../en/prayer';
 
-export const prayer: ArabicOf<typeof english.prayer> = {};
+export const prayer: ArabicOf<typeof english.prayer> = {
+  method: 'طريقة الحساب',
+  methods: {
+    worldLeague: 'رابطة العالم الإسلامي',
+    egypt: 'الهيئة المصرية العامة للمساحة',
+    karachi: 'جامعة العلوم الإسلامية بكراتشي',
+    ummAlQura: 'أم القرى، مكة المكرمة',
+    isna: 'الجمعية الإسلامية لأمريكا الشمالية',
+    dubai: 'دبي',
+    kuwait: 'الكويت',
+    qatar: 'قطر',
+    singapore: 'المجلس الإسلامي في سنغافورة',
+    diyanet: 'رئاسة الشؤون الدينية التركية',
+    jakim: 'مصلحة التنمية الإسلامية الماليزية',
+    kemenag: 'وزارة الشؤون الدينية الإندونيسية',
+    morocco: 'وزارة الأوقاف المغربية',
+    jordan: 'وزارة الأوقاف الأردنية',
+    moonsighting: 'لجنة رؤية الهلال',
+    tehran: 'معهد الجيوفيزياء بطهران',
+    france: 'اتحاد مسلمي فرنسا',
+    russia: 'الإدارة الدينية لمسلمي روسيا',
+    algeria: 'الجزائر',
+    tunisia: 'تونس',
+    portugal: 'الجماعة الإسلامية في لشبونة، البرتغال',
+    gulf: 'منطقة الخليج',
+    jafari: 'الجعفري، قم',
+    custom: 'زوايا مخصّصة',
+  },
+  byAngles: 'الفجر {{fajr}}°، والعشاء {{isha}}°',
+  byInterval: 'الفجر {{fajr}}°، والعشاء بعد الغروب بـ{{minutes}} دقيقة',
+  suggested: 'المقترحة لموقعك · {{rule}}',
+  school: 'مذهب العصر',
+  schools: { shafi: 'الشافعي', hanafi: 'الحنفي' },
+  schoolHints: {
+    shafi: 'حين يصير ظل الشيء مثله، وبه قال المالكية والحنابلة.',
+    hanafi: 'حين يصير ظل الشيء مثليه، فيتأخر العصر.',
+  },
+};
