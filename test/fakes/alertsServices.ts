@@ -1,1 +1,3 @@
-export const alertsServices = () => ({});
+import { recordingScheduler } from './recordingScheduler';
+
+export const alertsServices = () => ({ scheduler: recordingScheduler() });

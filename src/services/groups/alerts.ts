@@ -1,1 +1,3 @@
-export type AlertsServices = object;
+import type { Scheduler } from '../scheduler';
+
+export type AlertsServices = { scheduler: Scheduler };

@@ -1,0 +1,54 @@
+import type { Alert } from '../../features/alerts/alert';
+import type { ContentSource } from '../content/contentSource';
+import { SOUND_FILES } from '../content/sounds';
+import type { AlertListener, Obstacle, Scheduler } from '../scheduler';
+import { timerScheduler } from '../timerScheduler';
+
+type Browser = Pick<typeof window, 'Notification' | 'Audio' | 'navigator' | 'focus'>;
+
+const OBSTACLES: Record<NotificationPermission, Obstacle[]> = {
+  default: ['unasked'],
+  denied: ['refused'],
+  granted: [],
+};
+
+export function browserScheduler(browser: Browser, content: ContentSource): Scheduler {
+  function notify(alert: Alert, tell: AlertListener) {
+    const options = {
+      body: alert.body,
+      tag: alert.id,
+      silent: true,
+      requireInteraction: !!alert.inFull,
+    };
+    try {
+      const shown = new browser.Notification(alert.title, options);
+      shown.onclose = () => tell({ type: 'dismissed', alert });
+      shown.onclick = () => {
+        browser.focus();
+        shown.close();
+        return tell({ type: 'tapped', alert });
+      };
+    } catch {
+      // Browsers on phones let only a service worker notify.
+      void browser.navigator.serviceWorker?.ready.then(worker =>
+        worker.showNotification(alert.title, options),
+      );
+    }
+  }
+
+  const playTone = async () => new browser.Audio(await content.url(SOUND_FILES.tone)).play();
+
+  return {
+    ...timerScheduler(
+      () => Date.now(),
+      (alert, tell) => {
+        notify(alert, tell);
+        // A page that the user has not touched yet may make no sound.
+        if (alert.sound !== 'silent' && !alert.inFull) playTone().catch(() => {});
+      },
+    ),
+    obstacles: async () =>
+      browser.Notification ? OBSTACLES[browser.Notification.permission] : ['unsupported'],
+    askPermission: async () => void (await browser.Notification.requestPermission()),
+  };
+}
