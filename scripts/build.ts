@@ -1,12 +1,13 @@
 import { buildContent } from '../content/build/buildContent';
 import { reportMissingDownloads } from '../content/fetch/fetchDownloads';
+import { buildDesktop } from './buildDesktop';
 import { bundlePhone } from './bundlePhone';
 import { exportWeb } from './expo';
 import { runScript } from './project';
 
 const TARGETS: Record<string, () => Promise<void>> = {
   dev: () => exportWeb('dev', 'dist/dev'),
-  web: () => exportWeb('.', 'dist/web'),
+  web: buildDesktop,
   android: () => bundlePhone('android'),
   ios: () => bundlePhone('ios'),
 };

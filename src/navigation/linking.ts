@@ -43,8 +43,9 @@ export function stateOfPath(path: string) {
 }
 
 export const LINKING: LinkingOptions<ParamListBase> = {
-  prefixes: ['munis://'],
-  getStateFromPath: stateOfPath,
+  // A tap on Android's playback notification arrives as trackplayer://notification.click.
+  prefixes: ['munis://', 'trackplayer://'],
+  getStateFromPath: path => stateOfPath(path === 'notification.click' ? '/audio/player' : path),
   getPathFromState(state) {
     const route = findFocusedRoute(state);
     return route

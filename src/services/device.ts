@@ -10,6 +10,8 @@ export interface Haptics {
 export interface Device {
   /** What the system is set to, which a new user starts with. */
   preferences(): Pick<Settings, 'language' | 'hourCycle'>;
+  /** Makes what the system draws, such as scroll bars and sheets, match the app. */
+  follow(settings: Pick<Settings, 'language' | 'theme'>): void;
   copy(text: string): Promise<void>;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;

@@ -24,6 +24,7 @@ export const testServices = (given = {}) => ({
   files: { pick: jest.fn(async () => null), save: jest.fn(async () => true) },
   device: {
     preferences: () => ({ language: 'en', hourCycle: 24 }),
+    follow: jest.fn(),
     copy: jest.fn(async () => {}),
     keepAwake: jest.fn(() => () => {}),
     hideSplash: jest.fn(),

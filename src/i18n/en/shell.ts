@@ -1,1 +1,1 @@
-export const shell = {};
+export const shell = { tasbih: 'Tasbih', duas: 'Du’as', audio: 'Listen' };

@@ -19,6 +19,10 @@ export const browserDevice: Device = {
     language: navigator.language.startsWith('ar') ? 'ar' : 'en',
     hourCycle: new Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12 ? 12 : 24,
   }),
+  follow({ language, theme }) {
+    document.documentElement.lang = language;
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  },
   copy: text => navigator.clipboard.writeText(text),
   keepAwake,
   hideSplash: () => document.getElementById('splash')?.remove(),

@@ -1,3 +1,3 @@
 import type { ShellServices } from '../groups/shell';
 
-export const shellServices = (): ShellServices => ({});
+export const shellServices = (): ShellServices => ({ shortcuts: null });

@@ -1,1 +1,6 @@
-export type ShellServices = object;
+import type { Shortcuts } from '../shortcuts';
+
+export type ShellServices = {
+  /** Null in a browser, which takes its shortcuts from the web manifest. */
+  shortcuts: Shortcuts | null;
+};

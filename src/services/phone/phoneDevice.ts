@@ -1,10 +1,12 @@
 import type Clipboard from '@react-native-clipboard/clipboard';
 import type * as KeepAwake from 'expo-keep-awake';
 import type * as Localization from 'expo-localization';
+import type { Appearance } from 'react-native';
 import type BootSplash from 'react-native-bootsplash';
 import type { Device } from '../device';
 
 type Libraries = {
+  appearance: Pick<typeof Appearance, 'setColorScheme'>;
   clipboard: Pick<typeof Clipboard, 'setString'>;
   keepAwake: Pick<typeof KeepAwake, 'activateKeepAwakeAsync' | 'deactivateKeepAwake'>;
   localization: Pick<typeof Localization, 'getCalendars' | 'getLocales'>;
@@ -13,6 +15,7 @@ type Libraries = {
 };
 
 export function phoneDevice({
+  appearance,
   clipboard,
   keepAwake,
   localization,
@@ -25,6 +28,7 @@ export function phoneDevice({
       language: localization.getLocales()[0].languageCode === 'ar' ? 'ar' : 'en',
       hourCycle: localization.getCalendars()[0].uses24hourClock ? 24 : 12,
     }),
+    follow: ({ theme }) => appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     copy: async text => clipboard.setString(text),
     keepAwake() {
       const tag = `munis-${holds++}`;

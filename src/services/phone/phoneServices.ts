@@ -7,6 +7,7 @@ import { File } from 'expo-file-system';
 import * as keepAwake from 'expo-keep-awake';
 import * as localization from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import * as fs from 'react-native-fs';
 import * as picker from '@react-native-documents/picker';
@@ -34,6 +35,7 @@ export const phoneServices = (): Services => ({
   keyValue: AsyncStorage,
   content: phoneContent({ Asset, File }, ASSET_MODULES),
   device: phoneDevice({
+    appearance: Appearance,
     clipboard: Clipboard,
     keepAwake,
     localization,
