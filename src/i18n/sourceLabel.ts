@@ -15,8 +15,9 @@ function quranLabel({ t, format }: Wording, citation: QuranCitation): string {
   return fromWord || toWord ? t('sources.partOf', { verses }) : verses;
 }
 
-function hadithLabel({ t }: Wording, { book, number, grade }: HadithCitation): string {
-  const hadith = t('sources.hadith', { book: t(`sources.books.${book}`), number });
+function hadithLabel({ t }: Wording, { book, number, volume, grade }: HadithCitation): string {
+  const place = { book: t(`sources.books.${book}`), number };
+  const hadith = volume ? t('sources.page', { ...place, volume }) : t('sources.hadith', place);
   return grade ? t('sources.graded', { hadith, grade: t(`sources.grades.${grade}`) }) : hadith;
 }
 

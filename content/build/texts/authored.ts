@@ -100,3 +100,8 @@ export const readAuthored = () => ({
 });
 
 export type Authored = ReturnType<typeof readAuthored>;
+
+export const textsIn = ({ azkar, topics }: Authored): AuthoredText[] => [
+  ...azkar,
+  ...topics.flatMap(topic => topic.texts),
+];

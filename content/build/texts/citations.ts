@@ -16,6 +16,7 @@ export const anyGradeCitationSchema = v.pipe(
   v.strictObject({
     book: v.picklist(BOOKS),
     number: wholeNumber(1, 30_000),
+    volume: v.optional(wholeNumber(1, 50)),
     grade: v.optional(v.picklist(GRADES)),
   }),
   v.check(

@@ -9,7 +9,7 @@ import type {
   Remembrance,
   WirdTemplate,
 } from '../../../src/features/texts';
-import type { Authored, AuthoredText, TextUse } from './authored';
+import { textsIn, type Authored, type AuthoredText, type TextUse } from './authored';
 import { quranQuotation } from './quranQuotation';
 
 type CompiledTexts = {
@@ -88,7 +88,7 @@ function checkReferences({ sets, collection, programs, templates }: CompiledText
 /** What the app reads, with every id, note and Quran citation resolved. Throws if one is not. */
 export function compileTexts(authored: Authored, quran: string[]): CompiledTexts {
   const { topics, names } = authored;
-  const texts = [...authored.azkar, ...topics.flatMap(topic => topic.texts)];
+  const texts = textsIn(authored);
   const { note, remembrance, dhikr } = resolver(texts, authored.notes, quran);
   expectDistinct('An id', idsOf(texts));
   expectDistinct(

@@ -5,7 +5,7 @@ export const TWO_SAHIHS = ['bukhari', 'muslim'] as const;
 
 export const SIX_BOOKS = [...TWO_SAHIHS, 'abudawud', 'tirmidhi', 'nasai', 'ibnmajah'] as const;
 
-export const BOOKS = [...SIX_BOOKS, 'ahmad', 'hakim', 'nasai-kubra'] as const;
+export const BOOKS = [...SIX_BOOKS, 'ahmad', 'hakim', 'nasai-yawm'] as const;
 
 /** Al-Albani's grades. `daif` serves only to say that the list of the Names is weakly reported. */
 export const GRADES = [
@@ -19,7 +19,9 @@ export const GRADES = [
 
 export type HadithCitation = {
   book: (typeof BOOKS)[number];
+  /** With a `volume`, this is a page. */
   number: number;
+  volume?: number;
   grade?: (typeof GRADES)[number];
 };
 

@@ -11,7 +11,7 @@ export const sources: ArabicOf<typeof english.sources> = {
     ibnmajah: 'سنن ابن ماجه',
     ahmad: 'مسند أحمد',
     hakim: 'مستدرك الحاكم',
-    'nasai-kubra': 'السنن الكبرى للنسائي',
+    'nasai-yawm': 'عمل اليوم والليلة للنسائي',
   },
   grades: {
     sahih: 'صحيح',
@@ -22,6 +22,7 @@ export const sources: ArabicOf<typeof english.sources> = {
     daif: 'ضعيف',
   },
   hadith: '{{book}} {{number}}',
+  page: '{{book}}، ج{{volume}} ص{{number}}',
   graded: '{{hadith}}، قال الألباني: {{grade}}',
   surah: 'سورة {{name}}',
   verses: '{{first}}–{{last}}',

@@ -8,7 +8,7 @@ export const sources = {
     ibnmajah: 'Sunan Ibn Majah',
     ahmad: 'Musnad Ahmad',
     hakim: 'Al-Hakim’s Mustadrak',
-    'nasai-kubra': 'An-Nasa’i’s Sunan al-Kubra',
+    'nasai-yawm': 'An-Nasa’i’s ‘Amal al-Yawm wal-Laylah',
   },
   grades: {
     sahih: 'sahih',
@@ -19,6 +19,7 @@ export const sources = {
     daif: 'weak',
   },
   hadith: '{{book}} {{number}}',
+  page: '{{book}}, vol. {{volume}}, p. {{number}}',
   graded: '{{hadith}}, graded {{grade}} by al-Albani',
   surah: 'Surah {{name}}',
   verses: '{{first}}–{{last}}',
