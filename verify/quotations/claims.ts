@@ -1,7 +1,10 @@
 import type { HadithCitation, QuranCitation } from '../../src/features/texts';
 
-/** A hadith citation, with the words that it is the source of, if any are quoted. */
-export type HadithClaim = { citation: HadithCitation; arabic?: string };
+/** A citation, with the words that it is the `source` of, if any are written out. */
+type Claim<Cited> = { citation: Cited; arabic?: string };
+
+export type HadithClaim = Claim<HadithCitation>;
+export type QuranClaim = Claim<QuranCitation>;
 
 type Node = Record<string, unknown>;
 
@@ -11,15 +14,14 @@ function objectsIn(value: unknown): Node[] {
 }
 
 /** Every citation in a JSON value, at any depth and under any key. */
-export function claimsIn(json: unknown): { hadith: HadithClaim[]; quran: QuranCitation[] } {
+export function claimsIn(json: unknown): { hadith: HadithClaim[]; quran: QuranClaim[] } {
   const objects = objectsIn(json);
   const wordings = new Map(
     objects.map(({ source, arabic }) => [source, arabic as string | undefined]),
   );
-  return {
-    hadith: objects
-      .filter(node => 'book' in node)
-      .map(node => ({ citation: node as HadithCitation, arabic: wordings.get(node) })),
-    quran: objects.filter(node => 'surah' in node && 'ayah' in node) as QuranCitation[],
-  };
+  const claimsWith = <Cited>(...keys: string[]) =>
+    objects
+      .filter(node => keys.every(key => key in node))
+      .map(node => ({ citation: node as Cited, arabic: wordings.get(node) }));
+  return { hadith: claimsWith('book'), quran: claimsWith('surah', 'ayah') };
 }

@@ -8,7 +8,7 @@ export type HadithRecord = {
   grades: { by: string; grade: string }[];
 };
 
-export type Fault = 'number' | 'grade' | 'wording' | 'vowels';
+type Fault = 'number' | 'grade' | 'wording' | 'vowels';
 
 type Verdict = { fault?: Fault; detail?: string; match?: Match };
 
