@@ -1,5 +1,12 @@
 import * as v from 'valibot';
+import { surahOf, verseKey, type VerseRef } from '../../features/quran';
+import { themesSchema, type Reflection } from '../../features/reflections/reflection';
+import { themeGroups, type ThemeGroup } from '../../features/reflections/themes';
+import { listSearch } from '../../utils/text';
 import type { RecordReader } from '../database/records';
+import { REFLECTIONS } from '../database/tables/study';
+
+const NEWEST_FIRST = 'ORDER BY updatedAt DESC';
 
 /** The `verseKey` of every verse with a reflection. One row crosses the bridge, however many. */
 export async function readReflectedVerses(records: RecordReader): Promise<ReadonlySet<string>> {
@@ -10,3 +17,44 @@ export async function readReflectedVerses(records: RecordReader): Promise<Readon
   );
   return new Set(row?.keys?.split(','));
 }
+
+export const readReflection = async (
+  records: RecordReader,
+  id: string,
+): Promise<Reflection | null> => (await records.all(REFLECTIONS, 'WHERE id = ?', [id]))[0] ?? null;
+
+export const readOnVerse = (records: RecordReader, { surah, ayah }: VerseRef) =>
+  records.all(REFLECTIONS, `WHERE surah = ? AND ayah = ? ${NEWEST_FIRST}`, [surah, ayah]);
+
+const themeCountSchema = v.object({
+  themes: v.pipe(v.string(), v.parseJson(), themesSchema),
+  count: v.number(),
+});
+
+export const readThemeGroups = async (records: RecordReader): Promise<ThemeGroup[]> =>
+  themeGroups(
+    await records.query(
+      themeCountSchema,
+      'SELECT themes, count(*) AS count FROM reflections GROUP BY themes',
+    ),
+  );
+
+export function readInGroup(records: RecordReader, { spellings }: ThemeGroup, limit: number) {
+  const belongs =
+    spellings.length > 0
+      ? `EXISTS (SELECT 1 FROM json_each(themes) WHERE value IN (${spellings.map(() => '?')}))`
+      : `themes = '[]'`;
+  return records.all(REFLECTIONS, `WHERE ${belongs} ${NEWEST_FIRST} LIMIT ?`, [
+    ...spellings,
+    limit,
+  ]);
+}
+
+/** SQLite cannot ignore Arabic vowels, so a search reads every reflection, once. */
+export const readReflectionSearch = async (records: RecordReader) =>
+  listSearch(await records.all(REFLECTIONS, NEWEST_FIRST), reflection => [
+    reflection.text,
+    ...reflection.themes,
+    ...Object.values(surahOf(reflection.surah).name),
+    verseKey(reflection),
+  ]);
