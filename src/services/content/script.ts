@@ -1,0 +1,19 @@
+import { parse } from 'opentype.js';
+import { relativeOutline, type MushafPack, type Paths, type Script } from '../../features/mushaf';
+import { loadedOnce } from '../../utils/async';
+import { readPack, type ContentSource } from './contentSource';
+
+/** The font may not be altered or excerpted, so outlines are read from the whole file as needed. */
+export const loadScript = loadedOnce(async (content: ContentSource): Promise<Script> => {
+  const [pack, file] = await Promise.all([
+    readPack<MushafPack>(content, 'mushaf'),
+    content.bytes('hafs.ttf'),
+  ]);
+  const { glyphs } = parse(file.slice().buffer, { lowMemory: true });
+  const outlines: Paths[] = [];
+  return {
+    ...pack,
+    outline: glyph =>
+      (outlines[glyph] ??= relativeOutline(glyphs.get(glyph).path.commands, pack.layers[glyph])),
+  };
+});
