@@ -1,4 +1,15 @@
 import type { Services } from '../../src/services/services';
 import type { Panel } from '../panel';
+import { COMPASS_STATES, steeredCompass } from './compass';
+import { steeredLocator } from './locator';
 
-export const placeStandIns = (_panel: Panel, _real: Services): Partial<Services> => ({});
+export const placeStandIns = (panel: Panel, _real: Services): Partial<Services> => ({
+  locator: steeredLocator(
+    panel.choice('Location', ['denied', 'granted', 'unavailable']),
+    panel.text('Position', '51.5074, -0.1278'),
+  ),
+  compass: steeredCompass(
+    panel.choice('Compass', COMPASS_STATES),
+    panel.text('Magnetic heading', '80'),
+  ),
+});

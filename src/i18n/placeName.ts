@@ -5,8 +5,8 @@ import type { Locale } from './locale';
 export function coordinatesLabel({ lat, lng }: Pick<Place, 'lat' | 'lng'>, locale: Locale): string {
   const { t, format } = locale;
   return t('place.coordinatesLabel', {
-    lat: format.digits(Math.abs(lat).toFixed(2)),
-    lng: format.digits(Math.abs(lng).toFixed(2)),
+    latitude: format.digits(Math.abs(lat).toFixed(2)),
+    longitude: format.digits(Math.abs(lng).toFixed(2)),
     latSide: t(lat < 0 ? 'place.sides.south' : 'place.sides.north'),
     lngSide: t(lng < 0 ? 'place.sides.west' : 'place.sides.east'),
   });
@@ -15,3 +15,5 @@ export function coordinatesLabel({ lat, lng }: Pick<Place, 'lat' | 'lng'>, local
 /** The city's name in the app's language, or the coordinates where no city is near. */
 export const placeName = (place: Place, locale: Locale): string =>
   place.cityName?.[locale.language] ?? coordinatesLabel(place, locale);
+
+export const zoneTitle = (name: string) => name.replaceAll('_', ' ');

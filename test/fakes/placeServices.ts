@@ -1,1 +1,9 @@
-export const placeServices = () => ({});
+export const placeServices = () => ({
+  locator: { locate: jest.fn(async () => 'denied') },
+  compass: {
+    watch(listener) {
+      listener('missing');
+      return () => {};
+    },
+  },
+});

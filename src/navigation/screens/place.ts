@@ -1,4 +1,8 @@
-import { BadLink } from '../../components/organisms/BadLink';
+import { PlaceScreen } from '../../screens/place/PlaceScreen';
+import { QiblaScreen } from '../../screens/qibla/QiblaScreen';
 import type { ScreenMap } from '../screenMap';
 
-export const PLACE_SCREENS: ScreenMap = { '/qibla': { tab: 'qibla', screen: () => BadLink } };
+export const PLACE_SCREENS: ScreenMap = {
+  '/place': { tab: 'today', screen: () => PlaceScreen },
+  '/qibla': { tab: 'qibla', screen: () => QiblaScreen },
+};

@@ -1,1 +1,4 @@
-export type PlaceServices = object;
+import type { Compass } from '../compass';
+import type { Locator } from '../locator';
+
+export type PlaceServices = { locator: Locator; compass: Compass };

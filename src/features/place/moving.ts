@@ -1,0 +1,23 @@
+import { suggestedMethod } from '../prayer/suggestedMethod';
+import type { Settings } from '../settings';
+import type { Place } from './settings';
+
+/**
+ * What changes with the place. The method follows the country unless the user had chosen another
+ * than the usual one. A school is a person's own, so only their first place suggests it.
+ */
+export function settingsOnMoving(before: Settings, place: Place) {
+  const usual = suggestedMethod(before.place?.country ?? null);
+  const suggested = suggestedMethod(place.country);
+  const isFirst = !before.place || !before.onboarded;
+  return {
+    place,
+    method: before.method === usual.method ? suggested.method : before.method,
+    asrSchool:
+      isFirst && before.asrSchool === usual.asrSchool ? suggested.asrSchool : before.asrSchool,
+  };
+}
+
+/** True if the phone has entered a zone that is not the place's since the user was last asked. */
+export const hasTravelled = ({ place, lastPhoneZone }: Settings, phoneZone: string): boolean =>
+  !!place && !!lastPhoneZone && phoneZone !== lastPhoneZone && phoneZone !== place.timezone;

@@ -1,0 +1,4 @@
+export * from './declination';
+export * from './guidance';
+export * from './heading';
+export * from './kaaba';

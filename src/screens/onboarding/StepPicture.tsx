@@ -1,0 +1,43 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Path } from 'react-native-svg';
+import { Card } from '../../components/atoms/Card';
+import { MARK, starPath } from '../../theme/mark';
+import { useSurface } from '../../theme/useTheme';
+import { Skyline } from './Skyline';
+
+/** Each step's emblem is an outline around the star: the niche, a map pin, and the sun's arc. */
+const EMBLEMS = {
+  niche: { outline: MARK.niche, star: MARK.lamp },
+  pin: {
+    outline: 'M50 94C36 78 19 62 19 44a31 31 0 0 1 62 0C81 62 64 78 50 94Z',
+    star: starPath(50, 44, 17),
+  },
+  day: {
+    outline: 'M6 76H94M15 76a35 40 0 0 1 14 -32M85 76a35 40 0 0 0 -14 -32M32 89H68',
+    star: starPath(50, 34, 18),
+  },
+};
+
+export type Emblem = keyof typeof EMBLEMS;
+
+export function StepPicture({ emblem, style }: { emblem: Emblem; style: StyleProp<ViewStyle> }) {
+  const { text, accent } = useSurface('emerald');
+  const { outline, star } = EMBLEMS[emblem];
+  return (
+    <Card tone="emerald" radius="sheet" style={[{ overflow: 'hidden' }, style]}>
+      <View style={StyleSheet.absoluteFill}>
+        <Skyline>
+          <Path
+            d={outline}
+            fill="none"
+            stroke={text}
+            strokeWidth={MARK.nicheStroke}
+            strokeLinejoin="round"
+            strokeLinecap="round"
+          />
+          <Path d={star} fill={accent} />
+        </Skyline>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { starPath } from '../../theme/mark';
+import { useTheme } from '../../theme/useTheme';
+import { toRadians } from '../../utils/angles';
+import { range } from '../../utils/numbers';
+
+/** Both drawings are 200 across, around the origin. */
+const BOX = '-100 -100 200 200';
+
+function ticks(every: number, from: number, to: number): string {
+  const point = (angle: number, reach: number) =>
+    `${(reach * Math.sin(angle)).toFixed(2)} ${(-reach * Math.cos(angle)).toFixed(2)}`;
+  return range(1, 360 / every)
+    .map(at => toRadians(at * every))
+    .map(angle => `M${point(angle, from)}L${point(angle, to)}`)
+    .join('');
+}
+
+const FINE_TICKS = ticks(5, 71, 74);
+const BOLD_TICKS = ticks(30, 68, 74);
+const ROSETTE = starPath(0, 0, 47);
+
+/** The part that stands still: the rings, the plate and the pointer. */
+export function DialCase({ size, isAligned }: { size: number; isAligned: boolean }) {
+  const { surfaces, faintLine, ornament } = useTheme();
+  const line = isAligned ? ornament : faintLine;
+  return (
+    <Svg width={size} height={size} viewBox={BOX}>
+      <Circle r={99} fill="none" stroke={line} strokeWidth={0.6} />
+      <Circle r={90} fill={surfaces[isAligned ? 'gold' : 'panel'].background} />
+      <Circle r={78} fill={surfaces.card.background} stroke={line} strokeWidth={0.8} />
+      <Path
+        d="M-5 -99H5L0 -92Z"
+        fill={surfaces.page.heading}
+        stroke={surfaces.page.heading}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
+
+/** The part that turns: the scale, the rosette and the needle. */
+export function DialRose({ size, bearing }: { size: number; bearing: number }) {
+  const { surfaces, outline, ornament } = useTheme();
+  return (
+    <Svg width={size} height={size} viewBox={BOX}>
+      <Path d={FINE_TICKS} stroke={outline} strokeWidth={0.5} strokeLinecap="round" />
+      <Path d={BOLD_TICKS} stroke={surfaces.card.heading} strokeWidth={1.2} strokeLinecap="round" />
+      <G transform={`rotate(${bearing})`}>
+        <Path d="M-5 -34 0 -68 5 -34Z" fill={ornament} />
+        <Path
+          d={ROSETTE}
+          fill={surfaces.emerald.background}
+          stroke={ornament}
+          strokeLinejoin="round"
+        />
+      </G>
+    </Svg>
+  );
+}
