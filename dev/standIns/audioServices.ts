@@ -1,4 +1,1 @@
-import type { Services } from '../../src/services/services';
-import type { Panel } from '../panel';
-
-export const audioStandIns = (_panel: Panel, _real: Services): Partial<Services> => ({});
+export { steeredAudio as audioStandIns } from './steeredAudio';

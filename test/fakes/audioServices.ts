@@ -1,1 +1,7 @@
-export const audioServices = () => ({});
+import { pretendAudioFiles } from '../../dev/standIns/pretendAudioFiles';
+import { likelyLength, silentPlayer } from '../../dev/standIns/silentPlayer';
+
+export const audioServices = () => ({
+  player: silentPlayer(likelyLength),
+  audioFiles: pretendAudioFiles(),
+});

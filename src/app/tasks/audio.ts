@@ -1,6 +1,9 @@
 import type { Services } from '../../services/services';
+import { bindAudio } from '../../store/nowPlaying';
 import type { Unsubscribe } from '../../utils/signal';
 
-export function startAudio(_services: Services): Unsubscribe {
+/** There is nothing to stop: audio plays on after Android has closed the app's screens. */
+export function startAudio(services: Services): Unsubscribe {
+  bindAudio(services);
   return () => {};
 }

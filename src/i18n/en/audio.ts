@@ -1,1 +1,6 @@
-export const audio = {};
+export const audio = {
+  surah: 'Surah {{name}}',
+  liveRadio: 'Live radio',
+  reciter: 'Reciter',
+  styles: { murattal: 'Murattal', mujawwad: 'Mujawwad', muallim: 'Teaching' },
+};

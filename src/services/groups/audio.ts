@@ -1,1 +1,4 @@
-export type AudioServices = object;
+import type { AudioFiles } from '../audio/audioFiles';
+import type { AudioPlayer } from '../audio/audioPlayer';
+
+export type AudioServices = { player: AudioPlayer; audioFiles: AudioFiles };

@@ -1,0 +1,159 @@
+import { createQueue, loadedOnce } from '../../utils/async';
+import { createSignal } from '../../utils/signal';
+import { speedOf, type AudioPlayer, type PlayerEvent, type Track } from '../audio/audioPlayer';
+import { optionsFor, registerRemote, setUp, type TrackLibrary } from './trackPlayerSetup';
+
+/** A track and its place in the native queue, by which events name it. */
+type Entry = { track: Track; index: number };
+
+export function phonePlayer(
+  library: TrackLibrary,
+  localCopy: (url: string, signal: AbortSignal) => Promise<string>,
+): AudioPlayer {
+  const { default: native, Event, State } = library;
+  const { emit, subscribe } = createSignal<PlayerEvent>();
+  const inTurn = createQueue();
+  const ready = loadedOnce(setUp);
+  let front: Entry | null = null;
+  let back: Entry | null = null;
+  let isOpen = false;
+  let speed = 1;
+  let turn = 0;
+  let queueing = new AbortController();
+  let position = 0;
+  /** Progress from before a seek can still arrive after it. */
+  let soughtTo: number | null = null;
+
+  function end(type: 'ended' | 'error') {
+    front = back = null;
+    emit({ type });
+  }
+
+  /** Native calls run in order, and not at all once another file has been chosen. */
+  function send(job: (isWanted: () => boolean) => Promise<unknown>) {
+    const mine = turn;
+    const isWanted = () => mine === turn;
+    if (!isOpen) return;
+    inTurn(async () => isWanted() && job(isWanted)).catch(() => isWanted() && end('error'));
+  }
+
+  const add = ({ kind, title, artist }: Track, url: string) =>
+    native.add({
+      url,
+      title,
+      artist,
+      isLiveStream: kind === 'live',
+      pitchAlgorithm: library.PitchAlgorithm.Voice,
+    });
+
+  function open(track: Track) {
+    turn++;
+    isOpen = true;
+    front = back = null;
+    send(async isWanted => {
+      await ready(library);
+      await native.reset();
+      await native.updateOptions(optionsFor(library, track));
+      await add(track, track.url);
+      if (track.start > 0) await native.seekTo(track.start);
+      await native.setRate(speedOf(track, speed));
+      if (!isWanted()) return;
+      front = { track, index: 0 };
+      [position, soughtTo] = [0, track.start];
+      await native.play();
+    });
+  }
+
+  function seek(seconds: number) {
+    soughtTo = seconds;
+    send(() => native.seekTo(seconds));
+  }
+
+  async function queue(track: Track | null) {
+    queueing.abort();
+    const { signal } = (queueing = new AbortController());
+    send(async () => {
+      if (back) await native.removeUpcomingTracks();
+      back = null;
+    });
+    if (!track) return;
+    const url = track.kind === 'verse' ? await localCopy(track.url, signal) : track.url;
+    send(async () => {
+      if (signal.aborted || !front) return;
+      back = { track, index: front.index + 1 };
+      await add(track, url);
+    });
+  }
+
+  function tell({ state }: { state: string }) {
+    if (!front) return;
+    if (state === State.Playing) emit({ type: 'state', state: 'playing' });
+    if (state === State.Paused) emit({ type: 'state', state: 'paused' });
+    if (state !== State.Buffering && state !== State.Loading) return;
+    // A paused player buffers too, after a seek.
+    send(async isWanted => {
+      const [wantsToPlay, now] = [await native.getPlayWhenReady(), await native.getPlaybackState()];
+      if (wantsToPlay && now.state === state && isWanted())
+        emit({ type: 'state', state: 'loading' });
+    });
+  }
+
+  function resume() {
+    send(async () => {
+      await native.play();
+      const now = await native.getPlaybackState();
+      if (now.state !== State.Paused) tell(now);
+    });
+  }
+
+  registerRemote(library, emit);
+  native.addEventListener(Event.PlaybackState, tell);
+  native.addEventListener(Event.PlaybackError, () => front && end('error'));
+  native.addEventListener(Event.PlaybackQueueEnded, ({ track }) => {
+    if (track === front?.index) end('ended');
+  });
+  native.addEventListener(Event.PlaybackActiveTrackChanged, ({ index }) => {
+    if (!back || index !== back.index) return;
+    [front, back, position, soughtTo] = [back, null, 0, null];
+    if (front.track.start > 0) seek(front.track.start);
+    emit({ type: 'advanced', track: front.track });
+  });
+  native.addEventListener(Event.PlaybackProgressUpdated, event => {
+    const distanceTo = (seconds: number) => Math.abs(event.position - seconds);
+    const isLate = soughtTo !== null && distanceTo(soughtTo) > Math.max(0.5, distanceTo(position));
+    if (event.track !== front?.index || isLate) return;
+    [position, soughtTo] = [event.position, null];
+    emit({ type: 'progress', position, duration: Math.max(0, event.duration) });
+  });
+
+  return {
+    subscribe,
+    seek,
+    resume,
+    queue: track => void queue(track),
+    play(track) {
+      if (back?.track === track) {
+        const { index } = back;
+        [front, back, position, soughtTo] = [back, null, 0, track.start];
+        send(() => native.skip(index, track.start));
+        return resume();
+      }
+      void queue(null);
+      if (front?.track.url !== track.url || track.kind === 'live') return open(track);
+      seek(track.start);
+      resume();
+    },
+    pause: () => send(() => native.pause()),
+    stop() {
+      turn++;
+      queueing.abort();
+      front = back = null;
+      send(() => native.reset().catch(() => {}));
+      isOpen = false;
+    },
+    setSpeed(chosen) {
+      speed = chosen;
+      send(async () => front && native.setRate(speedOf(front.track, speed)));
+    },
+  };
+}
