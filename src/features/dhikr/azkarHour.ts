@@ -1,11 +1,8 @@
 import { PRAYERS, type Prayer } from '../prayer/prayers';
 import type { AzkarSetId } from '../texts';
 
-/** Each prayer's time, in minutes after midnight. */
-export type PrayerMinutes = Record<Prayer, number>;
-
-/** Stands in until a place is chosen. */
-const USUAL_DAY: PrayerMinutes = { fajr: 300, dhuhr: 750, asr: 930, maghrib: 1110, isha: 1200 };
+/** Prayer times, in minutes after midnight, that serve until a place is chosen. */
+const USUAL_DAY = { fajr: 300, dhuhr: 750, asr: 930, maghrib: 1110, isha: 1200 };
 
 const SET_FROM: Record<Prayer, AzkarSetId> = {
   fajr: 'morning',
@@ -21,10 +18,13 @@ const WAKING_MINUTES = 60;
 const minutesFrom = (from: number, to: number) => (to - from + 1440) % 1440;
 
 /** The set that fits a time of day. It goes round the clock, since Isha can fall after midnight. */
-export function setForHour(minutes: number, prayers = USUAL_DAY): AzkarSetId {
-  const since = (prayer: Prayer) => minutesFrom(prayers[prayer], minutes);
+export function setForHour(
+  minutes: number,
+  minutesOf = (prayer: Prayer) => USUAL_DAY[prayer],
+): AzkarSetId {
+  const since = (prayer: Prayer) => minutesFrom(minutesOf(prayer), minutes);
   const last = PRAYERS.reduce((latest, next) => (since(next) <= since(latest) ? next : latest));
   if (since(last) < AFTER_PRAYER_MINUTES) return 'after-prayer';
-  const isNearDawn = last === 'isha' && minutesFrom(minutes, prayers.fajr) <= WAKING_MINUTES;
+  const isNearDawn = last === 'isha' && minutesFrom(minutes, minutesOf('fajr')) <= WAKING_MINUTES;
   return isNearDawn ? 'waking' : SET_FROM[last];
 }

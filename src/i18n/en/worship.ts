@@ -1,1 +1,22 @@
-export const worship = {};
+export const worship = {
+  title: 'Daily',
+  accent: 'worship',
+  remember: 'Remembrance and du’a',
+  days: 'Prayers and seasons',
+  more: 'Listen, learn and share',
+  calendar: 'Calendar',
+  tools: {
+    azkar: { title: 'Azkar', hint: 'From waking to sleep' },
+    tasbih: { title: 'Tasbih', hint: 'Count your dhikr' },
+    duas: { title: 'Du’as', hint: 'From the Quran and Sunnah' },
+    mine: { title: 'My du’as', hint: 'For you and those you love' },
+    names: { title: 'The 99 Names', hint: 'With their meanings' },
+    salawat: { title: 'Salawat', hint: 'Reminders through the day' },
+    tracker: { title: 'Prayer tracker', hint: 'Log the five prayers' },
+    ramadan: { title: 'Ramadan', hint: 'Suhoor and iftar times' },
+    audio: { title: 'Audio', hint: 'Lectures and ibtihalat' },
+    radio: { title: 'Radio', hint: 'Live Quran stations' },
+    learn: { title: 'Learn', hint: 'Short courses with sources' },
+    cards: { title: 'Cards', hint: 'A verse or greeting to send' },
+  },
+};

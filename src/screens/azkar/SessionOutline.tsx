@@ -1,0 +1,32 @@
+import Check from 'lucide-react-native/icons/check';
+import { Column } from '../../components/atoms/Flex';
+import { Icon } from '../../components/atoms/Icon';
+import { ListRow } from '../../components/molecules/ListRow';
+import { isSaid, shownDhikr, timesSaid } from '../../features/dhikr/azkarSession';
+import type { Dhikr } from '../../features/texts';
+import { useLocale } from '../../hooks/useLocale';
+import type { SessionProps } from './useSessionControls';
+
+type Props = Omit<SessionProps, 'controls'> & { onChoose: (dhikr: Dhikr) => void };
+
+/** Every text of a session, with how far each has come. */
+export function SessionOutline({ set, session, onChoose }: Props) {
+  const { t, language } = useLocale();
+  const shown = shownDhikr(set, session);
+  return (
+    <Column gap="sm" role="radiogroup" aria-label={t('dhikr.azkar.outline')}>
+      {set.items.map(dhikr => (
+        <ListRow
+          key={dhikr.id}
+          role="radio"
+          aria-checked={dhikr === shown}
+          tone={dhikr === shown ? 'emerald' : 'card'}
+          title={dhikr.title[language]}
+          value={t('dhikr.position', { at: timesSaid(session, dhikr), total: dhikr.count })}
+          trailing={isSaid(session, dhikr) && <Icon icon={Check} ink="accent" size={18} />}
+          onPress={() => onChoose(dhikr)}
+        />
+      ))}
+    </Column>
+  );
+}

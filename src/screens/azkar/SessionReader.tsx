@@ -1,0 +1,102 @@
+import { useFocusEffect } from '@react-navigation/native';
+import List from 'lucide-react-native/icons/list';
+import { memo, useCallback, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Card } from '../../components/atoms/Card';
+import { Row } from '../../components/atoms/Flex';
+import { IconButton } from '../../components/atoms/IconButton';
+import { ProgressBar } from '../../components/atoms/ProgressBar';
+import { Tag } from '../../components/atoms/Tag';
+import { ScreenFrame, usePageColumn } from '../../components/organisms/ScreenFrame';
+import { SCROLLER } from '../../components/organisms/scrolling';
+import { Sheet } from '../../components/organisms/Sheet';
+import { shownDhikr, textsSaid } from '../../features/dhikr/azkarSession';
+import type { Dhikr } from '../../features/texts';
+import { useLocale } from '../../hooks/useLocale';
+import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../theme/useTheme';
+import { HapticsSwitch } from '../worship/HapticsSwitch';
+import { ReadingPanes } from '../worship/ReadingPanes';
+import { RemembranceNotes, RemembranceWords } from '../worship/RemembranceBody';
+import { shareableText, TextActions } from '../worship/TextActions';
+import { SessionCounter } from './SessionCounter';
+import { SessionOutline } from './SessionOutline';
+import type { SessionProps } from './useSessionControls';
+
+const DhikrCard = memo(function DhikrCard({ dhikr }: { dhikr: Dhikr }) {
+  const locale = useLocale();
+  return (
+    <Card testID={`dhikr-${dhikr.id}`} radius="hero" gap="lg">
+      <Row wrap gap="sm" justify="space-between">
+        <AppText variant="subtitle" ink="heading" role="heading" aria-level={2}>
+          {dhikr.title[locale.language]}
+        </AppText>
+        <Tag tone="gold" text={locale.t('dhikr.times', { count: dhikr.count })} />
+      </Row>
+      <RemembranceWords text={dhikr} />
+      <RemembranceNotes text={dhikr} />
+      <TextActions {...shareableText(locale, dhikr)} />
+    </Card>
+  );
+});
+
+export function SessionReader(props: SessionProps) {
+  const { set, session, controls } = props;
+  const { t, language } = useLocale();
+  const { isWide } = useTheme();
+  const { device } = useServices();
+  const [isOutlined, setOutlined] = useState(false);
+  const dhikr = shownDhikr(set, session);
+  const total = set.items.length;
+  const done = textsSaid(set, session);
+  useFocusEffect(useCallback(() => device.keepAwake(), [device]));
+
+  function choose(chosen: Dhikr) {
+    setOutlined(false);
+    void controls.show(chosen);
+  }
+  const outline = <SessionOutline set={set} session={session} onChoose={choose} />;
+
+  return (
+    <ScreenFrame
+      title={set.title[language]}
+      caption={t('dhikr.azkar.position', { at: set.items.indexOf(dhikr) + 1, total })}
+      actions={
+        <>
+          <HapticsSwitch />
+          {!isWide && (
+            <IconButton
+              icon={List}
+              label={t('dhikr.azkar.outline')}
+              onPress={() => setOutlined(true)}
+            />
+          )}
+        </>
+      }
+    >
+      <View style={usePageColumn()}>
+        <ProgressBar
+          fraction={done / total}
+          label={t('dhikr.doneOf', { done, total })}
+          height={6}
+        />
+      </View>
+      <ReadingPanes
+        textId={dhikr.id}
+        index={<ScrollView {...SCROLLER}>{outline}</ScrollView>}
+        controls={<SessionCounter {...props} />}
+      >
+        <DhikrCard dhikr={dhikr} />
+      </ReadingPanes>
+      <Sheet
+        open={isOutlined}
+        onClose={() => setOutlined(false)}
+        title={set.title[language]}
+        caption={set.timing[language]}
+      >
+        {outline}
+      </Sheet>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,66 @@
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { Column } from '../../components/atoms/Flex';
+import { beadAt, tapsOn, type Program } from '../../features/dhikr/tasbih';
+import { useToday } from '../../hooks/useClock';
+import { useLocale } from '../../hooks/useLocale';
+import { useSettings } from '../../store/settingsStore';
+import { scriptOf } from '../../utils/text';
+import { RemembranceNotes, RemembranceWords } from '../worship/RemembranceBody';
+import { shareableText } from '../worship/TextActions';
+import { TextSheet } from '../worship/TextSheet';
+
+/** What is being said now. It renders again when the step changes, and not at each tap. */
+export function StepWords({ program }: { program: Program }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const today = useToday();
+  const at = useSettings(
+    ({ tasbihTallies }) => beadAt(program, tapsOn(today, tasbihTallies, program)).stepIndex,
+  );
+  const [isExplained, setExplained] = useState(false);
+  const { steps, guide } = program;
+  const { phrase, text } = steps[at]!;
+
+  return (
+    <Column testID="tasbih-step">
+      {steps.length > 1 && (
+        <AppText variant="overline" ink="accent" align="center">
+          {t('dhikr.tasbih.stepOf', { step: at + 1, total: steps.length })}
+        </AppText>
+      )}
+      {text && guide ? (
+        <>
+          <RemembranceWords text={text} />
+          <Button
+            compact
+            kind="plain"
+            icon={Info}
+            title={t('dhikr.tasbih.about')}
+            onPress={() => setExplained(true)}
+          />
+          <TextSheet
+            open={isExplained}
+            onClose={() => setExplained(false)}
+            title={program.name}
+            {...shareableText(locale, text)}
+          >
+            <RemembranceWords text={text} />
+            <RemembranceNotes text={{ ...text, virtue: guide.virtue, evidence: guide.evidence }} />
+          </TextSheet>
+        </>
+      ) : (
+        <AppText
+          variant={scriptOf(phrase) === 'ar' ? 'scripture' : 'section'}
+          ink="heading"
+          align="center"
+          language="auto"
+        >
+          {phrase}
+        </AppText>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,84 @@
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { Column, Row } from '../../components/atoms/Flex';
+import { Loaded } from '../../components/molecules/Loaded';
+import { BadLink } from '../../components/organisms/BadLink';
+import { Screen } from '../../components/organisms/Screen';
+import { FREE_COUNT, type Program } from '../../features/dhikr/tasbih';
+import { useLocale } from '../../hooks/useLocale';
+import { useParams, useSetParams } from '../../hooks/useParams';
+import { usePrograms } from '../../hooks/usePrograms';
+import { openPath } from '../../store/navigator';
+import { saveSettings, useSetting } from '../../store/settingsStore';
+import { useTheme } from '../../theme/useTheme';
+import { HapticsSwitch } from '../worship/HapticsSwitch';
+import { BeadCounter } from './BeadCounter';
+import { FreeGoal } from './FreeGoal';
+import { StepWords } from './StepWords';
+
+function ProgramPanel({ program }: { program: Program }) {
+  const { t } = useLocale();
+  return (
+    <Column gap="md">
+      <Button
+        compact
+        kind="soft"
+        icon={ListOrdered}
+        title={program.name}
+        label={t('dhikr.tasbih.change', { name: program.name })}
+        onPress={() => openPath('/tasbih/programs')}
+        style={{ alignSelf: 'center' }}
+      />
+      {program.id === FREE_COUNT ? <FreeGoal /> : <StepWords program={program} />}
+    </Column>
+  );
+}
+
+export function TasbihScreen() {
+  const { t } = useLocale();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = useTheme().isWide || width > height;
+  const { program: linked } = useParams();
+  const setParams = useSetParams();
+  const lastUsed = useSetting('tasbihProgram');
+  const programs = usePrograms();
+
+  const name = t('dhikr.tasbih.free');
+  const free = { id: FREE_COUNT, name, steps: [{ phrase: name, count: useSetting('tasbihGoal') }] };
+  const asked = programs.data?.concat(free).find(({ id }) => id === (linked ?? lastUsed));
+  const program = asked ?? programs.data?.[0];
+  const isKnown = asked !== undefined;
+
+  useEffect(() => {
+    if (!linked || !isKnown) return;
+    void saveSettings({ tasbihProgram: linked });
+    setParams({ program: undefined });
+  }, [linked, isKnown, setParams]);
+
+  if (linked && program && !isKnown) return <BadLink reason={t('dhikr.tasbih.unknown')} />;
+
+  // On a phone the orb is in the footer, so that longer words never move it from under the thumb.
+  const counter = program && <BeadCounter key={program.id} program={program} />;
+  const panel = <Loaded query={programs}>{() => <ProgramPanel program={program!} />}</Loaded>;
+  return (
+    <Screen
+      title={t('worship.tools.tasbih.title')}
+      actions={<HapticsSwitch />}
+      footer={!isSideBySide && counter}
+    >
+      {isSideBySide ? (
+        <Row gap="xxl" align="flex-start">
+          <Card radius="hero" style={{ flex: 1 }}>
+            {panel}
+          </Card>
+          {counter}
+        </Row>
+      ) : (
+        panel
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { withQuery, type AppPath } from '../../features/links';
+import { PAGES, SURAHS } from '../../features/quran';
+import type { Activity } from '../../features/wird/wird';
+import { joinReads } from '../../hooks/joinReads';
+import { useLocale } from '../../hooks/useLocale';
+import { usePrograms } from '../../hooks/usePrograms';
+import { useAzkarSets, useDuas } from '../../hooks/useTexts';
+import { programSummary } from '../tasbih/programSummary';
+
+export type NamedActivity = Activity & {
+  title: string;
+  hint: string;
+  /** More words that a search finds it by. */
+  aliases?: string[];
+  path: AppPath;
+};
+
+/** Everything that a wird can hold, with its name and the screen where it is done. */
+export function useActivities() {
+  const { t, language } = useLocale();
+  const azkar = useAzkarSets();
+  const programs = usePrograms();
+  const duas = useDuas();
+
+  const activities = useMemo((): NamedActivity[] | undefined => {
+    if (!azkar.data || !programs.data || !duas.data) return undefined;
+    return [
+      ...azkar.data.map<NamedActivity>(({ id, title, items }) => ({
+        type: 'adhkar',
+        refId: id,
+        title: title[language],
+        hint: t('dhikr.azkar.size', { count: items.length }),
+        path: `/azkar/${id}`,
+      })),
+      ...SURAHS.map<NamedActivity>(({ number, name, meaning, verses }) => ({
+        type: 'surah',
+        refId: String(number),
+        title: t('dhikr.wird.surah', { name: name[language] }),
+        hint: t('dhikr.wird.verses', { count: verses }),
+        aliases: [name.en, name.ar, meaning, String(number)],
+        path: `/quran/page/${PAGES.of({ surah: number, ayah: 1 })}?verse=${number}:1&aside=1`,
+      })),
+      ...programs.data.map<NamedActivity>(program => ({
+        type: 'tasbih',
+        refId: program.id,
+        title: program.name,
+        hint: programSummary(t, program),
+        path: withQuery('/tasbih', { program: program.id }),
+      })),
+      ...duas.data.duas.map<NamedActivity>(dua => ({
+        type: 'dua',
+        refId: dua.id,
+        title: dua.title[language],
+        hint: t('dhikr.wird.kinds.dua'),
+        aliases: [dua.arabic, dua.english],
+        path: withQuery('/duas', { id: dua.id }),
+      })),
+    ];
+  }, [azkar.data, programs.data, duas.data, t, language]);
+
+  return joinReads([azkar, programs, duas], activities);
+}
