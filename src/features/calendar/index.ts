@@ -1,1 +1,4 @@
+export * from './fasting';
 export * from './hijri';
+export * from './months';
+export * from './occasions';

@@ -1,4 +1,55 @@
 import type { ArabicOf } from '../arabicOf';
 import type * as english from '../en/calendar';
 
-export const calendar: ArabicOf<typeof english.calendar> = {};
+const byCustom = 'تاريخ مشهور، وفي إحيائه خلاف بين العلماء';
+
+export const calendar: ArabicOf<typeof english.calendar> = {
+  title: 'التقويم',
+  monthsBy: 'عرض الأشهر بحسب',
+  reckonings: { hijri: 'هجري', gregorian: 'ميلادي' },
+  hijriYear: '{{year}} هـ',
+  legend: { occasion: 'مناسبة', whiteDay: 'من الأيام البيض' },
+  fasts: { mon: 'صيام الاثنين', thu: 'صيام الخميس', whiteDays: 'صيام الأيام البيض' },
+  next: 'المناسبة القادمة',
+  upcoming: 'مناسبات قادمة',
+  showAll: 'عرض السنة كلها',
+  showFewer: 'عرض أقل',
+  inDays_zero: 'اليوم',
+  inDays_one: 'غدًا',
+  inDays_two: 'بعد يومين',
+  inDays_few: 'بعد {{count}} أيام',
+  inDays_many: 'بعد {{count}} يومًا',
+  inDays_other: 'بعد {{count}} يوم',
+  eveOf: 'من مغرب {{day}}',
+  occasions: {
+    newYear: { title: 'رأس السنة الهجرية', about: 'أول أيام شهر الله المحرم' },
+    ashura: { title: 'عاشوراء', about: 'يُستحب صيامه مع اليوم الذي قبله' },
+    mawlid: { title: 'المولد النبوي', about: byCustom },
+    isra: { title: 'الإسراء والمعراج', about: byCustom },
+    midShaban: { title: 'النصف من شعبان', about: 'في إحياء ليلته خلاف بين العلماء' },
+    ramadan: { title: 'غرة رمضان', about: 'أول أيام الصيام' },
+    lastTenNights: { title: 'العشر الأواخر', about: 'فيها تُتحرّى ليلة القدر' },
+    eidAlFitr: { title: 'عيد الفطر', about: 'عيد تمام الصيام' },
+    tenDays: { title: 'عشر ذي الحجة', about: 'أيام للعمل الصالح والذكر' },
+    arafah: { title: 'يوم عرفة', about: 'يُستحب صيامه لغير الحاج' },
+    eidAlAdha: { title: 'عيد الأضحى', about: 'يوم النحر' },
+    tashriq: { title: 'أيام التشريق', about: 'ثلاثة أيام بعد العيد لا تُصام' },
+  },
+  offset: {
+    section: 'السنة الهجرية',
+    title: 'تعديل التاريخ الهجري',
+    none: 'بلا تعديل',
+    today: 'اليوم {{date}}',
+    note: 'التواريخ وفق تقويم أم القرى. إن اختلفت رؤية الهلال في بلدك فعدّل التاريخ، لتتبعه كل التواريخ الهجرية والتذكيرات في مؤنس.',
+  },
+  reminders: {
+    title: 'التذكير بالصيام',
+    mon: 'الاثنين',
+    thu: 'الخميس',
+    whiteDays: 'الأيام البيض',
+    whiteDaysHint: 'من {{first}} إلى {{last}} من كل شهر هجري',
+    time: 'وقته في اليوم السابق',
+    note: 'يصلك التذكير مساء اليوم السابق، إلا لأيام رمضان والعيدين والتشريق.',
+  },
+  ramadanTimetable: 'إمساكية رمضان',
+};

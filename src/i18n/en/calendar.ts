@@ -1,1 +1,55 @@
-export const calendar = {};
+const byCustom = 'A customary date; scholars differ on marking it';
+
+export const calendar = {
+  title: 'Calendar',
+  monthsBy: 'Show months by',
+  reckonings: { hijri: 'Hijri', gregorian: 'Gregorian' },
+  hijriYear: '{{year}} AH',
+  legend: { occasion: 'Event', whiteDay: 'White day' },
+  fasts: {
+    mon: 'Monday fast',
+    thu: 'Thursday fast',
+    whiteDays: 'White day fast',
+  },
+  next: 'Next event',
+  upcoming: 'Upcoming events',
+  showAll: 'Show the whole year',
+  showFewer: 'Show fewer',
+  inDays_one: 'Tomorrow',
+  inDays_other: 'In {{count}} days',
+  eveOf: 'From sunset on {{day}}',
+  occasions: {
+    newYear: { title: 'Hijri New Year', about: 'The first day of Muharram' },
+    ashura: { title: 'Ashura', about: 'A day of voluntary fasting, with the day before it' },
+    mawlid: { title: 'The Prophet’s birth', about: byCustom },
+    isra: { title: 'Isra and Mi’raj', about: byCustom },
+    midShaban: { title: 'Mid-Sha’ban', about: 'Scholars differ on marking its night' },
+    ramadan: { title: 'Ramadan begins', about: 'The first day of the fast' },
+    lastTenNights: { title: 'The last ten nights', about: 'Laylat al-Qadr is sought in them' },
+    eidAlFitr: { title: 'Eid al-Fitr', about: 'The feast that ends Ramadan' },
+    tenDays: { title: 'The ten days of Dhul Hijjah', about: 'Days for good deeds and remembrance' },
+    arafah: { title: 'Day of Arafah', about: 'A day of voluntary fasting for those not on Hajj' },
+    eidAlAdha: { title: 'Eid al-Adha', about: 'The feast of the sacrifice' },
+    tashriq: {
+      title: 'The days of Tashriq',
+      about: 'Three days after the Eid that are not fasted',
+    },
+  },
+  offset: {
+    section: 'The Hijri year',
+    title: 'Hijri offset',
+    none: 'None',
+    today: 'Today is {{date}}',
+    note: 'Dates follow the Umm al-Qura calendar. If the moon is sighted on another day where you live, the offset moves every Hijri date and reminder in Munis.',
+  },
+  reminders: {
+    title: 'Fasting reminders',
+    mon: 'Mondays',
+    thu: 'Thursdays',
+    whiteDays: 'White days',
+    whiteDaysHint: 'The {{first}}th to the {{last}}th of each Hijri month',
+    time: 'Time, the day before',
+    note: 'They come the evening before, and never for Ramadan, the two Eids or the days of Tashriq.',
+  },
+  ramadanTimetable: 'Ramadan timetable',
+};

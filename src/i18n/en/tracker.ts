@@ -1,1 +1,20 @@
-export const tracker = {};
+export const tracker = {
+  title: 'Prayer tracker',
+  outcomes: { on_time: 'On time', late: 'Late', missed: 'Missed' },
+  unset: 'Not logged',
+  notYet: 'Not yet',
+  excused: 'Excused',
+  state: '{{name}}: {{state}}',
+  howTo: 'Tap a prayer to mark it on time, again for late, then missed, then to clear it.',
+  excuse: { title: 'Excused day', hint: 'Leaves this day out of the counts' },
+  thisWeek: 'This week',
+  span: '{{first}} – {{last}}',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  days: 'Days of the week',
+  chooseDay: 'Go to a day',
+  counts: 'The week in numbers',
+  prayed: 'Prayed, of {{logged}} logged',
+  empty: 'Nothing is logged in this week. A prayer that is not logged never counts as missed.',
+  excusedDays: 'Excused: {{days}}',
+};

@@ -1,0 +1,101 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { Column } from '../../components/atoms/Flex';
+import { IconButton } from '../../components/atoms/IconButton';
+import { Grid } from '../../components/molecules/Grid';
+import { Loaded } from '../../components/molecules/Loaded';
+import { Pager } from '../../components/molecules/Pager';
+import { PlaceNeeded } from '../../components/molecules/PlaceNeeded';
+import { DaySheet } from '../../components/organisms/DaySheet';
+import { Screen } from '../../components/organisms/Screen';
+import type { Timetable } from '../../features/prayer';
+import { addDays, type Day } from '../../features/time';
+import { latestPrayerDay, weekStartOf } from '../../features/tracker';
+import { useClock, useToday } from '../../hooks/useClock';
+import { useLocale } from '../../hooks/useLocale';
+import { useRecords } from '../../hooks/useRecords';
+import { useTimetable } from '../../hooks/useTimetable';
+import { readWeekLog } from '../../services/database/prayerLog';
+import { TRACKER_TABLES } from '../../services/database/tables/tracker';
+import { useTheme } from '../../theme/useTheme';
+import { DayLog } from './DayLog';
+import { WeekCounts } from './WeekCounts';
+import { WeekStrip } from './WeekStrip';
+
+function Tracker({ timetable }: { timetable: Timetable }) {
+  const { t, format, firstWeekday } = useLocale();
+  const { isWide } = useTheme();
+  const today = useToday(timetable.zone);
+  const latest = useClock(now => latestPrayerDay(timetable, now));
+  const [picked, setPicked] = useState<Day>();
+  const [isPicking, setPicking] = useState(false);
+
+  const chosen = picked && picked > today ? today : (picked ?? latest);
+  const first = weekStartOf(chosen, firstWeekday);
+  const last = addDays(first, 6);
+  const isThisWeek = last >= today;
+  const week = useRecords(['prayerLog', first], TRACKER_TABLES, records =>
+    readWeekLog(records, first),
+  );
+
+  return (
+    <Screen
+      title={t('tracker.title')}
+      actions={
+        <IconButton
+          icon={CalendarDays}
+          label={t('tracker.chooseDay')}
+          onPress={() => setPicking(true)}
+        />
+      }
+    >
+      <Pager
+        title={t('tracker.span', {
+          first: format.day(first, 'short'),
+          last: format.day(last, 'short'),
+        })}
+        caption={isThisWeek ? t('tracker.thisWeek') : format.digits(last.slice(0, 4))}
+        previous={{
+          label: t('tracker.previousWeek'),
+          onPress: () => setPicked(addDays(chosen, -7)),
+        }}
+        next={{
+          label: t('tracker.nextWeek'),
+          disabled: isThisWeek,
+          onPress: () => setPicked(addDays(chosen, 7)),
+        }}
+      />
+      <Loaded query={week}>
+        {log => (
+          <Grid gap="xl">
+            <Column gap="xl">
+              <WeekStrip {...{ first, chosen, today, log }} onChoose={setPicked} />
+              {isWide && <WeekCounts log={log} />}
+            </Column>
+            <DayLog date={chosen} log={log} timetable={timetable} />
+            {!isWide && <WeekCounts log={log} />}
+          </Grid>
+        )}
+      </Loaded>
+      <DaySheet
+        open={isPicking}
+        onClose={() => setPicking(false)}
+        title={t('tracker.chooseDay')}
+        value={chosen}
+        max={today}
+        onChange={setPicked}
+      />
+    </Screen>
+  );
+}
+
+export function PrayerLogScreen() {
+  const { t } = useLocale();
+  const timetable = useTimetable();
+  if (timetable) return <Tracker timetable={timetable} />;
+  return (
+    <Screen title={t('tracker.title')}>
+      <PlaceNeeded />
+    </Screen>
+  );
+}

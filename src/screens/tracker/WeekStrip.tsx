@@ -1,0 +1,69 @@
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Card } from '../../components/atoms/Card';
+import { PRAYERS } from '../../features/prayer';
+import { addDays, weekdayOf, type Day } from '../../features/time';
+import { outcomeOf, type WeekLog } from '../../features/tracker';
+import { useLocale } from '../../hooks/useLocale';
+import { SPACE } from '../../theme/metrics';
+import { range } from '../../utils/numbers';
+import { OutcomeMark } from './OutcomeMark';
+
+type Props = { first: Day; chosen: Day; today: Day; log: WeekLog; onChoose: (day: Day) => void };
+
+/** The week at a glance: a column of five marks for each day, which chooses that day. */
+export function WeekStrip({ first, chosen, today, log, onChoose }: Props) {
+  const { t, format } = useLocale();
+
+  function spoken(date: Day) {
+    const name = format.day(date, 'weekday');
+    if (log.excused.includes(date))
+      return t('tracker.state', { name, state: t('tracker.excused') });
+    const states = PRAYERS.flatMap(prayer => {
+      const outcome = outcomeOf(log, { date, prayer });
+      return outcome ? `${t(`common.prayers.${prayer}`)} ${t(`tracker.outcomes.${outcome}`)}` : [];
+    });
+    return [name, ...states].join('. ');
+  }
+
+  return (
+    <Card role="radiogroup" label={t('tracker.days')} padding="sm" gap="none" style={styles.week}>
+      {range(0, 6)
+        .map(at => addDays(first, at))
+        .map(date => (
+          <Card
+            key={date}
+            role="radio"
+            aria-checked={date === chosen}
+            label={spoken(date)}
+            disabled={date > today}
+            onPress={() => onChoose(date)}
+            tone={date === chosen ? 'gold' : 'card'}
+            radius="field"
+            padding="none"
+            gap="xs"
+            style={styles.day}
+          >
+            <AppText variant="cell" ink="muted" numberOfLines={1}>
+              {format.weekday(weekdayOf(date), 'short')}
+            </AppText>
+            <AppText variant="cellFigure" ink="heading">
+              {format.digits(+date.slice(8))}
+            </AppText>
+            {PRAYERS.map(prayer => (
+              <OutcomeMark
+                key={prayer}
+                size={20}
+                state={log.excused.includes(date) ? 'excused' : outcomeOf(log, { date, prayer })}
+              />
+            ))}
+          </Card>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row' },
+  day: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: SPACE.sm, boxShadow: 'none' },
+});
