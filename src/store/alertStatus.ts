@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { Reach } from '../features/alerts/planAlerts';
 import type { Instant } from '../features/time';
 import type { Obstacle, Scheduler } from '../services/scheduler';
 import { createSignal } from '../utils/signal';
@@ -6,9 +7,10 @@ import { createSignal } from '../utils/signal';
 type AlertStatus = {
   /** Null until the system has answered. */
   obstacles: Obstacle[] | null;
-  /** The time of the last pending alert, and of the last before any had to be left out. */
-  reach: { until: Instant; completeUntil: Instant } | null;
+  reach: Reach | null;
   hasFailed: boolean;
+  /** When the test alert that the user asked for is due. */
+  testAt?: Instant;
 };
 
 export const useAlertStatus = create<AlertStatus>(() => ({

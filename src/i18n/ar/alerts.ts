@@ -21,13 +21,12 @@ export const alerts: ArabicOf<typeof english.alerts> = {
     minutes: 'عدد الدقائق قبل الصلاة',
     needsBell: 'فعّل تنبيه إحدى الصلوات ليصلك',
   },
-  remembrance: 'الذكر والصيام',
+  remembrance: 'الذكر والدعاء',
   daily: {
     morning: { switch: 'التذكير بأذكار الصباح', time: 'وقت تذكير الصباح' },
     evening: { switch: 'التذكير بأذكار المساء', time: 'وقت تذكير المساء' },
     dua: { switch: 'التذكير بدعاء اليوم', time: 'وقت التذكير بالدعاء' },
   },
-  on: 'مفعّل',
   listen: {
     title: 'الأصوات',
     full: 'الأذان',
@@ -41,7 +40,6 @@ export const alerts: ArabicOf<typeof english.alerts> = {
     missing: 'ليس في هذه النسخة تسجيل للأذان، فتُسمع النغمة بدلًا منه.',
   },
   status: {
-    overline: 'الحالة',
     ready: 'التنبيهات جاهزة',
     limited: 'التنبيهات تحتاج إلى مراجعة',
     blocked: 'لن تصلك التنبيهات',
@@ -91,7 +89,6 @@ export const alerts: ArabicOf<typeof english.alerts> = {
   salawat: {
     title: 'الصلاة على النبي',
     caption: 'تذكير بها على مدار يومك',
-    meaning: 'من الصيغة التي علّمها النبي صلى الله عليه وسلم أصحابه.',
     switch: 'التذكير بالصلاة على النبي',
     count: 'عدد التذكيرات في اليوم',
     start: 'من',

@@ -18,13 +18,12 @@ export const alerts = {
     minutes: 'Minutes before',
     needsBell: 'Turn on a prayer’s alert to get it',
   },
-  remembrance: 'Remembrance and fasting',
+  remembrance: 'Remembrance',
   daily: {
     morning: { switch: 'Morning azkar reminder', time: 'Morning reminder time' },
     evening: { switch: 'Evening azkar reminder', time: 'Evening reminder time' },
     dua: { switch: 'Daily du’a reminder', time: 'Du’a reminder time' },
   },
-  on: 'On',
   listen: {
     title: 'Sounds',
     full: 'The adhan',
@@ -38,7 +37,6 @@ export const alerts = {
     missing: 'This build has no adhan recording, so the tone is played in its place.',
   },
   status: {
-    overline: 'Status',
     ready: 'Alerts are set',
     limited: 'Alerts need attention',
     blocked: 'Alerts cannot fire',
@@ -91,7 +89,6 @@ export const alerts = {
   salawat: {
     title: 'Salawat',
     caption: 'Blessings on the Prophet through the day',
-    meaning: 'O Allah, send blessings upon Muhammad and upon the family of Muhammad.',
     switch: 'Salawat reminders',
     count: 'Reminders a day',
     start: 'From',
