@@ -54,6 +54,7 @@ runScript(async () => {
       await page.getByTestId('app').waitFor();
       await page.getByTestId('loading').first().waitFor({ state: 'hidden' });
       await page.waitForLoadState('networkidle');
+      await page.evaluate(() => document.fonts.ready);
       const file = `dist/screenshots/${path.slice(1).replace(/\W+/g, '-') || 'today'}.${look.name}.png`;
       await page.screenshot({ path: inProject(file), style: '#dev-panel { display: none }' });
       console.log(file);
