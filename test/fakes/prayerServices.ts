@@ -1,1 +1,3 @@
-export const prayerServices = () => ({});
+import { fixedTimesSource } from '../../dev/standIns/prayerTimes';
+
+export const prayerServices = () => ({ prayerTimes: fixedTimesSource(() => 'fixed times') });

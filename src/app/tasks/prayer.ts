@@ -1,6 +1,19 @@
+import { AppState } from 'react-native';
 import type { Services } from '../../services/services';
+import { questionOf, refineTimes } from '../../store/refinementStore';
+import { useSettings } from '../../store/settingsStore';
 import type { Unsubscribe } from '../../utils/signal';
 
-export function startPrayer(_services: Services): Unsubscribe {
-  return () => {};
+/** Refines the times on launch, on return to the foreground, and when their inputs change. */
+export function startPrayer(services: Services): Unsubscribe {
+  const refine = () => void refineTimes(services);
+  const foreground = AppState.addEventListener('change', state => state === 'active' && refine());
+  const stopWatching = useSettings.subscribe((settings, before) => {
+    if (questionOf(settings) !== questionOf(before)) refine();
+  });
+  refine();
+  return () => {
+    foreground.remove();
+    stopWatching();
+  };
 }

@@ -1,3 +1,4 @@
+import { westernDigits } from '../../utils/digits';
 import type { SixTimes } from './prayers';
 
 export const ASR_SCHOOLS = ['shafi', 'hanafi'] as const;
@@ -19,7 +20,14 @@ export type Method = {
   horizonDip?: (elevation: number) => number;
   /** Twilight is bounded by the Moonsighting Committee's seasonal curves. */
   isSeasonal?: boolean;
+  /** The sun's declination at 00:00 UTC serves for the whole day, as in a printed almanac. */
+  fixesDeclination?: boolean;
 };
+
+/** The depth of the sun's centre as its upper edge meets a sea-level horizon. */
+export const LEVEL_HORIZON = 50 / 60;
+
+const HIGHLANDS_FROM = 500;
 
 const angles = (fajrAngle: number, angle: number) => ({ fajrAngle, isha: { angle } });
 
@@ -37,7 +45,11 @@ const METHODS = {
   kuwait: angles(18, 17.5),
   qatar: { fajrAngle: 18, isha: { minutes: 90 } },
   singapore: { ...angles(20, 18), margins: { dhuhr: 1 }, rounding: 'up' },
-  diyanet: { ...angles(18, 17), margins: { sunrise: -7, dhuhr: 5, asr: 4, maghrib: 7 } },
+  diyanet: {
+    ...angles(18, 17),
+    margins: { sunrise: -7, dhuhr: 5, asr: 4, maghrib: 7 },
+    fixesDeclination: true,
+  },
   jakim: {
     ...angles(18, 18),
     margins: { fajr: 2, sunrise: -1, dhuhr: 3, asr: 2, maghrib: 2, isha: 2 },
@@ -46,11 +58,12 @@ const METHODS = {
     ...angles(20, 18),
     margins: { fajr: 2, sunrise: -2, dhuhr: 3, asr: 2, maghrib: 2, isha: 2 },
     rounding: 'safe',
-    horizonDip: dipOf(0.043),
+    // The sun sets at 1° below the horizon, and at 2° in the highlands.
+    horizonDip: elevation => (elevation < HIGHLANDS_FROM ? 1 : 2) - LEVEL_HORIZON,
   },
   morocco: {
     ...angles(19, 17),
-    margins: { sunrise: -3, dhuhr: 5, asr: 1, maghrib: 4 },
+    margins: { fajr: -0.5, sunrise: -3, dhuhr: 5, asr: 1, maghrib: 4 },
     horizonDip: dipOf(0.019),
   },
   jordan: { ...angles(18, 18), margins: { sunrise: -2, maghrib: 2 }, horizonDip: dipOf(0.032) },
@@ -72,6 +85,16 @@ export const METHOD_NAMES = [...Object.keys(METHODS), 'custom'] as MethodName[];
 export type CustomAngles = { fajr: number; isha: number };
 
 export const CUSTOM_ANGLE_RANGE = { min: 9, max: 22 };
+
+/** An angle as typed, such as 18,5 or ١٨٫٥°. Null unless it is a number in range. */
+export function parseAngle(typed: string): number | null {
+  const text = westernDigits(typed)
+    .replace(/[,،]/, '.')
+    .replace(/[°\p{Cf}]/gu, '')
+    .trim();
+  const angle = /^\d+\.?\d*$/.test(text) ? Number(text) : NaN;
+  return angle >= CUSTOM_ANGLE_RANGE.min && angle <= CUSTOM_ANGLE_RANGE.max ? angle : null;
+}
 
 export function methodOf(method: number, custom: CustomAngles): Method {
   const name = METHOD_NAMES[method];

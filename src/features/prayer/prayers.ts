@@ -22,3 +22,7 @@ export const sixTimes = <T>(valueOf: (name: TimeName, index: number) => T): SixT
 
 export const areInOrder = ({ fajr, sunrise, dhuhr, asr, maghrib, isha }: SixTimes): boolean =>
   fajr < sunrise && sunrise < dhuhr && dhuhr < asr && asr < maghrib && maghrib < isha;
+
+/** The days that the bundled zone rules cover. */
+export const FIRST_DAY = '2010-01-01';
+export const LAST_DAY = '2099-12-31';

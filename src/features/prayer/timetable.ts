@@ -1,11 +1,16 @@
-import type { Day, Zone } from '../time';
+import { addDays, instantAt, type Day, type Zone } from '../time';
 import { calculator, type Calculation, type Estimates } from './calculation';
-import type { SixTimes } from './prayers';
-
-export type TimesSource = 'device' | 'online' | 'mosque';
+import { holdsAt, mosqueMinutes, type MosqueTable } from './mosque/mosqueTable';
+import { withOffsets, type Offsets } from './offsets';
+import { PRAYERS, sixTimes, type SixTimes } from './prayers';
+import { refinedTimes, type OnlineDay } from './refinement';
 
 /** A day's six instants as the user sees them. An Isha after midnight stays with its own day. */
-export type DayTimes = SixTimes & { day: Day; source: TimesSource; estimates: Estimates };
+export type DayTimes = SixTimes & {
+  day: Day;
+  source: 'device' | 'online' | 'mosque';
+  estimates: Estimates;
+};
 
 export type Timetable = {
   /** The clock that the times are shown on, and whose days `on` takes. */
@@ -13,19 +18,48 @@ export type Timetable = {
   on: (day: Day) => DayTimes;
 };
 
-export function createTimetable({
-  calculation,
-  zone,
-}: {
+type Inputs = {
   calculation: Calculation;
   zone: Zone;
-}): Timetable {
+  offsets: Offsets;
+  mosque: MosqueTable | null;
+  online: OnlineDay[];
+};
+
+function remembered(timesOn: Timetable['on']): Timetable['on'] {
+  const known = new Map<Day, DayTimes>();
+  return day => known.get(day) ?? known.set(day, timesOn(day)).get(day)!;
+}
+
+/** The mosque's times where it gives them; else the calculation, refined and then offset. */
+export function createTimetable({ calculation, zone, offsets, mosque, online }: Inputs): Timetable {
   const calculate = calculator(calculation);
-  return {
-    zone,
-    on(day) {
-      const { times, estimates } = calculate(day);
-      return { ...times, day, source: 'device', estimates };
-    },
-  };
+  const localMosque = mosque && holdsAt(mosque, calculation) ? mosque : null;
+  const onlineDays = new Map(online.map(times => [times.date, times]));
+  const hasOffsets = PRAYERS.some(prayer => offsets[prayer] !== 0);
+
+  const sourced = remembered(day => {
+    const { times, estimates } = calculate(day);
+    const minutes = localMosque && mosqueMinutes(localMosque, day);
+    if (minutes) {
+      const given = sixTimes(name =>
+        minutes[name] >= 0 ? instantAt(day, minutes[name], zone) : times[name],
+      );
+      const sunrise = minutes.sunrise >= 0 ? undefined : estimates.sunrise;
+      return { ...given, day, source: 'mosque', estimates: sunrise ? { sunrise } : {} };
+    }
+    const offered = onlineDays.get(day);
+    const refined = offered && refinedTimes(times, offered);
+    return { ...(refined ?? times), day, source: refined ? 'online' : 'device', estimates };
+  });
+
+  function shown(day: Day): DayTimes {
+    const times = sourced(day);
+    // Online times go on even with no offset: a service may put Isha on the next Fajr's minute.
+    if (times.source === 'mosque' || (times.source === 'device' && !hasOffsets)) return times;
+    const lastIsha = sourced(addDays(day, -1)).isha;
+    const nextFajr = sourced(addDays(day, 1)).fajr;
+    return { ...times, ...withOffsets(times, offsets, { lastIsha, nextFajr }) };
+  }
+  return { zone, on: remembered(shown) };
 }

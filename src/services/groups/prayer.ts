@@ -1,1 +1,3 @@
-export type PrayerServices = object;
+import type { PrayerTimesSource } from '../prayerTimes/prayerTimesSource';
+
+export type PrayerServices = { prayerTimes: PrayerTimesSource };

@@ -1,0 +1,27 @@
+import { range } from '../../utils/numbers';
+import { dayOfHijri, hijriMonthLength, hijriOf, RAMADAN } from '../calendar/hijri';
+import { addDays, type Day, type Instant } from '../time';
+import type { Period } from './period';
+import type { Timetable } from './timetable';
+
+/** The days of the Ramadan that is under way, or else of the next. */
+export function comingRamadan(today: Day, hijriOffset: number): { year: number; days: Day[] } {
+  const now = hijriOf(today, hijriOffset);
+  const year = now.month > RAMADAN ? now.year + 1 : now.year;
+  const days = range(1, hijriMonthLength(year, RAMADAN)).map(day =>
+    dayOfHijri({ year, month: RAMADAN, day }, hijriOffset),
+  );
+  return { year, days };
+}
+
+export type Fast = { number: number; awaits: 'suhoor' | 'iftar'; suhoor: Instant; iftar: Instant };
+
+/** The Ramadan fast that is being kept or, from Maghrib on, the next morning's. */
+export function fastIn({ last }: Period, timetable: Timetable, hijriOffset: number): Fast | null {
+  const isNight = last.name === 'maghrib' || last.name === 'isha';
+  const day = isNight ? addDays(last.day, 1) : last.day;
+  const hijri = hijriOf(day, hijriOffset);
+  if (hijri.month !== RAMADAN) return null;
+  const { fajr, maghrib } = timetable.on(day);
+  return { number: hijri.day, awaits: isNight ? 'suhoor' : 'iftar', suhoor: fajr, iftar: maghrib };
+}
