@@ -4,10 +4,12 @@ import { ASR_SCHOOLS, METHOD_NAMES, methodOf, suggestedMethod } from '../../feat
 import { useLocale } from '../../hooks/useLocale';
 import { saveSettings, useSetting } from '../../store/settingsStore';
 import { ChoiceRow } from './ChoiceRow';
+import { CustomAnglesRow } from './CustomAnglesRow';
 
 /** The method and Asr school pickers, for a `RowGroup`. The country's usual method comes first. */
 export function MethodRows() {
   const { t } = useLocale();
+  const chosen = useSetting('method');
   const customAngles = useSetting('customAngles');
   const suggested = suggestedMethod(useSetting('place')?.country ?? null).method;
 
@@ -28,9 +30,10 @@ export function MethodRows() {
         icon={Calculator}
         label={t('prayer.method')}
         options={[methods[suggested]!, ...methods.filter(({ value }) => value !== suggested)]}
-        value={useSetting('method')}
+        value={chosen}
         onChange={method => saveSettings({ method })}
       />
+      {METHOD_NAMES[chosen] === 'custom' && <CustomAnglesRow />}
       <ChoiceRow
         testID="asr-school"
         icon={CloudSun}

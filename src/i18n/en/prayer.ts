@@ -1,3 +1,5 @@
+import { mosque, online } from './timeSources';
+
 export const prayer = {
   method: 'Calculation method',
   methods: {
@@ -35,4 +37,92 @@ export const prayer = {
     shafi: 'Earlier: a shadow grows by its object’s length. Also Maliki and Hanbali.',
     hanafi: 'Later: a shadow grows by twice its object’s length.',
   },
+  angles: 'Twilight angles',
+  anglesHint: 'How far the sun is below the horizon, in degrees.',
+  angleOf: '{{prayer}} angle',
+  badAngle: 'Enter an angle from {{min}} to {{max}}.',
+
+  title: 'Prayer times',
+  next: 'Next prayer',
+  nextEstimated: 'Next prayer, estimated',
+  beginsIn: 'Begins in',
+  current: 'Now {{prayer}}',
+  now: 'Now',
+  lastThird: 'Last third of the night',
+  estimated: 'Estimated',
+  afterMidnight: 'After midnight',
+  beforeMidnight: 'The evening before',
+  source: 'Source',
+  sources: { device: 'device', online: 'refined online', mosque: 'my mosque' },
+  inZone: 'Times are on the clock of {{zone}}, {{offset}}',
+  span: '{{first}} to {{last}}',
+  chooseDay: 'Choose a day',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  backToToday: 'Back to today',
+  badDay: 'Prayer times cover the years 2010 to 2099. A day is written like 2027-01-31.',
+  tracker: 'Prayer tracker',
+  trackerHint: 'Log each prayer',
+  alerts: 'Alerts',
+  sounds: 'Adhan and sounds',
+  estimate: {
+    title: 'Why some times are estimated',
+    angle:
+      'At this latitude twilight can last all night, so the angle rule limits it to a share of the night.',
+    seventh:
+      'At this latitude twilight can last all night, so it is taken as a seventh of the night.',
+    middle:
+      'Twilight lasts all night here, so Isha and Fajr lie either side of the night’s middle.',
+    nearestLatitude:
+      'The sun barely rises or sets here on this day, if at all, so these times are from the nearest latitude where it does.',
+    trueTime: '{{prayer}}: the true time is {{time}}.',
+    noTrueTime: '{{prayer}}: there is no true time on this day.',
+  },
+  calculation: {
+    title: 'Calculation',
+    more: 'Offsets and high latitudes',
+    authority: 'Method and school',
+    note: 'Where an authority publishes a timetable, its safety margins are already included.',
+  },
+  night: {
+    title: 'High-latitude rule',
+    needed:
+      'On some summer nights this method’s twilight never ends where you are. The rule sets the earliest Fajr and the latest Isha.',
+    notNeeded:
+      'None is needed: this method’s twilight ends every night where you are, so the true times always stand.',
+    ownRule: 'The Moonsighting Committee has a seasonal rule of its own.',
+    rules: { angle: 'Angle rule', seventh: 'Seventh of the night', middle: 'Middle of the night' },
+    hints: {
+      angle: 'A sixtieth of the night for each degree of the method’s angle.',
+      seventh: 'The latest Fajr and the earliest Isha.',
+      middle: 'Keeps the true times for as long as they exist.',
+    },
+  },
+  offsets: {
+    title: 'Personal offsets, in minutes',
+    label: '{{prayer}}, today at {{time}}',
+    note: 'Up to 60 minutes earlier or later, but never past the time before or after. A mosque’s timetable is not moved.',
+    reset: 'Clear the offsets',
+  },
+  ramadan: {
+    title: 'Ramadan timetable',
+    hint: 'Suhoor and iftar',
+    year: 'Ramadan {{year}}',
+    day: 'Day',
+    dayNumber: 'Ramadan, day {{number}}',
+    suhoor: 'Suhoor ends',
+    iftar: 'Iftar',
+    until: { suhoor: 'Suhoor ends in', iftar: 'Iftar in' },
+    bothTimes: 'Suhoor ends at {{suhoor}}, iftar is at {{iftar}}',
+    begins_one: 'Begins tomorrow',
+    begins_other: 'Begins in {{count}} days',
+    over: 'May Allah accept your fasting',
+    estimated:
+      '* Estimated by a high-latitude rule. Open the day in Prayer times for the reason and the true time.',
+    sighting:
+      'Dates follow the Umm al-Qura calendar. If the moon is sighted on another day where you are, move the Hijri date in the calendar.',
+    openCalendar: 'Open the calendar',
+  },
+  mosque,
+  online,
 };

@@ -1,1 +1,5 @@
-export const today = {};
+export const today = {
+  peace: 'Assalamu',
+  uponYou: 'alaikum',
+  changePlace: '{{place}}: change place',
+};

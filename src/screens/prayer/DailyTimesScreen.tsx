@@ -1,0 +1,104 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { Button } from '../../components/atoms/Button';
+import { Column } from '../../components/atoms/Flex';
+import { IconButton } from '../../components/atoms/IconButton';
+import { Grid } from '../../components/molecules/Grid';
+import { Pager } from '../../components/molecules/Pager';
+import { AlertsNotice } from '../../components/organisms/AlertsNotice';
+import { BadLink } from '../../components/organisms/BadLink';
+import { DaySheet } from '../../components/organisms/DaySheet';
+import { Screen } from '../../components/organisms/Screen';
+import { hijriOf } from '../../features/calendar';
+import { FIRST_DAY, LAST_DAY, lastThirdAfter, type Timetable } from '../../features/prayer';
+import { addDays, isDay, type Day } from '../../features/time';
+import { useToday } from '../../hooks/useClock';
+import { useLocale } from '../../hooks/useLocale';
+import { useParams, useSetParams } from '../../hooks/useParams';
+import { usePlaceName } from '../../hooks/usePlaceName';
+import { useSetting } from '../../store/settingsStore';
+import { DayTimesList } from './DayTimesList';
+import { EstimateNotice } from './EstimateNotice';
+import { NextPrayerHero } from './NextPrayerHero';
+import { PrayerTiles } from './PrayerTiles';
+import { TimeOfDayRow } from './TimeOfDayRow';
+import { TimesSettings } from './TimesSettings';
+import { WithTimetable } from './WithTimetable';
+
+function DailyTimes({ timetable }: { timetable: Timetable }) {
+  const { t, format } = useLocale();
+  const placeName = usePlaceName();
+  const hijriOffset = useSetting('hijriOffset');
+  const today = useToday(timetable.zone);
+  const { day = today } = useParams();
+  const setParams = useSetParams();
+  const [isPicking, setPicking] = useState(false);
+  if (!isDay(day) || day < FIRST_DAY || day > LAST_DAY)
+    return <BadLink reason={t('prayer.badDay')} />;
+
+  const show = (chosen: Day) => setParams({ day: chosen === today ? undefined : chosen });
+  const step = (label: string, by: number, limit: Day) => ({
+    label,
+    disabled: day === limit,
+    onPress: () => show(addDays(day, by)),
+  });
+
+  return (
+    <Screen
+      title={t('prayer.title')}
+      caption={placeName ?? undefined}
+      actions={
+        <IconButton
+          icon={CalendarDays}
+          label={t('prayer.chooseDay')}
+          onPress={() => setPicking(true)}
+        />
+      }
+    >
+      <Grid gap="xl">
+        <Column gap="lg">
+          <Pager
+            title={format.day(day, 'full')}
+            caption={format.hijri(hijriOf(day, hijriOffset))}
+            previous={step(t('prayer.previousDay'), -1, FIRST_DAY)}
+            next={step(t('prayer.nextDay'), 1, LAST_DAY)}
+          />
+          {day === today ? (
+            <NextPrayerHero timetable={timetable} />
+          ) : (
+            <Button
+              compact
+              kind="soft"
+              title={t('prayer.backToToday')}
+              onPress={() => show(today)}
+            />
+          )}
+          <DayTimesList timetable={timetable} day={day}>
+            <TimeOfDayRow
+              name="lastThird"
+              testID="last-third"
+              time={format.time(lastThirdAfter(timetable, day), timetable.zone)}
+            />
+          </DayTimesList>
+          <EstimateNotice timetable={timetable} day={day} />
+          <AlertsNotice />
+        </Column>
+        <Column gap="xl">
+          <PrayerTiles />
+          <TimesSettings />
+        </Column>
+      </Grid>
+      <DaySheet
+        open={isPicking}
+        onClose={() => setPicking(false)}
+        title={t('prayer.chooseDay')}
+        value={day}
+        onChange={show}
+      />
+    </Screen>
+  );
+}
+
+export function DailyTimesScreen() {
+  return <WithTimetable title={useLocale().t('prayer.title')} screen={DailyTimes} />;
+}

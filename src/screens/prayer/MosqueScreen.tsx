@@ -1,0 +1,73 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useMemo } from 'react';
+import { Button } from '../../components/atoms/Button';
+import { EmptyState } from '../../components/molecules/EmptyState';
+import { Grid } from '../../components/molecules/Grid';
+import { Notice } from '../../components/molecules/Notice';
+import { Screen } from '../../components/organisms/Screen';
+import { holdsAt, mosqueDays, siteOf } from '../../features/prayer/mosque/mosqueTable';
+import { useToday } from '../../hooks/useClock';
+import { useLocale } from '../../hooks/useLocale';
+import { saveSettings, useSetting } from '../../store/settingsStore';
+import { showToast } from '../../store/toastStore';
+import { MosqueDraft } from './MosqueDraft';
+import { MosquePreview } from './MosquePreview';
+import { MosqueSummary } from './MosqueSummary';
+import { useMosqueImport } from './useMosqueImport';
+import { WithTimetable, type Located } from './WithTimetable';
+
+function Mosque({ timetable, place }: Located) {
+  const { t } = useLocale();
+  const today = useToday(timetable.zone);
+  const table = useSetting('mosqueTable');
+  const days = useMemo(() => (table ? mosqueDays(table) : []), [table]);
+  const { draft, refusal, pick, discard } = useMosqueImport(today);
+  if (draft) return <MosqueDraft draft={draft} place={place} today={today} onDone={discard} />;
+
+  async function remove() {
+    if (!(await saveSettings({ mosqueTable: null }))) return;
+    showToast(t('prayer.mosque.removed'), () => void saveSettings({ mosqueTable: table }));
+  }
+
+  return (
+    <Screen title={t('prayer.mosque.title')} narrow={days.length === 0}>
+      {refusal && <Notice tone="danger" title={t('prayer.mosque.refused')} message={refusal} />}
+      {table && days.length > 0 ? (
+        <>
+          <MosqueSummary fileName={table.fileName} days={days} />
+          {!holdsAt(table, place) && (
+            <Notice
+              message={t('prayer.mosque.away')}
+              action={{
+                title: t('prayer.mosque.useHere'),
+                onPress: () => saveSettings({ mosqueTable: { ...table, site: siteOf(place) } }),
+              }}
+            />
+          )}
+          {days.at(-1)!.day < today && <Notice message={t('prayer.mosque.expired')} />}
+          <Grid>
+            <Button title={t('prayer.mosque.add')} onPress={pick} />
+            <Button kind="danger" title={t('prayer.mosque.remove')} onPress={remove} />
+          </Grid>
+          <MosquePreview key={days.length} days={days} today={today} />
+        </>
+      ) : (
+        <EmptyState
+          icon={FileSpreadsheet}
+          title={t('prayer.mosque.emptyTitle')}
+          message={t('prayer.mosque.emptyMessage')}
+          action={{ title: t('prayer.mosque.choose'), onPress: pick }}
+        />
+      )}
+      <Notice
+        tone="panel"
+        title={t('prayer.mosque.formatTitle')}
+        message={t('prayer.mosque.format')}
+      />
+    </Screen>
+  );
+}
+
+export function MosqueScreen() {
+  return <WithTimetable title={useLocale().t('prayer.mosque.title')} screen={Mosque} />;
+}

@@ -1,0 +1,30 @@
+import { Card } from '../../components/atoms/Card';
+import { Column } from '../../components/atoms/Flex';
+import { AlertsNotice } from '../../components/organisms/AlertsNotice';
+import { fastIn, type Timetable } from '../../features/prayer';
+import { useToday } from '../../hooks/useClock';
+import { usePeriod } from '../../hooks/usePeriod';
+import { openPath } from '../../store/navigator';
+import { useSetting } from '../../store/settingsStore';
+import { DayTimesList } from '../prayer/DayTimesList';
+import { FastCountdown } from '../prayer/FastCountdown';
+import { NextPrayerHero } from '../prayer/NextPrayerHero';
+
+const openTimes = () => openPath('/prayer');
+
+export function PrayersToday({ timetable }: { timetable: Timetable }) {
+  const today = useToday(timetable.zone);
+  const fast = fastIn(usePeriod(timetable), timetable, useSetting('hijriOffset'));
+  return (
+    <Column gap="lg">
+      <NextPrayerHero testID="next-prayer" timetable={timetable} onPress={openTimes} />
+      {fast && (
+        <Card testID="fast" tone="gold" padding="lg" onPress={() => openPath('/prayer/ramadan')}>
+          <FastCountdown fast={fast} zone={timetable.zone} />
+        </Card>
+      )}
+      <DayTimesList timetable={timetable} day={today} onPress={openTimes} />
+      <AlertsNotice />
+    </Column>
+  );
+}

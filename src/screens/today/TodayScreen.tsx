@@ -1,0 +1,26 @@
+import { Column } from '../../components/atoms/Flex';
+import { Grid } from '../../components/molecules/Grid';
+import { PlaceNeeded } from '../../components/molecules/PlaceNeeded';
+import { Screen } from '../../components/organisms/Screen';
+import { useLocale } from '../../hooks/useLocale';
+import { useTimetable } from '../../hooks/useTimetable';
+import { PrayerTiles } from '../prayer/PrayerTiles';
+import { BothDates } from './BothDates';
+import { Masthead } from './Masthead';
+import { PrayersToday } from './PrayersToday';
+
+export function TodayScreen() {
+  const { t } = useLocale();
+  const timetable = useTimetable();
+  return (
+    <Screen isTabRoot masthead={<Masthead />} title={t('today.peace')} accent={t('today.uponYou')}>
+      <BothDates />
+      <Grid gap="xl">
+        {timetable ? <PrayersToday timetable={timetable} /> : <PlaceNeeded />}
+        <Column gap="lg">
+          <PrayerTiles />
+        </Column>
+      </Grid>
+    </Screen>
+  );
+}
