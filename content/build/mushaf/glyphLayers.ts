@@ -18,7 +18,7 @@ const VOWELS = [
   252,
   290,
   291,
-  ...range(1555, 1562),
+  ...range(1551, 1562),
 ];
 
 /** The medallion's ring, the quarter sign and the sajdah sign. */

@@ -8,7 +8,7 @@ export async function createShapeTable(fontFile: Uint8Array) {
   const font = new harfBuzz.Font(new harfBuzz.Face(new harfBuzz.Blob(fontFile)));
   const buffer = new harfBuzz.Buffer();
   const pieces: Piece[] = [];
-  const inks: { left: number; right: number }[] = [];
+  const extents: { xBearing: number; width: number }[] = [];
   const shapes: string[] = [];
   const spellings: string[] = [];
   const pieceIds = new Map<string, number>();
@@ -30,30 +30,41 @@ export async function createShapeTable(fontFile: Uint8Array) {
     return found;
   }
 
+  /** A text's advance, widened where its ink would overhang too far. */
+  function boxOf(text: string) {
+    let [pen, left, right] = [0, 0, 0];
+    for (const [glyph, dx, , advance] of piecesOf(text)) {
+      const { xBearing, width } = (extents[glyph] ??= font.glyphExtents(glyph)!);
+      left = Math.min(left, pen + dx + xBearing + OVERHANG);
+      right = Math.max(right, pen + dx + xBearing + width - OVERHANG);
+      pen += advance;
+    }
+    return { width: Math.max(pen, right) - left, start: -left };
+  }
+
   function pieceId(piece: Piece): number {
     const key = piece.join();
-    if (!pieceIds.has(key)) {
-      const { xBearing, width } = font.glyphExtents(piece[0])!;
-      inks.push({ left: piece[1] + xBearing, right: piece[1] + xBearing + width });
-      pieceIds.set(key, pieces.push(piece) - 1);
-    }
+    if (!pieceIds.has(key)) pieceIds.set(key, pieces.push(piece) - 1);
     return pieceIds.get(key)!;
   }
 
   /** `drawn` is the spelling with any elongation. */
   function idOf(spelling: string, drawn = spelling): number {
-    if (shapeIds.has(drawn)) return shapeIds.get(drawn)!;
-    const ids = piecesOf(drawn).map(pieceId);
-    let [pen, left, right] = [0, 0, 0];
-    for (const id of ids) {
-      left = Math.min(left, pen + inks[id]!.left + OVERHANG);
-      right = Math.max(right, pen + inks[id]!.right - OVERHANG);
-      pen += pieces[id]![3];
+    if (!shapeIds.has(drawn)) {
+      const { width, start } = boxOf(drawn);
+      shapeIds.set(drawn, shapes.length);
+      shapes.push(packed([width, start, ...piecesOf(drawn).map(pieceId)]));
+      spellings.push(spelling);
     }
-    shapeIds.set(drawn, shapes.length);
-    spellings.push(spelling);
-    return shapes.push(packed([Math.max(pen, right) - left, -left, ...ids])) - 1;
+    return shapeIds.get(drawn)!;
   }
 
-  return { pieces, shapes, spellings, piecesOf, idOf };
+  return {
+    pieces,
+    shapes,
+    spellings,
+    piecesOf,
+    idOf,
+    widthOf: (text: string) => boxOf(text).width,
+  };
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   FLOW_PITCH,
@@ -9,6 +9,7 @@ import {
   type SetLine,
 } from '../../features/mushaf';
 import { verseIndex, type VerseRef } from '../../features/quran';
+import { useBox } from '../../hooks/useBox';
 import { useScript } from '../../hooks/useScript';
 import { useTheme } from '../../theme/useTheme';
 import { Directed } from '../atoms/Directed';
@@ -45,7 +46,8 @@ function FlowedVerse(props: Props & { script: Script; width: number; size: numbe
     [script, index, width, size, align, medallion, from, to],
   );
   const height = lines.length * (lines[0]?.height ?? 0);
-  const text = withVerseNumber(wordsIn(script, lines, index), verse.ayah);
+  const words = wordsIn(script, lines, index);
+  const text = medallion === false ? words : withVerseNumber(words, verse.ayah);
 
   return (
     <View style={{ height }}>
@@ -62,19 +64,14 @@ function FlowedVerse(props: Props & { script: Script; width: number; size: numbe
 export function QuranText({ size: chosen = 26, fixedSize, width: known, ...props }: Props) {
   const query = useScript();
   const { textScale } = useTheme();
-  const [measured, setMeasured] = useState(0);
-  const width = known ?? measured;
+  const box = useBox();
+  const width = known ?? box.width;
   const size = fixedSize ? chosen : chosen * textScale;
 
   return (
     <Directed
       language="en"
-      // A hidden screen measures as empty in a browser.
-      onLayout={
-        known
-          ? undefined
-          : ({ nativeEvent: { layout } }) => setMeasured(last => layout.width || last)
-      }
+      onLayout={known ? undefined : box.onLayout}
       style={{ width: known ?? '100%', minHeight: Math.round(size * FLOW_PITCH) }}
     >
       <Loaded query={query}>

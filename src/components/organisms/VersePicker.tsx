@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
 import { SURAHS, surahOf, type VerseRef } from '../../features/quran';
+import { findPlaces } from '../../features/search/places';
 import { useLocale } from '../../hooks/useLocale';
 import { listSearch } from '../../utils/text';
 import { Column } from '../atoms/Flex';
@@ -11,13 +12,18 @@ import { SearchField } from '../molecules/SearchField';
 import { ChoiceList } from './ChoiceRow';
 import { Sheet } from './Sheet';
 
-const findSurahs = listSearch(SURAHS, ({ number, name, meaning }) => [
-  String(number),
+const containing = listSearch(SURAHS, ({ number, name, meaning }) => [
+  `${number}`,
   name.ar,
   name.en,
-  name.en.replaceAll('-', ''),
   meaning,
 ]);
+
+/** The surahs that a query names, however it is spelled, and then those that contain it. */
+function findSurahs(query: string): number[] {
+  const named = findPlaces(query).places.flatMap(place => (place.kind === 'surah' ? [place] : []));
+  return [...new Set([...named, ...containing(query)].map(({ number }) => number))];
+}
 
 type SurahProps = {
   label: string;
@@ -29,7 +35,7 @@ type SurahProps = {
 function SurahChoices(choice: SurahProps) {
   const { t, format } = useLocale();
   const [query, setQuery] = useState('');
-  const options = findSurahs(query).map(({ number }) => ({
+  const options = findSurahs(query).map(number => ({
     value: number,
     label: t('reader.numberedSurah', { number, name: format.surah(number) }),
   }));

@@ -45,7 +45,7 @@ export const unpacked = (text: string): number[] =>
 /** Above this, `packed` would write halves of surrogate pairs. */
 export const MOST_PACKED = 0xd7ff - FIRST_CODE;
 
-export const shapeWidth = ({ shapes }: Pick<MushafPack, 'shapes'>, shape: number): number =>
+export const shapeWidth = ({ shapes }: MushafPack, shape: number): number =>
   shapes[shape]!.charCodeAt(0) - FIRST_CODE;
 
 export const QUARTER_SIGN = '۞';

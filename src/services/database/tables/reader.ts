@@ -1,3 +1,6 @@
-import type { Table } from '../table';
+import { bookmarkSchema } from '../../../features/reader/bookmark';
+import { defineTable, type Table } from '../table';
 
-export const READER_TABLES: Table[] = [];
+export const BOOKMARKS = defineTable('bookmarks', ['id'], bookmarkSchema);
+
+export const READER_TABLES: Table[] = [BOOKMARKS];

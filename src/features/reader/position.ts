@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+import { parseWhole } from '../../utils/digits';
+import type { AppPath } from '../links';
+import { isVerse, PAGES, verseKey, type VerseRef } from '../quran';
+import { wholeNumber } from '../values';
+
+const READING_MODES = ['mushaf', 'verse'] as const;
+
+export type ReadingMode = (typeof READING_MODES)[number];
+
+/** The fields of anything stored that points at a verse. */
+export const PLACE_FIELDS = {
+  surah: wholeNumber(1, 114),
+  ayah: wholeNumber(1, 286),
+  page: wholeNumber(1, 604),
+};
+
+export const placeOf = ({ surah, ayah }: VerseRef) => ({
+  surah,
+  ayah,
+  page: PAGES.of({ surah, ayah }),
+});
+
+export const readingPositionSchema = v.pipe(
+  v.object({ mode: v.picklist(READING_MODES), ...PLACE_FIELDS }),
+  v.check(position => isVerse(position)),
+);
+
+/** The verse that a link names, such as `2:282`, or null. */
+export function verseOfKey(key = ''): VerseRef | null {
+  const [surah, ayah, ...rest] = key.split(':').map(parseWhole);
+  return surah && ayah && rest.length === 0 && isVerse({ surah, ayah }) ? { surah, ayah } : null;
+}
+
+/** Opens a verse, marked. Reading `aside` leaves the reading position where it is. */
+export function versePath(mode: ReadingMode, verse: VerseRef, aside = false): AppPath {
+  return mode === 'mushaf'
+    ? `/quran/page/${PAGES.of(verse)}?verse=${verseKey(verse)}${aside ? '&aside=1' : ''}`
+    : `/quran/verse/${verse.surah}/${verse.ayah}${aside ? '?aside=1' : ''}`;
+}
+
+/** As `versePath`, but a page that is read from its top needs no mark. */
+export function resumePath(mode: ReadingMode, verse: VerseRef): AppPath {
+  const page = PAGES.of(verse);
+  const isPageTop = mode === 'mushaf' && verseKey(PAGES.range(page).from) === verseKey(verse);
+  return isPageTop ? `/quran/page/${page}` : versePath(mode, verse);
+}

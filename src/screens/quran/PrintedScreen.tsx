@@ -1,0 +1,149 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Directed } from '../../components/atoms/Directed';
+import { Row } from '../../components/atoms/Flex';
+import { IconButton } from '../../components/atoms/IconButton';
+import { BadLink } from '../../components/organisms/BadLink';
+import { PAGES, verseIndex, type VerseRef } from '../../features/quran';
+import { verseOfKey } from '../../features/reader/position';
+import { spreadsOf } from '../../features/reader/spreads';
+import { useBox } from '../../hooks/useBox';
+import { useLocale } from '../../hooks/useLocale';
+import { useParams, useSetParams } from '../../hooks/useParams';
+import { goBack } from '../../store/navigator';
+import { SPACE, WIDTH } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { parseWhole } from '../../utils/digits';
+import { clamp } from '../../utils/numbers';
+import { GoToPage } from './GoToPage';
+import { isTooLow, Leaf } from './Leaf';
+import { LeafPager } from './LeafPager';
+import { ReaderMenu } from './ReaderMenu';
+import { ReadingRoom } from './ReadingRoom';
+import { usePageKeys } from './usePageKeys';
+import { useReading } from './useReading';
+import { useVerseSheet } from './useVerseSheet';
+
+function OpenMushaf({ page, linked }: { page: number; linked: VerseRef | null }) {
+  const { t } = useLocale();
+  const { faintLine } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { width, height, onLayout } = useBox();
+  const { hold, held, sheet } = useVerseSheet();
+  const setParams = useSetParams();
+
+  const across = width >= WIDTH.wide && width > height && !isTooLow(width, height) ? 2 : 1;
+  const spreads = spreadsOf(across);
+  const spread = spreads.of(page);
+  const isInView = (verse: VerseRef) => spreads.of(PAGES.of(verse)) === spread;
+  const verse = linked && isInView(linked) ? linked : PAGES.range(page).from;
+  const marked = held ?? linked;
+
+  const goTo = (wanted: number) => setParams({ page: String(wanted), verse: undefined });
+  const turnTo = (wanted: number) => wanted !== spread && goTo(spreads.pages(wanted)[0]!);
+  const turnBy = (step: number) => turnTo(clamp(spread + step, 1, spreads.count));
+  const keys = usePageKeys(turnBy);
+  const { switchMode } = useReading({
+    mode: 'mushaf',
+    verse,
+    isInView,
+    bringIntoView: recited => isInView(recited) || goTo(PAGES.of(recited)),
+  });
+
+  const leaf = (number: number) => (
+    <Leaf
+      page={number}
+      width={width / across}
+      height={height}
+      marked={marked && PAGES.of(marked) === number ? verseIndex(marked) : undefined}
+      onHold={hold}
+    />
+  );
+
+  return (
+    <View {...keys} style={[styles.screen, { paddingTop: top }]}>
+      <Row gap="none" style={styles.bar}>
+        <Row grow>
+          <IconButton
+            icon={ChevronLeft}
+            mirrors
+            tone="soft"
+            label={t('common.back')}
+            onPress={goBack}
+          />
+        </Row>
+        <GoToPage page={page} onGo={goTo} />
+        <Row grow gap="none" justify="flex-end" style={styles.menu}>
+          <ReaderMenu mode="mushaf" verse={verse} onSwitchMode={switchMode} />
+        </Row>
+      </Row>
+      <View onLayout={onLayout} style={styles.pages}>
+        {width > 0 && (
+          <LeafPager count={spreads.count} current={spread} onTurn={turnTo} {...{ width, height }}>
+            {shown => {
+              const [right, left] = spreads.pages(shown);
+              return (
+                <View style={styles.spread}>
+                  {leaf(right!)}
+                  {left && <View style={[styles.spine, { backgroundColor: faintLine }]} />}
+                  {left && leaf(left)}
+                </View>
+              );
+            }}
+          </LeafPager>
+        )}
+        <Directed language="en" style={styles.corners}>
+          <IconButton
+            icon={ChevronLeft}
+            ink="muted"
+            label={t('reader.page.next')}
+            disabled={spread === spreads.count}
+            onPress={() => turnBy(1)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            ink="muted"
+            label={t('reader.page.previous')}
+            disabled={spread === 1}
+            onPress={() => turnBy(-1)}
+          />
+        </Directed>
+      </View>
+      {sheet}
+    </View>
+  );
+}
+
+/** The mushaf, page for page. `verse` marks a verse, and `aside=1` leaves Continue alone. */
+export function PrintedScreen() {
+  const { t } = useLocale();
+  const params = useParams();
+  const page = parseWhole(params.page ?? '') ?? 0;
+  if (!PAGES.has(page))
+    return <BadLink reason={t('reader.badPage', { first: 1, last: PAGES.count })} />;
+  return (
+    <ReadingRoom>
+      <OpenMushaf page={page} linked={verseOfKey(params.verse)} />
+    </ReadingRoom>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  bar: { paddingHorizontal: SPACE.sm, paddingTop: SPACE.sm },
+  menu: { minWidth: 88 },
+  pages: { flex: 1, overflow: 'hidden' },
+  spread: { flex: 1, flexDirection: 'row-reverse', justifyContent: 'center' },
+  spine: { width: 1, marginVertical: SPACE.xxl, marginHorizontal: SPACE.sm },
+  corners: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    paddingHorizontal: SPACE.sm,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,47 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent } from 'react';
+import type { VerseRef } from '../../features/quran';
+import { placeOf, versePath, type ReadingMode } from '../../features/reader/position';
+import { useParams } from '../../hooks/useParams';
+import { replacePath } from '../../store/navigator';
+import { useRecited } from '../../store/recitation';
+import { saveSettings } from '../../store/settingsStore';
+
+export type Following = {
+  isInView: (verse: VerseRef) => boolean;
+  bringIntoView: (verse: VerseRef, word: number | null) => void;
+};
+
+/** `verse` is where the reader is. */
+type Reading = Following & { mode: ReadingMode; verse: VerseRef };
+
+/**
+ * Keeps the reading position and follows the recitation, in either mode. It follows only while what
+ * was just recited is in view: whoever moves away is left there, and is followed again on return.
+ */
+export function useReading({ mode, verse, isInView, bringIntoView }: Reading) {
+  const isAside = useParams().aside === '1';
+  const isFocused = useIsFocused();
+  const { surah, ayah } = verse;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isAside) void saveSettings({ readingPosition: { mode, ...placeOf({ surah, ayah }) } });
+    }, [isAside, mode, surah, ayah]),
+  );
+
+  const follow = useEffectEvent((last: VerseRef | null) => {
+    const recited = useRecited.getState();
+    if (isFocused && last && recited.verse && isInView(last))
+      bringIntoView(recited.verse, recited.word);
+  });
+  useEffect(() => useRecited.subscribe((_, last) => follow(last.verse)), []);
+
+  return {
+    switchMode() {
+      const recited = useRecited.getState().verse;
+      const kept = recited && isInView(recited) ? recited : verse;
+      replacePath(versePath(mode === 'mushaf' ? 'verse' : 'mushaf', kept, isAside));
+    },
+  };
+}
