@@ -10,13 +10,14 @@ export function useRecords<T>(
   key: readonly unknown[],
   tables: Table<unknown>[],
   read: (records: RecordReader) => Promise<T>,
-  { keepPrevious = false } = {},
+  { keepPrevious = false, paused = false } = {},
 ): UseQueryResult<T> {
   const { database } = useServices();
   return useQuery({
     queryKey: ['records', ...key],
     queryFn: () => database.read(read),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    subscribed: !paused,
     meta: { tables: tables.map(table => table.name) },
   });
 }

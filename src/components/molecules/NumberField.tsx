@@ -8,7 +8,10 @@ import { Row } from '../atoms/Flex';
 import { IconButton } from '../atoms/IconButton';
 import { TextField, type TextFieldProps } from '../atoms/TextField';
 
-type Props = Pick<TextFieldProps, 'label' | 'hint' | 'hideLabel' | 'testID'> & {
+type Props = Pick<
+  TextFieldProps,
+  'label' | 'hint' | 'hideLabel' | 'testID' | 'onSubmitEditing' | 'autoFocus'
+> & {
   value: number | null;
   /** Gets null while what is typed is not a number in range. A setting simply ignores that. */
   onChange: (value: number | null) => void;

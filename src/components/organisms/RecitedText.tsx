@@ -3,15 +3,27 @@ import { FONTS } from '../../theme/fonts';
 import type { Ink } from '../../theme/palettes';
 import { AppText } from '../atoms/AppText';
 
-type Props = { text: Quotation; ink?: Ink; align?: 'start' | 'center'; numberOfLines?: number };
+type Props = {
+  text: Quotation;
+  variant?: 'scripture' | 'scriptureTitle';
+  ink?: Ink;
+  align?: 'start' | 'center';
+  numberOfLines?: number;
+};
 
 const HAFS = { fontFamily: FONTS.hafs };
 
 /** A text's Arabic. The Quran is always set in the Hafs font, which alone has all its marks. */
-export function RecitedText({ text, ink = 'heading', align = 'center', numberOfLines }: Props) {
+export function RecitedText({
+  text,
+  variant = 'scripture',
+  ink = 'heading',
+  align = 'center',
+  numberOfLines,
+}: Props) {
   return (
     <AppText
-      variant="scripture"
+      variant={variant}
       language="ar"
       ink={ink}
       align={align}
