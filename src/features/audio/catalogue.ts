@@ -49,10 +49,10 @@ const threeDigits = (number: number) => String(number).padStart(3, '0');
 export const addressOf = (pattern: string, surah: number, ayah = 1): string =>
   pattern.replace('{SSS}', threeDigits(surah)).replace('{AAA}', threeDigits(ayah));
 
-/** The favourites in the order that they were pinned, and then the others. */
-export function pinnedFirst(stations: readonly Station[], pinned: string[]): Station[] {
+/** The pinned items in the order that they were pinned, and then the others. */
+export function pinnedFirst<T extends { id: string }>(items: readonly T[], pinned: string[]): T[] {
   return [
-    ...pinned.flatMap(id => stations.filter(station => station.id === id)),
-    ...stations.filter(station => !pinned.includes(station.id)),
+    ...pinned.flatMap(id => items.filter(item => item.id === id)),
+    ...items.filter(item => !pinned.includes(item.id)),
   ];
 }

@@ -7,12 +7,22 @@ export const downloadId = (item: Downloadable): string =>
   'talk' in item ? `talk.${item.talk.id}` : `surah.${item.reciter.id}.${item.surah}`;
 
 /** Null for a download whose talk or reciter has left the catalogues. */
-export function downloadableOf(id: string, reciters: Reciter[], talks: Talk[]) {
+export function downloadableOf(
+  id: string,
+  reciters: Reciter[],
+  talks: Talk[],
+): Downloadable | null {
   const [kind, name, surah] = id.split('.');
   const talk = kind === 'talk' && talks.find(other => other.id === name);
   const reciter = kind === 'surah' && reciters.find(other => other.id === name);
   if (talk) return { talk };
   return reciter ? { reciter, surah: Number(surah) } : null;
+}
+
+/** By reciter or speaker, and then by number. */
+export function inListOrder(ids: string[]): string[] {
+  const keyed = ids.map(id => ({ id, key: id.replace(/\d+$/, number => number.padStart(3, '0')) }));
+  return keyed.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ id }) => id);
 }
 
 export const TALK_FILE = 'talk.mp3';

@@ -13,3 +13,9 @@ export type Playing =
 
 /** How far a talk moves on Back and Forward. */
 export const JUMP_SECONDS = 15;
+
+export type PlayedTime = { position: number; duration: number };
+
+/** A talk that was left in its last seconds starts again from the beginning. */
+export const isHeardThrough = ({ position, duration }: PlayedTime) =>
+  duration > 0 && duration - position <= Math.min(JUMP_SECONDS, duration / 20);

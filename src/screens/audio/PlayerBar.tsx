@@ -1,3 +1,8 @@
+import { useNowPlaying } from '../../store/nowPlaying';
+import { PlayingBar } from './PlayingBar';
+
+/** It stands under every screen, so the rest of the audio code runs only once something plays. */
 export function PlayerBar() {
-  return null;
+  const playing = useNowPlaying(now => now.playing);
+  return playing && <PlayingBar playing={playing} />;
 }

@@ -1,0 +1,35 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Radio from 'lucide-react-native/icons/radio';
+import { WHOLE_QURAN } from '../../features/audio/plan';
+import type { Recitation } from '../../features/audio/playing';
+import type { Locale } from '../../i18n/locale';
+
+export const KIND_ICONS = { recitation: BookOpen, talk: MicVocal, radio: Radio, adhan: BellRing };
+
+/** Beside Arabic digits a middle dot reads as a zero. */
+export const inOneLine = ({ isRtl }: Locale, parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(isRtl ? '، ' : ' · ');
+
+export function planSummary(locale: Locale, { plan, step }: Recitation): string {
+  const { t, format } = locale;
+  const { rounds, takes, range } = plan;
+  const { round, take } = step;
+  const counts = inOneLine(locale, [
+    takes > 1 && t('audio.repeat.take', { take, takes }),
+    rounds === Infinity
+      ? t('audio.repeat.endlessRound', { round })
+      : rounds > 1 && t('audio.repeat.round', { round, rounds }),
+  ]);
+  if (counts) return counts;
+  return range === WHOLE_QURAN
+    ? t('audio.repeat.off')
+    : t('audio.repeat.until', { verse: format.verse(range.to) });
+}
+
+export function sizeLabel({ t }: Locale, bytes: number): string {
+  if (bytes < 999_500) return t('audio.sizes.kB', { value: Math.round(bytes / 1e3) });
+  const [unit, tenth] = bytes < 999_950_000 ? (['MB', 1e5] as const) : (['GB', 1e8] as const);
+  return t(`audio.sizes.${unit}`, { value: Math.round(bytes / tenth) / 10 });
+}
