@@ -1,8 +1,6 @@
 export const audio = {
   title: 'Listen',
   surah: 'Surah {{name}}',
-  verses_one: '{{count}} verse',
-  verses_other: '{{count}} verses',
   shelves: { label: 'What to hear', quran: 'Quran', lecture: 'Lectures', ibtihal: 'Ibtihalat' },
   findTalk: 'Search titles and speakers',
   language: 'Language',
@@ -64,8 +62,6 @@ export const audio = {
   sleep: {
     label: 'Sleep timer',
     off: 'Off',
-    minutes_one: '{{count}} minute',
-    minutes_other: '{{count}} minutes',
     left: 'Stops in {{time}}',
     due: 'Stops at the end of this verse',
   },

@@ -42,7 +42,7 @@ export function RecitedSurahRow({ reciter, surah, namesReciter }: SurahProps) {
       hint={
         namesReciter
           ? reciterName(locale, reciter)
-          : t('audio.verses', { count: surahOf(surah).verses })
+          : t('reader.verses', { count: surahOf(surah).verses })
       }
       isHeld={playing =>
         playing.kind === 'recitation' &&

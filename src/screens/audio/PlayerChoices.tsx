@@ -55,7 +55,7 @@ function SleepRow() {
   );
   const options = SLEEP_MINUTES.map(count => ({
     value: count,
-    label: count ? t('audio.sleep.minutes', { count }) : t('audio.sleep.off'),
+    label: count ? t('dates.minutes', { count }) : t('audio.sleep.off'),
   }));
   const hint = (seconds: number) =>
     seconds > 0 ? t('audio.sleep.left', { time: format.duration(seconds) }) : t('audio.sleep.due');

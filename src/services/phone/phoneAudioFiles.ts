@@ -46,6 +46,8 @@ export function phoneAudioFiles(fs: FileLibrary, root: string): AudioFiles {
         toFile: at(path),
         connectionTimeout: 15_000,
         progressInterval: 250,
+        // On iOS this is the only sign of a dropped connection: the promise never settles.
+        resumable: () => reject(new Error('Interrupted')),
         begin({ contentLength, headers }) {
           const type = Object.entries(headers).find(([name]) => /^content-type$/i.test(name));
           Object.assign(reply, { type: type?.[1] ?? '', promisedBytes: contentLength });
@@ -53,7 +55,7 @@ export function phoneAudioFiles(fs: FileLibrary, root: string): AudioFiles {
         progress: ({ bytesWritten, contentLength }) =>
           contentLength > 0 && onProgress?.(bytesWritten / contentLength),
       });
-      // On iOS the promise of a stopped download may never settle.
+
       function cancel() {
         fs.stopDownload(jobId);
         reject(new Error('Cancelled'));

@@ -1,7 +1,7 @@
 import { createQueue, loadedOnce } from '../../utils/async';
 import { createSignal } from '../../utils/signal';
 import { speedOf, type AudioPlayer, type PlayerEvent, type Track } from '../audio/audioPlayer';
-import { optionsFor, registerRemote, setUp, type TrackLibrary } from './trackPlayerSetup';
+import { optionsFor, registerRemote, setUp, stateOf, type TrackLibrary } from './trackPlayerSetup';
 
 /** A track and its place in the native queue, by which events name it. */
 type Entry = { track: Track; index: number };
@@ -10,7 +10,7 @@ export function phonePlayer(
   library: TrackLibrary,
   localCopy: (url: string, signal: AbortSignal) => Promise<string>,
 ): AudioPlayer {
-  const { default: native, Event, State } = library;
+  const { default: native, Event } = library;
   const { emit, subscribe } = createSignal<PlayerEvent>();
   const inTurn = createQueue();
   const ready = loadedOnce(setUp);
@@ -37,14 +37,13 @@ export function phonePlayer(
     inTurn(async () => isWanted() && job(isWanted)).catch(() => isWanted() && end('error'));
   }
 
-  const add = ({ kind, title, artist }: Track, url: string) =>
-    native.add({
-      url,
-      title,
-      artist,
-      isLiveStream: kind === 'live',
-      pitchAlgorithm: library.PitchAlgorithm.Voice,
-    });
+  const described = ({ kind, title, artist }: Track, url: string) => ({
+    url,
+    title,
+    artist,
+    isLiveStream: kind === 'live',
+    pitchAlgorithm: library.PitchAlgorithm.Voice,
+  });
 
   function open(track: Track) {
     turn++;
@@ -52,9 +51,10 @@ export function phonePlayer(
     front = back = null;
     send(async isWanted => {
       await ready(library);
-      await native.reset();
+      await native.pause();
       await native.updateOptions(optionsFor(library, track));
-      await add(track, track.url);
+      // Not `reset`, which on Android waits 300 ms.
+      await native.setQueue([described(track, track.url)]);
       if (track.start > 0) await native.seekTo(track.start);
       await native.setRate(speedOf(track, speed));
       if (!isWanted()) return;
@@ -81,33 +81,24 @@ export function phonePlayer(
     send(async () => {
       if (signal.aborted || !front) return;
       back = { track, index: front.index + 1 };
-      await add(track, url);
+      await native.add(described(track, url));
     });
   }
 
-  function tell({ state }: { state: string }) {
-    if (!front) return;
-    if (state === State.Playing) emit({ type: 'state', state: 'playing' });
-    if (state === State.Paused) emit({ type: 'state', state: 'paused' });
-    if (state !== State.Buffering && state !== State.Loading) return;
-    // A paused player buffers too, after a seek.
+  /** Asks anew, since an event may be about an earlier file. */
+  const tellState = () =>
     send(async isWanted => {
-      const [wantsToPlay, now] = [await native.getPlayWhenReady(), await native.getPlaybackState()];
-      if (wantsToPlay && now.state === state && isWanted())
-        emit({ type: 'state', state: 'loading' });
+      const state = await stateOf(library);
+      if (state && front && isWanted()) emit({ type: 'state', state });
     });
-  }
 
   function resume() {
-    send(async () => {
-      await native.play();
-      const now = await native.getPlaybackState();
-      if (now.state !== State.Paused) tell(now);
-    });
+    send(() => native.play());
+    tellState();
   }
 
   registerRemote(library, emit);
-  native.addEventListener(Event.PlaybackState, tell);
+  native.addEventListener(Event.PlaybackState, tellState);
   native.addEventListener(Event.PlaybackError, () => front && end('error'));
   native.addEventListener(Event.PlaybackQueueEnded, ({ track }) => {
     if (track === front?.index) end('ended');

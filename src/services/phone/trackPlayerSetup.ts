@@ -1,6 +1,6 @@
 import type * as Library from 'react-native-track-player';
 import { JUMP_SECONDS } from '../../features/audio/playing';
-import { isRecited, type PlayerEvent, type Track } from '../audio/audioPlayer';
+import { isRecited, type PlayerEvent, type PlayerState, type Track } from '../audio/audioPlayer';
 
 export type TrackLibrary = Pick<
   typeof Library,
@@ -38,6 +38,18 @@ export async function setUp({ default: native }: TrackLibrary) {
   await native.setupPlayer({ autoHandleInterruptions: true }).catch((error: { code?: string }) => {
     if (error.code !== 'player_already_initialized') throw error;
   });
+}
+
+/** Null when the player holds nothing that could sound. A paused one buffers too, after a seek. */
+export async function stateOf({
+  default: native,
+  State,
+}: TrackLibrary): Promise<PlayerState | null> {
+  const { state } = await native.getPlaybackState();
+  if (state === State.Playing) return 'playing';
+  if (state === State.Paused) return 'paused';
+  if (state !== State.Buffering && state !== State.Loading) return null;
+  return (await native.getPlayWhenReady()) ? 'loading' : 'paused';
 }
 
 /** Always the whole object: the library resets whatever is left out. */
