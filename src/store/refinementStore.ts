@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { calculationOf } from '../features/prayer/calculationOf';
 import type { Settings } from '../features/settings';
-import { dayAt, displayZone } from '../features/time';
+import { addDays, dayAt, displayZone } from '../features/time';
 import { PATIENCE_MS } from '../services/prayerTimes/prayerTimesSource';
 import {
   readRefinedCache,
@@ -72,6 +72,10 @@ export async function refineTimes(
     }),
   ).catch(() => null);
   if (pending !== request) return;
-  if (days) await keep({ question, askedOn, days });
-  else useRefinement.setState({ status: 'offline' });
+  if (!days) return useRefinement.setState({ status: 'offline' });
+  // Yesterday's Isha may still be to come.
+  const yesterday = useRefinement
+    .getState()
+    .cache?.days.filter(({ date }) => date === addDays(askedOn, -1));
+  await keep({ question, askedOn, days: [...(yesterday ?? []), ...days] });
 }

@@ -1,9 +1,11 @@
 import { hijriOf, RAMADAN } from '../calendar/hijri';
 import { bundledZone, DAY_MS, dayNumber, MINUTE_MS, type Day, type Instant } from '../time';
-import { methodOf, type AsrSchool, type CustomAngles, type Method } from './methods';
-import { areInOrder, sixTimes, TIME_NAMES, type SixTimes, type TimeName } from './prayers';
+import { LEVEL_HORIZON, methodOf, type AsrSchool, type CustomAngles } from './methods';
+import { areInOrder, TIME_NAMES, type SixTimes } from './prayers';
+import { publisher } from './publishing';
 import type { NightRule } from './settings';
-import { declinationOn, HALF_DAY_MS, sunAlong, type SunDay } from './sun';
+import { declinationAt, HALF_DAY_MS } from './solarGeometry';
+import { polarSun, sunAlong, type SunDay } from './sun';
 import { boundedTimes, nightRuleAt, trueTimes } from './twilight';
 
 /** All that the calculated times depend on. */
@@ -19,7 +21,7 @@ export type Calculation = {
 };
 
 /** Which rule has moved a time, and when its sign truly appears, if it does. */
-export type Estimate = { rule: NightRule | 'nearestLatitude'; trueTime: Instant | null };
+type Estimate = { rule: NightRule | 'nearestLatitude'; trueTime: Instant | null };
 
 export type Estimates = Partial<SixTimes<Estimate>>;
 
@@ -29,11 +31,12 @@ const LATITUDE_STEP = 0.5;
 /** Degrees from the edge of polar day or night, which leave room for six distinct times. */
 const POLAR_CLEARANCE = 1.5;
 
-function published(time: number, name: TimeName, { margins, rounding }: Method): Instant {
-  const minutes = time / MINUTE_MS + (margins?.[name] ?? 0);
-  if (!rounding) return Math.round(minutes) * MINUTE_MS;
-  const isDown = rounding === 'safe' && name === 'sunrise';
-  return (isDown ? Math.floor(minutes) : Math.ceil(minutes)) * MINUTE_MS;
+function movedFrom(truly: SixTimes, times: SixTimes, rule: Estimate['rule']): CalculatedDay {
+  const estimates: Estimates = {};
+  TIME_NAMES.forEach(name => {
+    if (times[name] !== truly[name]) estimates[name] = { rule, trueTime: truly[name] || null };
+  });
+  return { times, estimates };
 }
 
 /** Gives the times of any day at one place. */
@@ -42,6 +45,7 @@ export function calculator(calculation: Calculation): (day: Day) => CalculatedDa
   const method = methodOf(calculation.method, calculation.customAngles);
   const zone = bundledZone(calculation.timezone);
   const sunAt = sunAlong(calculation, method);
+  const publish = publisher(method);
   const rule = nightRuleAt(lat, method, nightRule);
   // adhan applies the Moonsighting Committee's seventh itself, which hides the true twilight.
   const trueSunAt =
@@ -57,7 +61,7 @@ export function calculator(calculation: Calculation): (day: Day) => CalculatedDa
   function timesBy(sun: SunDay, isRamadan: boolean): SixTimes {
     const signs = trueTimes(sun, method, isRamadan);
     const exact = rule && !method.isSeasonal ? boundedTimes(signs, sun, method, rule) : signs;
-    const times = sixTimes(name => published(exact[name], name, method));
+    const times = publish(exact);
     // Each day keeps to its own side of solar midnight, so Isha precedes the next Fajr.
     const noon = Math.round(sun.noon / MINUTE_MS) * MINUTE_MS;
     times.fajr = Math.max(times.fajr, noon - HALF_DAY_MS + MINUTE_MS);
@@ -65,14 +69,16 @@ export function calculator(calculation: Calculation): (day: Day) => CalculatedDa
     return times;
   }
 
-  function atNearestLatitude(solarDay: number, trueAsr: number, isRamadan: boolean): SixTimes {
-    const edge = 90 - Math.abs(declinationOn(solarDay)) - POLAR_CLEARANCE;
-    const first = Math.min(edge, Math.abs(lat) - LATITUDE_STEP);
+  function atNearestLatitude(solarDay: number, edge: number, isRamadan: boolean): CalculatedDay {
+    const first = Math.min(edge - POLAR_CLEARANCE, Math.abs(lat) - LATITUDE_STEP);
     for (let degrees = first; degrees > 0; degrees -= LATITUDE_STEP) {
-      const times = timesBy(sunAt(Math.sign(lat) * degrees, solarDay), isRamadan);
-      const withTrueAsr = { ...times, asr: trueAsr };
-      if (areInOrder(withTrueAsr)) return withTrueAsr;
-      if (areInOrder(times)) return times;
+      const sun = sunAt(Math.sign(lat) * degrees, solarDay);
+      const times = timesBy(sun, isRamadan);
+      if (!areInOrder(times)) continue;
+      const truly = publish(trueTimes(polarSun(calculation, method, sun.noon), method, isRamadan));
+      // Shadows still lengthen under the midnight sun, and a borrowed Asr would be early.
+      if (truly.asr > times.dhuhr && truly.asr < times.maghrib) times.asr = truly.asr;
+      return movedFrom(truly, times, 'nearestLatitude');
     }
     throw new RangeError(`No prayer times at latitude ${lat}, longitude ${lng}`);
   }
@@ -81,22 +87,16 @@ export function calculator(calculation: Calculation): (day: Day) => CalculatedDa
     const solarDay = solarDayOf(day);
     // Umm al-Qura lengthens the interval on its own dates, whatever the user's Hijri offset.
     const isRamadan = 'inRamadan' in method.isha && hijriOf(day, 0).month === RAMADAN;
-    const sun = sunAt(lat, solarDay);
-    const here = timesBy(sun, isRamadan);
-    const movedBy = areInOrder(here) ? rule : 'nearestLatitude';
-    if (!movedBy) return { times: here, estimates: {} };
-
-    const signs = trueTimes(trueSunAt?.(lat, solarDay) ?? sun, method, isRamadan);
-    const truly = sixTimes(name => published(signs[name], name, method));
-    const castsNoShadow = Math.abs(lat - declinationOn(solarDay)) >= 90;
-    const isPolar = movedBy === 'nearestLatitude';
-    if (isPolar && castsNoShadow) truly.asr = NaN;
-    const times = isPolar ? atNearestLatitude(solarDay, truly.asr, isRamadan) : here;
-    const estimates: Estimates = {};
-    for (const name of TIME_NAMES) {
-      if (times[name] === truly[name]) continue;
-      estimates[name] = { rule: movedBy, trueTime: truly[name] || null };
+    const declination = declinationAt(solarDay * DAY_MS + HALF_DAY_MS * (1 - lng / 180));
+    const risesAndSets =
+      Math.abs(lat - declination) < 90 && Math.abs(lat + declination) < 90 - LEVEL_HORIZON;
+    const sun = risesAndSets && sunAt(lat, solarDay);
+    const times = sun && timesBy(sun, isRamadan);
+    if (!times || !areInOrder(times)) {
+      return atNearestLatitude(solarDay, 90 - Math.abs(declination), isRamadan);
     }
-    return { times, estimates };
+    if (!rule) return { times, estimates: {} };
+    const signs = trueTimes(trueSunAt?.(lat, solarDay) ?? sun, method, isRamadan);
+    return movedFrom(publish(signs), times, rule);
   };
 }

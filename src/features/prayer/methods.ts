@@ -96,6 +96,10 @@ export function parseAngle(typed: string): number | null {
   return angle >= CUSTOM_ANGLE_RANGE.min && angle <= CUSTOM_ANGLE_RANGE.max ? angle : null;
 }
 
+/** An interval has no angle, so Fajr's serves wherever a rule needs one. */
+export const ishaAngleOf = ({ isha, fajrAngle }: Method) =>
+  'angle' in isha ? isha.angle : fajrAngle;
+
 export function methodOf(method: number, custom: CustomAngles): Method {
   const name = METHOD_NAMES[method];
   if (!name) throw new RangeError(`Unknown calculation method: ${method}`);

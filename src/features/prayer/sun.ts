@@ -1,18 +1,16 @@
 import { CalculationParameters, Coordinates, PrayerTimes, Rounding } from 'adhan';
+import { toRadians } from '../../utils/angles';
 import { clamp } from '../../utils/numbers';
 import { DAY_MS } from '../time';
-import { LEVEL_HORIZON, type AsrSchool, type Method } from './methods';
+import { ishaAngleOf, LEVEL_HORIZON, type AsrSchool, type Method } from './methods';
+import { dailyArc, declinationAt, HALF_DAY_MS, heightForShadow } from './solarGeometry';
 
 type SunEvent = 'dawn' | 'sunrise' | 'noon' | 'asr' | 'sunset' | 'dusk' | 'nightfall';
 
 /** The unrounded instants of one solar day. What does not happen on that day is NaN. */
 export type SunDay = Record<SunEvent, number>;
 
-export const HALF_DAY_MS = DAY_MS / 2;
-export const AXIAL_TILT = 23.44;
-
-const RADIANS = Math.PI / 180;
-const DAYS_TO_2000 = 10_957;
+type Observer = { lat: number; lng: number; elevation: number; asrSchool: AsrSchool };
 
 /** adhan always bounds twilight by a share of the night. A whole night's share bounds nothing. */
 class UnboundedTwilight extends CalculationParameters {
@@ -23,21 +21,29 @@ class UnboundedTwilight extends CalculationParameters {
 
 const within = (time: number, from: number, to: number) => (time > from && time < to ? time : NaN);
 
-type Observer = { lng: number; elevation: number; asrSchool: AsrSchool };
+const dipFor = ({ elevation }: Observer, method: Method) => method.horizonDip?.(elevation) ?? 0;
 
-/** Gives the sun's course along one meridian, by latitude and by days since 1970. */
-export function sunAlong({ lng, elevation, asrSchool }: Observer, method: Method) {
-  const dip = method.horizonDip?.(elevation) ?? 0;
+/** When the sun would reach the same height, had its declination stood still since 00:00 UTC. */
+function byAlmanac(time: number, noon: number, lat: number, day: number): number {
+  const fromNoon = within(time - noon, -HALF_DAY_MS, HALF_DAY_MS);
+  const height = dailyArc(lat, declinationAt(time)).heightAt(fromNoon);
+  return noon + Math.sign(fromNoon) * dailyArc(lat, declinationAt(day * DAY_MS)).timeTo(height);
+}
+
+/** Gives the sun's course along the observer's meridian, by latitude and by days since 1970. */
+export function sunAlong(observer: Observer, method: Method) {
+  const dip = dipFor(observer, method);
   const parameters = new UnboundedTwilight(
     method.isSeasonal ? 'MoonsightingCommittee' : 'Other',
     method.fajrAngle,
-    'angle' in method.isha ? method.isha.angle : method.fajrAngle,
+    ishaAngleOf(method),
     0,
     method.maghribAngle ?? (dip && LEVEL_HORIZON + dip),
   );
-  parameters.madhab = asrSchool;
+  parameters.madhab = observer.asrSchool;
   parameters.rounding = Rounding.None;
-  const meridian = clamp(lng, -179.9999, 179.9999);
+  // On the date line itself, adhan may answer for the day on its other side.
+  const meridian = clamp(observer.lng, -179.9999, 179.9999);
 
   return (lat: number, day: number): SunDay => {
     const date = new Date(1970, 0, 1 + day, 12);
@@ -51,43 +57,36 @@ export function sunAlong({ lng, elevation, asrSchool }: Observer, method: Method
     const sunrise = within(timeOf(found.sunrise) - delay, noon - HALF_DAY_MS, noon);
     const sunset = within(timeOf(found.sunset) + delay, noon, noon + HALF_DAY_MS);
     return {
-      dawn: within(timeOf(found.fajr), noon - HALF_DAY_MS, sunrise || noon),
+      dawn: within(timeOf(found.fajr), noon - HALF_DAY_MS, sunrise),
       sunrise,
       noon,
-      asr: within(timeOf(found.asr), noon, noon + HALF_DAY_MS),
+      asr: within(timeOf(found.asr), noon, sunset),
       sunset,
       dusk: method.maghribAngle ? within(dusk, sunset, noon + HALF_DAY_MS) : sunset,
-      nightfall: within(timeOf(found.isha), sunset || noon, noon + HALF_DAY_MS),
+      nightfall: within(timeOf(found.isha), sunset, noon + HALF_DAY_MS),
     };
   };
 }
 
+/** What the sun truly does in polar day or night, where adhan's answers can be days out. */
+export function polarSun(observer: Observer, method: Method, noon: number): SunDay {
+  const { lat, asrSchool } = observer;
+  const declination = declinationAt(noon);
+  const { timeTo } = dailyArc(lat, declination);
+  const toSunset = timeTo(-LEVEL_HORIZON - dipFor(observer, method));
+  return {
+    dawn: noon - timeTo(-method.fajrAngle),
+    sunrise: noon - toSunset,
+    noon,
+    asr: noon + timeTo(heightForShadow(asrSchool === 'hanafi' ? 2 : 1, lat, declination)),
+    sunset: noon + toSunset,
+    dusk: noon + (method.maghribAngle ? timeTo(-method.maghribAngle) : toSunset),
+    nightfall: noon + timeTo(-ishaAngleOf(method)),
+  };
+}
+
 /** About how many whole minutes the method's lower horizon adds to sunset, in any season. */
-export function horizonDelay(
-  { lat, elevation }: { lat: number; elevation: number },
-  method: Method,
-) {
-  const minutesPerDegree = 4.3 / Math.cos(clamp(lat, -60, 60) * RADIANS);
-  return Math.round((method.horizonDip?.(elevation) ?? 0) * minutesPerDegree);
-}
-
-/** When the sun would reach the same height, had its declination stood still since 00:00 UTC. */
-function byAlmanac(time: number, noon: number, lat: number, day: number): number {
-  const hourAngle = ((time - noon) / HALF_DAY_MS) * Math.PI;
-  const place = lat * RADIANS;
-  const moving = declinationOn(time / DAY_MS - 0.5) * RADIANS;
-  const fixed = declinationOn(day - 0.5) * RADIANS;
-  const height =
-    Math.tan(place) * (Math.sin(moving) - Math.sin(fixed)) + Math.cos(moving) * Math.cos(hourAngle);
-  return (
-    noon + (Math.sign(hourAngle) * Math.acos(height / Math.cos(fixed)) * HALF_DAY_MS) / Math.PI
-  );
-}
-
-/** The sun's declination in degrees at 12:00 UTC, by days since 1970. */
-export function declinationOn(day: number): number {
-  const elapsed = day - DAYS_TO_2000;
-  const anomaly = (357.53 + 0.9856003 * elapsed) * RADIANS;
-  const longitude = (280.46 + 0.9856474 * elapsed + 1.915 * Math.sin(anomaly)) * RADIANS;
-  return Math.asin(Math.sin(AXIAL_TILT * RADIANS) * Math.sin(longitude)) / RADIANS;
+export function horizonDelay(observer: Observer, method: Method): number {
+  const minutesPerDegree = 4.3 / Math.cos(toRadians(clamp(observer.lat, -60, 60)));
+  return Math.round(dipFor(observer, method) * minutesPerDegree);
 }

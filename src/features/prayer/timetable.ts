@@ -50,7 +50,9 @@ export function createTimetable({ calculation, zone, offsets, mosque, online }: 
     }
     const offered = onlineDays.get(day);
     const refined = offered && refinedTimes(times, offered);
-    return { ...(refined ?? times), day, source: refined ? 'online' : 'device', estimates };
+    const source = refined ? 'online' : 'device';
+    const { fajr, sunrise, dhuhr, asr, maghrib, isha } = refined ?? times;
+    return { fajr, sunrise, dhuhr, asr, maghrib, isha, day, source, estimates };
   });
 
   function shown(day: Day): DayTimes {

@@ -1,12 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '../time';
-import type { Method } from './methods';
+import { ishaAngleOf, type Method } from './methods';
 import type { SixTimes } from './prayers';
 import type { NightRule } from './settings';
-import { AXIAL_TILT, type SunDay } from './sun';
+import { AXIAL_TILT } from './solarGeometry';
+import type { SunDay } from './sun';
 
 const MOONSIGHTING_SEVENTH_FROM = 55;
-
-const ishaAngleOf = ({ isha, fajrAngle }: Method) => ('angle' in isha ? isha.angle : fajrAngle);
 
 /** The rule that bounds Fajr and Isha at a latitude: none where twilight ends on every night. */
 export function nightRuleAt(lat: number, method: Method, chosen: NightRule): NightRule | null {
@@ -47,8 +46,10 @@ export function boundedTimes(
   const isha = times.isha <= latest ? times.isha : latest;
   const duskShare = (method.maghribAngle ?? 0) / ishaAngle;
   return {
-    ...times,
     fajr: times.fajr >= earliest ? times.fajr : earliest,
+    sunrise,
+    dhuhr: times.dhuhr,
+    asr: times.asr,
     maghrib:
       times.maghrib < isha - 2 * MINUTE_MS ? times.maghrib : sunset + (isha - sunset) * duskShare,
     isha,

@@ -63,7 +63,6 @@ export const prayer: ArabicOf<typeof english.prayer> = {
   nextDay: 'اليوم التالي',
   backToToday: 'العودة إلى اليوم',
   badDay: 'المواقيت متاحة من سنة 2010 إلى 2099، ويُكتب التاريخ بالسنة ثم الشهر ثم اليوم.',
-  tracker: 'سجل الصلوات',
   trackerHint: 'سجّل كل صلاة',
   alerts: 'التنبيهات',
   sounds: 'الأذان والأصوات',

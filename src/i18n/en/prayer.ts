@@ -61,7 +61,6 @@ export const prayer = {
   nextDay: 'Next day',
   backToToday: 'Back to today',
   badDay: 'Prayer times cover the years 2010 to 2099. A day is written like 2027-01-31.',
-  tracker: 'Prayer tracker',
   trackerHint: 'Log each prayer',
   alerts: 'Alerts',
   sounds: 'Adhan and sounds',

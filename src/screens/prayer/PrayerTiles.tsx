@@ -11,7 +11,7 @@ export function PrayerTiles() {
     <Grid phone={2}>
       <Tile
         icon={ListChecks}
-        title={t('prayer.tracker')}
+        title={t('tracker.title')}
         hint={t('prayer.trackerHint')}
         onPress={() => openPath('/prayer/tracker')}
       />

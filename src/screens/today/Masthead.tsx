@@ -6,14 +6,17 @@ import { Mark } from '../../components/atoms/Mark';
 import { useLocale } from '../../hooks/useLocale';
 import { usePlaceName } from '../../hooks/usePlaceName';
 import { openPath } from '../../store/navigator';
+import { useTheme } from '../../theme/useTheme';
 
 export function Masthead() {
   const { t } = useLocale();
+  // A wide screen's side rail already bears the mark.
+  const { isWide } = useTheme();
   const place = usePlaceName();
   return (
     <Row justify="space-between" gap="sm" wrap>
       <Row gap="xs">
-        <Mark size={36} />
+        {!isWide && <Mark size={36} />}
         <AppText variant="section" ink="heading">
           {t('common.appName')}
         </AppText>

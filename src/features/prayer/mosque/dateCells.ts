@@ -72,21 +72,15 @@ const runLength = (days: (Day | null)[]) =>
   days.filter((day, at) => day && days[at - 1] && Math.abs(daysBetween(days[at - 1]!, day)) === 1)
     .length;
 
-/** 01/02 is read the way that makes the rows follow each other, and refused if neither does. */
-function settledDays(cells: Dated[], year: number): Day[] {
+/** 01/02 is read the way that makes the rows follow each other. In a tie, `rivals` differ. */
+function likelierDays(cells: Dated[], year: number) {
   const dayFirst = daysIn(cells, 'D M', year);
   const hasOrder = cells.some(({ words }) => /^nn/.test(words.map(shapeOf).join('')));
   const monthFirst = hasOrder ? daysIn(cells, 'M D', year) : dayFirst;
   const lead =
     runLength(dayFirst) - runLength(monthFirst) || validCount(dayFirst) - validCount(monthFirst);
   const days = lead < 0 ? monthFirst : dayFirst;
-  return cells.map(({ row, value, words, title }, at) => {
-    const day = days[at];
-    const lacksMonth = /^\d\d?$/.test(words.join(' ')) && !title.some(isMonthWord);
-    if (!day) throw new FileFault(lacksMonth ? 'noMonth' : 'badDate', { row, value });
-    if (lead === 0 && day !== monthFirst[at]) throw new FileFault('ambiguousDate', { row, value });
-    return day;
-  });
+  return { days, rivals: lead === 0 ? monthFirst : days };
 }
 
 /** Each row's day. A file that names no year is given the one in which it next ends. */
@@ -94,11 +88,17 @@ export function readDateCells(given: DateCell[], today: Day) {
   const cells = given.map(cell => ({ ...cell, words: dateWords(cell.value) }));
   const isYearAssumed = !yearIn(cells[0]!.title) && !isWholeDate(cells[0]!.value);
   const thisYear = Number(today.slice(0, 4));
-  const days = settledDays(cells, thisYear);
-  const last = days.at(-1)!;
-  const shift = thisYear - Number(last.slice(0, 4)) + (last.slice(5) < today.slice(5) ? 1 : 0);
-  return {
-    days: isYearAssumed && shift ? settledDays(cells, thisYear + shift) : days,
-    isYearAssumed,
-  };
+  const reachesToday = (year: number) =>
+    likelierDays(cells, year).days.some(day => day && day >= today);
+  const year = isYearAssumed ? [thisYear - 1, thisYear].find(reachesToday) : thisYear;
+  const { days, rivals } = likelierDays(cells, year ?? thisYear + 1);
+
+  const checked = cells.map(({ row, value, words, title }, at) => {
+    const day = days[at];
+    const lacksMonth = /^\d\d?$/.test(words.join(' ')) && !title.some(isMonthWord);
+    if (!day) throw new FileFault(lacksMonth ? 'noMonth' : 'badDate', { row, value });
+    if (day !== rivals[at]) throw new FileFault('ambiguousDate', { row, value });
+    return day;
+  });
+  return { days: checked, isYearAssumed };
 }

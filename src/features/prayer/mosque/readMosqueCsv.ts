@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { folded } from '../../../utils/text';
 import { addDays, type Day } from '../../time';
 import type { AsrSchool } from '../methods';
 import { PRAYERS, sixTimes, TIME_NAMES } from '../prayers';
@@ -57,6 +58,15 @@ function dateReader(headings: string[], samples: string[][]): (cells: string[]) 
       .trim();
 }
 
+/** Tells a day's row, however faulty, from a title, a footnote or a repeated header. */
+function isMeantAsDay(cells: string[], date: string): boolean {
+  const words = dateWords(date);
+  const isBareDate = words.length === folded(date).split(' ').length;
+  if (isBareDate && words.some(word => word.length <= 2)) return true;
+  const times = cells.filter(cell => readingsOf(cell).length > 0).length;
+  return times >= PRAYERS.length - 1 || (cells.filter(Boolean).length > 1 && isWholeDate(date));
+}
+
 type Context = { fileName: string; today: Day; asrSchool: AsrSchool };
 
 function entriesOf(rows: string[][], { fileName, asrSchool }: Context) {
@@ -66,8 +76,6 @@ function entriesOf(rows: string[][], { fileName, asrSchool }: Context) {
   const missing = PRAYERS.find(prayer => columns[prayer] < 0);
   if (missing) throw new FileFault('noColumn', { name: missing });
 
-  const hasTimes = (cells: string[]) =>
-    cells.filter(cell => readingsOf(cell).length > 0).length >= 4;
   const samples = rows
     .slice(headerAt + 1, headerAt + ROWS_SEARCHED)
     .filter(cells => cells.filter(Boolean).length > 1);
@@ -77,11 +85,7 @@ function entriesOf(rows: string[][], { fileName, asrSchool }: Context) {
   let title = dateWords(fileName);
   return rows.flatMap((cells, at) => {
     const value = dateIn(cells);
-    const isDated = () =>
-      cells.filter(Boolean).length > 1
-        ? /\d/.test(dateWords(value).join()) && !isHeader(cells)
-        : !/\p{L}/u.test(value) && isWholeDate(value);
-    if (at > headerAt && (hasTimes(cells) || isDated())) {
+    if (at > headerAt && isMeantAsDay(cells, value)) {
       return [{ row: at + 1, value, title, clocks: sixTimes(name => cells[columns[name]] ?? '') }];
     }
     const words = dateWords(cells.join(' ')).filter(word => word.length > 2);
