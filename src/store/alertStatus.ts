@@ -8,6 +8,7 @@ type AlertStatus = {
   /** Null until the system has answered. */
   obstacles: Obstacle[] | null;
   reach: Reach | null;
+  isRefreshing: boolean;
   hasFailed: boolean;
   /** When the test alert that the user asked for is due. */
   testAt?: Instant;
@@ -16,6 +17,7 @@ type AlertStatus = {
 export const useAlertStatus = create<AlertStatus>(() => ({
   obstacles: null,
   reach: null,
+  isRefreshing: false,
   hasFailed: false,
 }));
 

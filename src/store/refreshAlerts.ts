@@ -44,14 +44,15 @@ async function schedulePlan(services: Services): Promise<Reach | null> {
 }
 
 async function refresh(services: Services) {
+  useAlertStatus.setState({ isRefreshing: true });
   try {
     const obstacles = await services.scheduler.obstacles();
     let reach = null;
     if (isPermitted(obstacles)) reach = await schedulePlan(services);
     else await services.scheduler.cancelAll();
-    useAlertStatus.setState({ obstacles, reach, hasFailed: false });
+    useAlertStatus.setState({ obstacles, reach, hasFailed: false, isRefreshing: false });
   } catch {
-    useAlertStatus.setState({ reach: null, hasFailed: true });
+    useAlertStatus.setState({ reach: null, hasFailed: true, isRefreshing: false });
   }
 }
 

@@ -57,6 +57,13 @@ test('alerts are refused, then allowed, chosen, delivered and opened', async ({ 
     .poll(() => page.evaluate(() => munisDev.alerts.delivered).then(titlesOf))
     .toEqual(['Test alert']);
 
+  await reach(app, page, 'Time for Maghrib');
+  const playing = () => page.evaluate(() => munisDev.player.now.track?.title);
+  const isRecorded = await page.evaluate(() => munisDev.app.services.content.has('adhan_full.mp3'));
+  await expect.poll(playing).toBe(isRecorded ? 'Time for Maghrib' : undefined);
+  await page.evaluate(() => munisDev.alerts.dismiss());
+  await expect.poll(playing).toBeUndefined();
+
   await page.getByRole('switch', { name: 'Evening azkar reminder' }).click();
   await reach(app, page, 'Evening azkar');
   await page.evaluate(() => munisDev.alerts.tap());

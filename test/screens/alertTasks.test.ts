@@ -137,7 +137,7 @@ test.each([
   ['dua', '/duas?daily=1'],
   ['fasting', '/calendar'],
   ['salawat', '/salawat'],
-])('a %s alert tapped before the app is on screen opens %s', async (kind, path) => {
+])('the %s alert tapped before the app is on screen opens %s', async (kind, path) => {
   const services = await installed();
   const open = jest.fn();
   bindNavigator(null);

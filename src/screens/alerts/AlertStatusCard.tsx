@@ -23,11 +23,13 @@ export function AlertStatusCard() {
   const { t, format } = useLocale();
   const services = useServices();
   const { clock, scheduler } = services;
-  const { obstacles, reach, hasFailed } = useAlertStatus();
+  const { obstacles, reach, hasFailed, isRefreshing } = useAlertStatus();
   const isWanted = useSettings(wantsAlerts);
   if (!obstacles) return !hasFailed && <LoadingBars />;
 
-  const state = !isWanted ? 'none' : !reach ? 'blocked' : obstacles.length ? 'limited' : 'ready';
+  const withSome = obstacles.length > 0 ? 'limited' : 'ready';
+  const withNone = isRefreshing && isPermitted(obstacles) ? 'busy' : 'blocked';
+  const state = !isWanted ? 'none' : reach ? withSome : withNone;
   const moment = (at: Instant) => ({
     day: format.day(dayAt(at, clock.zone()), 'weekday'),
     time: format.time(at, clock.zone()),
@@ -52,7 +54,7 @@ export function AlertStatusCard() {
       <AppText variant="section" role="heading" aria-level={2}>
         {t(`alerts.status.${state}`)}
       </AppText>
-      {isWanted && (
+      {isWanted && state !== 'busy' && (
         <AppText variant="strong" ink="accent">
           {reach ? t('alerts.status.until', moment(reach.until)) : t('alerts.status.nothing')}
         </AppText>

@@ -1,4 +1,4 @@
-import Circle from 'lucide-react-native/icons/circle';
+import Moon from 'lucide-react-native/icons/moon';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
@@ -10,13 +10,12 @@ import { useLocale } from '../../hooks/useLocale';
 import { SPACE } from '../../theme/metrics';
 import { useSurface } from '../../theme/useTheme';
 
-const SIGN_SIZE = 10;
+const SIGN_SIZE = 11;
+const FLAT = { paddingVertical: SPACE.xs / 2, boxShadow: 'none' };
 
 export function DaySign({ of }: { of: 'occasion' | 'whiteDay' }) {
   const isOccasion = of === 'occasion';
-  return (
-    <Icon icon={isOccasion ? Star : Circle} filled={isOccasion} ink="accent" size={SIGN_SIZE} />
-  );
+  return <Icon icon={isOccasion ? Star : Moon} filled={isOccasion} ink="accent" size={SIGN_SIZE} />;
 }
 
 type Props = {
@@ -52,10 +51,10 @@ export function DayCell({ day, offset, reckoning, isToday, isChosen, onChoose }:
       label={spoken.filter(Boolean).join('. ')}
       onPress={() => onChoose(day)}
       tone={isToday ? 'bright' : 'card'}
-      radius="pill"
+      radius="field"
       padding="none"
       gap="none"
-      style={[styles.cell, { borderColor: isChosen ? heading : 'transparent' }]}
+      style={[styles.cell, FLAT, { borderColor: isChosen ? heading : 'transparent' }]}
     >
       <AppText variant="cellFigure" ink="heading">
         {main}
@@ -72,6 +71,6 @@ export function DayCell({ day, offset, reckoning, isToday, isChosen, onChoose }:
 }
 
 const styles = StyleSheet.create({
-  cell: { minWidth: 0, alignItems: 'center', paddingTop: SPACE.xs, borderWidth: 2 },
+  cell: { minWidth: 0, alignItems: 'center', borderWidth: 2 },
   signs: { flexDirection: 'row', height: SIGN_SIZE },
 });

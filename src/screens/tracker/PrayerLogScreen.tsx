@@ -34,8 +34,11 @@ function Tracker({ timetable }: { timetable: Timetable }) {
   const first = weekStartOf(chosen, firstWeekday);
   const last = addDays(first, 6);
   const isThisWeek = last >= today;
-  const week = useRecords(['prayerLog', first], TRACKER_TABLES, records =>
-    readWeekLog(records, first),
+  const week = useRecords(
+    ['prayerLog', first],
+    TRACKER_TABLES,
+    records => readWeekLog(records, first),
+    { keepPrevious: true },
   );
 
   return (

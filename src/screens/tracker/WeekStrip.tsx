@@ -1,19 +1,25 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
+import { Column } from '../../components/atoms/Flex';
 import { PRAYERS } from '../../features/prayer';
 import { addDays, weekdayOf, type Day } from '../../features/time';
 import { outcomeOf, type WeekLog } from '../../features/tracker';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACE } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
 import { range } from '../../utils/numbers';
 import { OutcomeMark } from './OutcomeMark';
+
+const MARK_SIZE = 20;
+const FLAT = { paddingVertical: SPACE.sm, boxShadow: 'none' };
 
 type Props = { first: Day; chosen: Day; today: Day; log: WeekLog; onChoose: (day: Day) => void };
 
 /** The week at a glance: a column of five marks for each day, which chooses that day. */
 export function WeekStrip({ first, chosen, today, log, onChoose }: Props) {
   const { t, format } = useLocale();
+  const { isWide } = useTheme();
 
   function spoken(date: Day) {
     const name = format.day(date, 'weekday');
@@ -28,6 +34,17 @@ export function WeekStrip({ first, chosen, today, log, onChoose }: Props) {
 
   return (
     <Card role="radiogroup" label={t('tracker.days')} padding="sm" gap="none" style={styles.week}>
+      {isWide && (
+        <Column aria-hidden gap="xs" justify="flex-end" style={styles.names}>
+          {PRAYERS.map(prayer => (
+            <Column key={prayer} justify="center" style={{ height: MARK_SIZE }}>
+              <AppText variant="cell" ink="muted" style={styles.name}>
+                {t(`common.prayers.${prayer}`)}
+              </AppText>
+            </Column>
+          ))}
+        </Column>
+      )}
       {range(0, 6)
         .map(at => addDays(first, at))
         .map(date => (
@@ -42,7 +59,7 @@ export function WeekStrip({ first, chosen, today, log, onChoose }: Props) {
             radius="field"
             padding="none"
             gap="xs"
-            style={styles.day}
+            style={[styles.day, FLAT]}
           >
             <AppText variant="cell" ink="muted" numberOfLines={1}>
               {format.weekday(weekdayOf(date), 'short')}
@@ -53,7 +70,7 @@ export function WeekStrip({ first, chosen, today, log, onChoose }: Props) {
             {PRAYERS.map(prayer => (
               <OutcomeMark
                 key={prayer}
-                size={20}
+                size={MARK_SIZE}
                 state={log.excused.includes(date) ? 'excused' : outcomeOf(log, { date, prayer })}
               />
             ))}
@@ -65,5 +82,7 @@ export function WeekStrip({ first, chosen, today, log, onChoose }: Props) {
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
-  day: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: SPACE.sm, boxShadow: 'none' },
+  names: { padding: SPACE.sm },
+  name: { flexShrink: 0 },
+  day: { flex: 1, minWidth: 0, alignItems: 'center' },
 });
