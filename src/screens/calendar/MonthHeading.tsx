@@ -35,7 +35,7 @@ export function MonthHeading({ month: { first, last }, offset, reckoning, onTurn
       <AppText variant="title" ink="heading" role="heading" aria-level={2}>
         {own.month}
       </AppText>
-      <Row gap="sm">
+      <Row gap="sm" align="flex-start">
         <Column grow>
           <AppText variant="section" ink="accent">
             {own.year}

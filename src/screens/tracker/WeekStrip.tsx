@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
@@ -6,8 +7,7 @@ import { PRAYERS } from '../../features/prayer';
 import { addDays, weekdayOf, type Day } from '../../features/time';
 import { outcomeOf, type WeekLog } from '../../features/tracker';
 import { useLocale } from '../../hooks/useLocale';
-import { SPACE } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
+import { SPACE, TARGET } from '../../theme/metrics';
 import { range } from '../../utils/numbers';
 import { OutcomeMark } from './OutcomeMark';
 
@@ -19,7 +19,7 @@ type Props = { first: Day; chosen: Day; today: Day; log: WeekLog; onChoose: (day
 /** The week at a glance: a column of five marks for each day, which chooses that day. */
 export function WeekStrip({ first, chosen, today, log, onChoose }: Props) {
   const { t, format } = useLocale();
-  const { isWide } = useTheme();
+  const [hasRoomForNames, setRoomForNames] = useState(false);
 
   function spoken(date: Day) {
     const name = format.day(date, 'weekday');
@@ -33,8 +33,15 @@ export function WeekStrip({ first, chosen, today, log, onChoose }: Props) {
   }
 
   return (
-    <Card role="radiogroup" label={t('tracker.days')} padding="sm" gap="none" style={styles.week}>
-      {isWide && (
+    <Card
+      role="radiogroup"
+      label={t('tracker.days')}
+      padding="sm"
+      gap="none"
+      style={styles.week}
+      onLayout={({ nativeEvent }) => setRoomForNames(nativeEvent.layout.width >= 9 * TARGET)}
+    >
+      {hasRoomForNames && (
         <Column aria-hidden gap="xs" justify="flex-end" style={styles.names}>
           {PRAYERS.map(prayer => (
             <Column key={prayer} justify="center" style={{ height: MARK_SIZE }}>
