@@ -67,6 +67,21 @@ test('after a move from Jakarta to Makassar, no Jakarta alert is pending', async
   expect(scheduler.pending.filter(({ at }) => oldTimes.includes(at))).toEqual([]);
 });
 
+test('a mosque’s timetable drives the alerts of its dates, and no others', async () => {
+  const bradford = city('Bradford', 53.796, -1.7594, 'Europe/London');
+  const { scheduler, clock } = await launched({ ...ALL_ADHANS, ...bradford });
+  clock.setTo('2026-06-21T00:30+01:00');
+  const times = ['0152', '0435', '1314', '1852', '2146', '2254'].join('');
+  await saveSettings({
+    mosqueTable: { fileName: 'june.csv', site: bradford.place, first: '2026-06-21', times },
+  });
+  await settle();
+  const bodyOf = id => scheduler.pending.find(alert => alert.id === id).body;
+  expect(bodyOf('adhan:2026-06-21:fajr')).toBe('01:52 · Bradford');
+  expect(bodyOf('adhan:2026-06-21:isha')).toBe('22:54 · Bradford');
+  expect(bodyOf('adhan:2026-06-22:fajr')).toMatch(/^02:3/);
+});
+
 test('a change of zone and a restore each refresh; the theme does not', async () => {
   const services = await launched({ dailyReminders: EVERY_ALERT.dailyReminders });
   const { scheduler, clock, keyValue } = services;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { planAlerts } from '../../../src/features/alerts/planAlerts';
 import { salawatFault, salawatMinutes } from '../../../src/features/alerts/salawat';
-import { createTimetable, PRAYERS } from '../../../src/features/prayer';
+import { PRAYERS } from '../../../src/features/prayer';
 import { INITIAL_SETTINGS } from '../../../src/features/settings';
 import {
   bundledZone,
@@ -14,6 +14,8 @@ import {
 } from '../../../src/features/time';
 import { alertWords } from '../../../src/i18n/alertWords';
 import { localeFor } from '../../../src/i18n/locale';
+import { useSettings } from '../../../src/store/settingsStore';
+import { timetableOn } from '../../../src/store/timetable';
 import { ALL_ADHANS, EVERY_ALERT } from '../../support/alertSettings';
 
 const london = bundledZone('Europe/London');
@@ -103,10 +105,8 @@ test.each([
 test('alerts made in Cairo before the clocks skip midnight are right the day after', () => {
   const zone = bundledZone('Africa/Cairo');
   const place = { lat: 30.0444, lng: 31.2357, elevation: 23, timezone: zone.name };
-  const timetable = createTimetable({
-    calculation: { ...INITIAL_SETTINGS, ...place, method: 1 },
-    zone,
-  });
+  useSettings.setState({ place, method: 1 });
+  const timetable = timetableOn(zone);
   const made = plan(EVERY_ALERT, { now: '2026-04-23T22:00+02:00', timetable, phoneZone: zone });
   const minutesOff = (id, time) =>
     Math.abs(made.occurrences.find(alert => alert.id === id).at - Date.parse(time)) / MINUTE_MS;
