@@ -1,4 +1,4 @@
-import { ALERT_PATHS, type Alert } from '../../features/alerts/alert';
+import type { Alert } from '../../features/alerts/alert';
 import type { ContentSource } from '../content/contentSource';
 import { SOUND_FILES } from '../content/sounds';
 import type { AlertListener, Obstacle, Scheduler } from '../scheduler';
@@ -16,7 +16,6 @@ export function browserScheduler(browser: Browser, content: ContentSource): Sche
   function notify(alert: Alert, tell: AlertListener) {
     const options = {
       body: alert.body,
-      data: { path: ALERT_PATHS[alert.kind] },
       silent: true,
       requireInteraction: !!alert.inFull,
     };
