@@ -30,7 +30,8 @@ function areaFilter({ areas, countries }: CityTable, words: string[]) {
     if (words.length === 0) return true;
     const { country: code, region, regionCode } = areas[area]!;
     const { en, ar } = countries[code]!;
-    const text = ` ${folded([region, regionCode, en, ar, code, COUNTRY_ALIASES[code]].join(' '))}`;
+    const names = [region?.en, region?.ar, regionCode, en, ar, code, COUNTRY_ALIASES[code]];
+    const text = ` ${folded(names.join(' '))}`;
     return words.every(word => text.includes(` ${word}`));
   };
 }

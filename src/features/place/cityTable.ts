@@ -2,7 +2,7 @@ import { folded } from '../../utils/text';
 import type { Bilingual } from '../values';
 import type { Place } from './settings';
 
-export type Area = { country: string; region: string; regionCode: string; timezone: string };
+type Area = { country: string; region?: Bilingual; regionCode: string; timezone: string };
 
 export type CityRow = [
   lat: number,

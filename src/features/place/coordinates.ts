@@ -75,6 +75,7 @@ function readWritten(written: string): Reading {
   }
   const tokens = text.match(TOKEN) ?? [];
   if (tokens.length > MOST_TOKENS) return { problem: 'unreadable' };
+  if (angleOf(tokens)?.axis) return { problem: 'incomplete' };
   const [point, other] = range(1, tokens.length - 1).flatMap(cut => pointOf(tokens, cut));
   const hasUnmarkedMinutes =
     !/[°'NSEW]/.test(text) && tokens.filter(token => +token >= 0).length > 2;

@@ -1,11 +1,12 @@
 import type { Point } from './globe';
 
 const DEGREES = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
-const PAIR = String.raw`${DEGREES}[,~][+ ]*${DEGREES}(?![\d.])`;
+/** Words after the numbers make them a street address. */
+const PAIR = String.raw`${DEGREES}[,~][+ ]*${DEGREES}(?![\w.%]|[+ ][\w%])`;
 
 /** A link's pin comes before the centre of its view, which may lie far from the pin. */
 const PATTERNS = [
-  `!3d${DEGREES}!4d${DEGREES}`,
+  `!3d${DEGREES}!4d${DEGREES}(?!.*!3d)`,
   `[?&]m?lat=${DEGREES}&m?(?:lon|lng)=${DEGREES}`,
   `[?&](?:q|query|destination|daddr|coordinate|pt)=(?:loc:)?${PAIR}`,
   `/(?:place|search)/${PAIR}`,

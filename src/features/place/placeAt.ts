@@ -29,14 +29,14 @@ export function placeAt(table: CityTable, { lat, lng }: Point, phoneZone?: strin
     near.find(town => town.timezone === phoneZone)?.timezone ??
     within(REACH_KM.zone)[0]?.timezone ??
     zoneOnMap(lat, lng);
-  const [town] = near;
+  const town = near.find(other => other.timezone === timezone) ?? near[0];
   return {
     lat,
     lng,
     timezone,
     elevation: town?.elevation ?? 0,
     cityName: town?.cityName ?? null,
-    country: towns[0] ? cityAt(table, towns[0].id).place.country : null,
+    country: (town ?? within(REACH_KM.country)[0])?.country ?? null,
     origin: phoneZone === undefined ? 'manual' : 'gps',
   };
 }

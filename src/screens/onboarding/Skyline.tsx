@@ -1,9 +1,11 @@
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { starPath } from '../../theme/mark';
 import { PALETTES } from '../../theme/palettes';
 import { useTheme } from '../../theme/useTheme';
+import { range } from '../../utils/numbers';
 
 const GROUND = 240;
+const SKY = 44;
+const MOON = { x: 88, y: -31 };
 
 /** A pointed dome on a wall that runs down to the ground. An arch has the same outline. */
 const dome = (x: number, base: number, radius: number) =>
@@ -16,6 +18,9 @@ const wall = (from: number, to: number, top: number) =>
 
 const minaret = (x: number, top: number) =>
   dome(x, top, 4.5) + [top + 10, top + 40].map(y => `M${x - 8} ${y}h16l-3 6h-10Z`).join('');
+
+const sparkle = (x: number, y: number, r: number) =>
+  `M${x.toFixed(1)} ${(y - r).toFixed(1)}q0 ${r} ${r} ${r}q-${r} 0 -${r} ${r}q0 -${r} -${r} -${r}q${r} 0 ${r} -${r}Z`;
 
 const mirrored = (draw: (side: number) => string) => draw(-1) + draw(1);
 
@@ -34,26 +39,19 @@ const MOSQUE =
   mirrored(side => dome(side * 56, 204, 16) + minaret(side * 92, 140));
 const WINDOWS =
   dome(0, 220, 9) + mirrored(side => [28, 48, 68].map(x => dome(side * x, 224, 4.5)).join(''));
-const STARS = (
-  [
-    [-140, 44, 4],
-    [-104, 92, 2.5],
-    [-158, 128, 2.5],
-    [-78, 26, 2],
-    [150, 112, 3],
-    [84, 22, 2.5],
-    [128, 156, 2],
-    [-210, 70, 3],
-    [220, 48, 3],
-    [-60, -30, 3],
-    [70, -60, 2.5],
-    [-120, -80, 2],
-  ] as const
-)
-  .map(([x, y, radius]) => starPath(x, y, radius))
+/** Strewn outwards from the emblem by the golden angle, which leaves no rows or clumps. */
+const STARS = range(0, 44)
+  .map(at => ({ angle: at * 2.4, reach: 84 + at * 5, radius: 3 + 1.5 * (at % 3) }))
+  .map(({ angle, reach, radius }) => ({
+    x: reach * Math.sin(angle),
+    y: SKY - reach * Math.cos(angle),
+    radius,
+  }))
+  .filter(({ x, y }) => y < 125 && Math.hypot(x - MOON.x, y - MOON.y) > 30)
+  .map(({ x, y, radius }) => sparkle(x, y, radius))
   .join('');
-const CRESCENT = 'M128 34a17 17 0 1 0 17 25a15 15 0 0 1 -17 -25Z';
-const HALOS = [58, 88, 124, 166];
+const CRESCENT = `M${MOON.x} ${MOON.y - 17}a17 17 0 1 0 17 25a15 15 0 0 1 -17 -25Z`;
+const HALOS = [72, 104, 142, 186];
 
 /** A mosque by night, which fills its parent. `children` are drawn in a square of 100 in its sky. */
 export function Skyline({ children }: { children: React.ReactNode }) {
@@ -64,12 +62,12 @@ export function Skyline({ children }: { children: React.ReactNode }) {
     <Svg
       width="100%"
       height="100%"
-      viewBox={`-160 0 320 ${GROUND}`}
+      viewBox={`-135 -70 270 ${GROUND + 70}`}
       preserveAspectRatio="xMidYMax meet"
       aria-hidden
     >
       {HALOS.map(radius => (
-        <Circle key={radius} cy={78} r={radius} fill={surfaces.emerald.muted} opacity={0.06} />
+        <Circle key={radius} cy={SKY} r={radius} fill={surfaces.emerald.muted} opacity={0.06} />
       ))}
       <Path d={STARS} fill={gold} opacity={0.75} />
       <Path d={CRESCENT} fill={gold} />
@@ -77,7 +75,7 @@ export function Skyline({ children }: { children: React.ReactNode }) {
       <Path d={MOSQUE} fill={surfaces.emerald.background} />
       <Path d={MOSQUE} fill={shade} opacity={0.5} />
       <Path d={WINDOWS} fill={gold} />
-      <G transform="translate(-42 34) scale(0.84)">{children}</G>
+      <G transform={`translate(0 ${SKY}) scale(1.12) translate(-50 -52)`}>{children}</G>
     </Svg>
   );
 }

@@ -5,16 +5,16 @@ import { MARK, starPath } from '../../theme/mark';
 import { useSurface } from '../../theme/useTheme';
 import { Skyline } from './Skyline';
 
-/** Each step's emblem is an outline around the star: the niche, a map pin, and the sun's arc. */
+/** Each step's emblem is an outline around the star: the niche, a map pin, and a clock. */
 const EMBLEMS = {
   niche: { outline: MARK.niche, star: MARK.lamp },
   pin: {
     outline: 'M50 94C36 78 19 62 19 44a31 31 0 0 1 62 0C81 62 64 78 50 94Z',
     star: starPath(50, 44, 17),
   },
-  day: {
-    outline: 'M6 76H94M15 76a35 40 0 0 1 14 -32M85 76a35 40 0 0 0 -14 -32M32 89H68',
-    star: starPath(50, 34, 18),
+  clock: {
+    outline: 'M56 18.5A36 36 0 1 0 85.5 48M50 34V54L37 63',
+    star: starPath(78, 26, 17),
   },
 };
 

@@ -47,7 +47,7 @@ export function TimesStep({ onBack, onDone }: { onBack: () => void; onDone: () =
   return (
     <StepFrame
       step={3}
-      emblem="day"
+      emblem="clock"
       isDense={!!name}
       title={t('onboarding.times.title')}
       accent={t('onboarding.times.accent')}

@@ -64,7 +64,9 @@ export function CityResults({ table, query: typed, onChoose, onCoordinates }: Pr
           icon={MapPin}
           title={spelling ?? place.cityName[language]}
           hint={
-            region ? t('place.area', { region, country: country[language] }) : country[language]
+            region
+              ? t('place.area', { region: region[language], country: country[language] })
+              : country[language]
           }
           onPress={() => onChoose(place)}
         />

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import type { Place } from '../../features/place/settings';
 import { useLocale } from '../../hooks/useLocale';
@@ -15,7 +16,7 @@ export function LocateButton({ onChoose, onProblem }: Props) {
   const { t } = useLocale();
   const [isLocating, setLocating] = useState(false);
   const isAwaited = useRef(false);
-  useEffect(() => () => void (isAwaited.current = false), []);
+  useFocusEffect(useCallback(() => () => void (isAwaited.current = false), []));
 
   async function locate() {
     isAwaited.current = true;

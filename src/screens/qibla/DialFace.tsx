@@ -16,9 +16,9 @@ function ticks(every: number, from: number, to: number): string {
     .join('');
 }
 
-const FINE_TICKS = ticks(5, 71, 74);
-const BOLD_TICKS = ticks(30, 68, 74);
-const ROSETTE = starPath(0, 0, 47);
+const FINE_TICKS = ticks(5, 72.5, 75);
+const BOLD_TICKS = ticks(30, 70.5, 75);
+const ROSETTE = starPath(0, 0, 44);
 
 /** The part that stands still: the rings, the plate and the pointer. */
 export function DialCase({ size, isAligned }: { size: number; isAligned: boolean }) {
@@ -48,7 +48,7 @@ export function DialRose({ size, bearing }: { size: number; bearing: number }) {
       <Path d={FINE_TICKS} stroke={outline} strokeWidth={0.5} strokeLinecap="round" />
       <Path d={BOLD_TICKS} stroke={surfaces.card.heading} strokeWidth={1.2} strokeLinecap="round" />
       <G transform={`rotate(${bearing})`}>
-        <Path d="M-5 -34 0 -68 5 -34Z" fill={ornament} />
+        <Path d="M-5 -32 0 -68 5 -32Z" fill={ornament} />
         <Path
           d={ROSETTE}
           fill={surfaces.emerald.background}

@@ -27,11 +27,11 @@ import { Dial } from './Dial';
 import { TurnHint } from './TurnHint';
 import { useCompass, type CompassState } from './useCompass';
 
-const DIAL_SIZE = { min: 280, max: 480 };
+const DIAL_SIZE = { min: 296, max: 480 };
 
 function CompassTrouble({ state, retry }: { state: CompassState; retry: () => void }) {
   const { t } = useLocale();
-  if (state === 'starting' || state === 'reliable') return <Notice message={t('qibla.tip')} />;
+  if (state === 'starting' || state === 'reliable') return null;
   return (
     <Notice
       tone="danger"
@@ -94,6 +94,7 @@ export function QiblaCompass({ place }: { place: Place }) {
       <Column gap="lg" grow={isWide} justify="center">
         <CompassTrouble state={state} retry={retry} />
         <DistanceCard km={distanceKm} />
+        {(state === 'starting' || state === 'reliable') && <Notice message={t('qibla.tip')} />}
         {distanceKm < NEAR_KAABA_KM && (
           <Notice
             tone="panel"

@@ -11,6 +11,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { usePlaceName } from '../../hooks/usePlaceName';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
+import { WIDTH } from '../../theme/metrics';
 import { KaabaGlyph } from './KaabaGlyph';
 import { QiblaCompass } from './QiblaCompass';
 
@@ -19,7 +20,11 @@ const openPicker = () => openPath('/place');
 function AtTheKaaba() {
   const { t } = useLocale();
   return (
-    <HeroCard padding="xxl" gap="lg" style={{ alignItems: 'center' }}>
+    <HeroCard
+      padding="xxl"
+      gap="lg"
+      style={{ alignItems: 'center', alignSelf: 'center', maxWidth: WIDTH.sheet, width: '100%' }}
+    >
       <Disc tone="bright" size={112}>
         <KaabaGlyph size={64} />
       </Disc>
