@@ -7,5 +7,6 @@ import { phoneLocator } from './phoneLocator';
 
 export const placeServices = (): PlaceServices => ({
   locator: phoneLocator({ geolocation, permissions: PermissionsAndroid, system: Platform.OS }),
-  compass: phoneCompass(sensors, Platform.OS),
+  // Made on first use, so that start-up does not load the sensors and RxJS.
+  compass: { watch: listener => phoneCompass(sensors, Platform.OS).watch(listener) },
 });
