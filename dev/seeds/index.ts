@@ -15,7 +15,7 @@ const SEEDERS = [seedTracker, seedReader, seedStudy, seedDhikr, seedAudio, seedL
 const DAYS_OF_RECORDS = { fresh: 0, london: 0, week: 7, decade: 3653 };
 
 export async function plantSeed(
-  { database, keyValue, clock }: Services,
+  { database, keyValue, clock }: Pick<Services, 'database' | 'keyValue' | 'clock'>,
   seed: NonNullable<LaunchOptions['seed']>,
 ) {
   const span = { today: dayAt(clock.now(), clock.zone()), days: DAYS_OF_RECORDS[seed] };

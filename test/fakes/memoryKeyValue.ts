@@ -1,4 +1,8 @@
-export function memoryKeyValue(initial = {}) {
+import type { KeyValueStore } from '../../src/services/settingsStorage';
+
+export function memoryKeyValue(
+  initial: Record<string, string> = {},
+): KeyValueStore & { items: Map<string, string> } {
   const items = new Map<string, string>(Object.entries(initial));
   return {
     items,
