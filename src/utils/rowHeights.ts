@@ -1,13 +1,10 @@
 /** The heights of a list's rows: guessed at first, and corrected as each is measured. */
 export function rowHeights(guesses: number[]) {
   const heights = [...guesses];
-  const measured = new Set<number>();
   return {
     of: (row: number) => heights[row]!,
-    isMeasured: (row: number) => measured.has(row),
     measure(row: number, height: number) {
       heights[row] = height;
-      measured.add(row);
     },
     topOf: (row: number) => heights.slice(0, row).reduce((sum, height) => sum + height, 0),
     /** The row at a distance from the top, or the nearer end's. */

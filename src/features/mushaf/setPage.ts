@@ -8,6 +8,9 @@ const LINES = 15;
 const PAGE_WIDTH = MEASURE / EM + 1.1;
 const PITCH = { least: 1.72, most: 2.2 };
 
+/** The further margin, in ems, that the frame of the two opening pages takes. */
+const FRAME_WIDTH = 0.7;
+
 export const isOpeningPage = (page: number): boolean => page <= 2;
 
 /** The height over the width of a page whose lines are as close as they may be. */
@@ -15,7 +18,8 @@ export const PAGE_PROPORTION = (LINES * PITCH.least) / PAGE_WIDTH;
 
 /** A page's lines, as large as the box allows and centred in it. */
 export function setPage(pack: MushafPack, page: number, width: number, height: number): SetLine[] {
-  const size = Math.min(width, height / PAGE_PROPORTION) / PAGE_WIDTH;
+  const ems = PAGE_WIDTH + (isOpeningPage(page) ? FRAME_WIDTH : 0);
+  const size = Math.min(width, height / PAGE_PROPORTION) / ems;
   const pitch = Math.min(height / LINES, size * PITCH.most);
   const measure = (size * MEASURE) / EM;
   const lines = pack.pages[page - 1]!;

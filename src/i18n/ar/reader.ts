@@ -25,6 +25,11 @@ export const reader: ArabicOf<typeof english.reader> = {
     start: 'ابدأ القراءة',
   },
   tools: { khatma: 'الختمة', reflections: 'التدبّر', hifz: 'الحفظ' },
+  toolHints: {
+    khatma: 'اختم القرآن بورد كل يوم',
+    reflections: 'خواطرك حول الآيات بحسب الموضوع',
+    hifz: 'راجع ما حفظت في موعده',
+  },
   index: { label: 'الفهرس', surahs: 'السور', juz: 'الأجزاء', bookmarks: 'العلامات' },
   juzNote: 'الأجزاء على تقسيم مصحف المدينة، وتختلف بدايات بعضها في مصاحف شبه القارة الهندية.',
   bookmarks: {

@@ -18,6 +18,11 @@ export const reader = {
     start: 'Start reading',
   },
   tools: { khatma: 'Khatma', reflections: 'Reflections', hifz: 'Hifz' },
+  toolHints: {
+    khatma: 'Read it all, a part each day',
+    reflections: 'Your notes on verses, by theme',
+    hifz: 'Revise what you have memorised',
+  },
   index: { label: 'Browse by', surahs: 'Surahs', juz: 'Juz', bookmarks: 'Bookmarks' },
   juzNote: 'As the Madinah mushaf divides them. South Asian prints start a few at other verses.',
   bookmarks: {

@@ -1,5 +1,5 @@
-import { memo, useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useCallback, useImperativeHandle, useLayoutEffect, useReducer, useRef, useState } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { SCROLLER } from '../../components/organisms/scrolling';
 import { rowHeights } from '../../utils/rowHeights';
 
@@ -25,25 +25,30 @@ const REACH = { above: 0.75, below: 1 };
 /** A row with less than this still showing is no longer the top one. */
 const SLIVER = 48;
 
-const HOLD_PLACE = { minIndexForVisible: 0 };
+/** Scrolling a point past a row's top keeps the row before it from counting as in view. */
+const NUDGE = 1;
+
+const IN_BROWSER = Platform.OS === 'web';
+
+/** Phones hold the view still when a slot above changes. Browsers do not always, so there we do. */
+const HOLD_PLACE = IN_BROWSER
+  ? { style: { flex: 1, overflowAnchor: 'none' } }
+  : { maintainVisibleContentPosition: { minIndexForVisible: 0 } };
 
 type SlotProps = {
   row: number;
-  /** The height to keep while the row is not drawn. */
-  vacant?: number;
+  /** Without it, the slot is as high as its row. */
+  height?: number;
   minHeight?: number;
   renderRow?: Props['renderRow'];
   onMeasured: (row: number, height: number) => void;
 };
 
-const Slot = memo(function Slot({ row, vacant, minHeight, renderRow, onMeasured }: SlotProps) {
+const Slot = memo(function Slot({ row, height, minHeight, renderRow, onMeasured }: SlotProps) {
   return (
-    <View collapsable={false} style={{ height: vacant }}>
+    <View collapsable={false} style={{ height, overflow: 'hidden' }}>
       {renderRow && (
-        <View
-          style={{ minHeight }}
-          onLayout={event => onMeasured(row, event.nativeEvent.layout.height)}
-        >
+        <View style={{ minHeight }} onLayout={event => onMeasured(row, event.nativeEvent.layout.height)}>
           {renderRow(row)}
         </View>
       )}
@@ -53,63 +58,70 @@ const Slot = memo(function Slot({ row, vacant, minHeight, renderRow, onMeasured 
 
 /**
  * Rows of unknown heights that open on any one of them at once, which FlatList cannot do. Every row
- * has a slot, and only those near the view are filled. As the slots above take their true heights,
- * the platform's scroll anchoring holds the view still.
+ * has a slot, and only those near the view are filled. A slot above the view takes its row's true
+ * height only together with a scroll by the difference.
  */
 export function AnchoredList({ ref, guesses, initialRow, height, renderRow, onTopRow }: Props) {
   const scroller = useRef<ScrollView>(null);
   const [heights] = useState(() => rowHeights(guesses));
-  const [contentOffset] = useState({ x: 0, y: heights.topOf(initialRow) });
-  const offset = useRef(contentOffset.y);
+  const [contentOffset] = useState(() => ({ x: 0, y: heights.topOf(initialRow) + NUDGE }));
+  const place = useRef({ offset: contentOffset.y, top: initialRow, owed: 0 }).current;
+  const [top, setTop] = useState(initialRow);
   const [first, setFirst] = useState(initialRow);
-  const [last, setLast] = useState(heights.rowAt(contentOffset.y + height));
+  const [last, setLast] = useState(() => heights.rowAt(contentOffset.y + height));
+  const [, resizeSlots] = useReducer((times: number) => times + 1, 0);
 
   const fill = useCallback(() => {
-    const top = heights.rowAt(offset.current + SLIVER);
-    // Anchoring needs a row of settled height to hold on to before those above it change.
-    setFirst(heights.isMeasured(top) ? heights.rowAt(offset.current - height * REACH.above) : top);
-    setLast(heights.rowAt(offset.current + height * (1 + REACH.below)));
-    onTopRow(top);
-  }, [heights, height, onTopRow]);
+    place.top = heights.rowAt(place.offset + SLIVER);
+    setTop(place.top);
+    setFirst(heights.rowAt(place.offset - height * REACH.above));
+    setLast(heights.rowAt(place.offset + height * (1 + REACH.below)));
+    onTopRow(place.top);
+  }, [heights, place, height, onTopRow]);
 
   const onMeasured = useCallback(
     (row: number, measured: number) => {
       // A browser measures a covered screen as empty.
       if (measured === 0) return;
-      if (row < heights.rowAt(offset.current + 1)) offset.current += measured - heights.of(row);
+      const shift = row < place.top ? measured - heights.of(row) : 0;
       heights.measure(row, measured);
+      place.offset += shift;
+      place.owed += shift;
+      if (shift !== 0) resizeSlots();
       fill();
     },
-    [heights, fill],
+    [heights, place, fill],
   );
 
-  useLayoutEffect(
-    () => scroller.current?.scrollTo({ ...contentOffset, animated: false }),
-    [contentOffset],
-  );
+  useLayoutEffect(() => scroller.current?.scrollTo({ ...contentOffset, animated: false }), [contentOffset]);
+
+  useLayoutEffect(() => {
+    if (IN_BROWSER && place.owed !== 0) scroller.current?.scrollTo({ y: place.offset, animated: false });
+    place.owed = 0;
+  });
 
   useImperativeHandle(ref, () => ({
-    isInView: row =>
-      row >= heights.rowAt(offset.current) && row <= heights.rowAt(offset.current + height),
+    isInView: row => row >= heights.rowAt(place.offset) && row <= heights.rowAt(place.offset + height),
     reveal(row, part) {
-      const y = heights.topOf(row) + part.top;
-      if (y >= offset.current && y + part.height <= offset.current + height) return;
+      const y = heights.topOf(row) + part.top + NUDGE;
+      if (y >= place.offset && y + part.height <= place.offset + height) return;
       scroller.current?.scrollTo({ y, animated: false });
-      offset.current = y;
+      place.offset = y;
+      fill();
     },
   }));
 
   return (
     <ScrollView
       {...SCROLLER}
+      {...HOLD_PLACE}
       ref={scroller}
       testID="verses"
       contentOffset={contentOffset}
-      maintainVisibleContentPosition={HOLD_PLACE}
-      scrollEventThrottle={16}
+      scrollEventThrottle={1}
       onScroll={({ nativeEvent }) => {
         if (nativeEvent.layoutMeasurement.height === 0) return;
-        offset.current = nativeEvent.contentOffset.y;
+        place.offset = nativeEvent.contentOffset.y + place.owed;
         fill();
       }}
     >
@@ -117,10 +129,11 @@ export function AnchoredList({ ref, guesses, initialRow, height, renderRow, onTo
         <Slot
           key={row}
           row={row}
-          onMeasured={onMeasured}
+          height={row < top || row > last ? heights.of(row) : undefined}
           // The last row fills the view, so that any row can stand at the top.
-          minHeight={row === guesses.length - 1 ? height : undefined}
-          {...(row >= first && row <= last ? { renderRow } : { vacant: heights.of(row) })}
+          minHeight={row === guesses.length - 1 ? height + NUDGE : undefined}
+          renderRow={row >= first && row <= last ? renderRow : undefined}
+          onMeasured={onMeasured}
         />
       ))}
     </ScrollView>

@@ -6,8 +6,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { Disc } from '../../components/atoms/Disc';
-import { Row } from '../../components/atoms/Flex';
+import { Column, Row } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
+import { ListRow } from '../../components/molecules/ListRow';
 import { useLocale } from '../../hooks/useLocale';
 import { openPath } from '../../store/navigator';
 import { useTheme } from '../../theme/useTheme';
@@ -37,9 +38,24 @@ export function SearchLink() {
 
 export function StudyTiles() {
   const { t } = useLocale();
-  const { isCramped } = useTheme();
+  const { isCramped, isWide } = useTheme();
+  if (isCramped || isWide) {
+    return (
+      <Column gap="sm">
+        {TOOLS.map(({ name, ...look }) => (
+          <ListRow
+            key={name}
+            {...look}
+            title={t(`reader.tools.${name}`)}
+            hint={t(`reader.toolHints.${name}`)}
+            onPress={() => openPath(`/${name}`)}
+          />
+        ))}
+      </Column>
+    );
+  }
   return (
-    <Row align="stretch" wrap style={styles.tiles}>
+    <Row align="stretch">
       {TOOLS.map(({ name, icon, tone }) => (
         <Card
           key={name}
@@ -47,7 +63,7 @@ export function StudyTiles() {
           padding="md"
           gap="sm"
           onPress={() => openPath(`/${name}`)}
-          style={isCramped ? styles.across : styles.tile}
+          style={styles.tile}
         >
           <Disc>
             <Icon icon={icon} />
@@ -63,6 +79,6 @@ export function StudyTiles() {
 
 const styles = StyleSheet.create({
   across: { width: '100%', flexDirection: 'row', alignItems: 'center' },
-  tiles: { flexGrow: 1, alignContent: 'stretch' },
-  tile: { flexGrow: 1, minWidth: '27%', alignItems: 'center', justifyContent: 'center' },
+
+  tile: { flex: 1, paddingHorizontal: 0, alignItems: 'center', justifyContent: 'center' },
 });

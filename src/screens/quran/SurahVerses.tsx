@@ -90,7 +90,7 @@ export function SurahVerses({
     (row: number) => {
       const verse = { surah, ayah: row + 1 };
       return (
-        <View style={{ width: column, alignSelf: 'center' }}>
+        <View style={{ width: column, alignSelf: 'center', paddingTop: 2 }}>
           {row === 0 && opensWithBasmala(surah) && <Basmala width={column} />}
           <VerseRow
             {...{ ...verse, width, size, isSideBySide, onHold }}
