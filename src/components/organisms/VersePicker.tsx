@@ -1,9 +1,8 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
-import { SURAHS, surahOf, type VerseRef } from '../../features/quran';
-import { findPlaces } from '../../features/search/places';
+import { surahOf, type VerseRef } from '../../features/quran';
+import { findSurahs } from '../../features/reader/findSurahs';
 import { useLocale } from '../../hooks/useLocale';
-import { listSearch } from '../../utils/text';
 import { Column } from '../atoms/Flex';
 import { ListRow } from '../molecules/ListRow';
 import { NoMatches } from '../molecules/NoMatches';
@@ -11,19 +10,6 @@ import { NumberField } from '../molecules/NumberField';
 import { SearchField } from '../molecules/SearchField';
 import { ChoiceList } from './ChoiceRow';
 import { Sheet } from './Sheet';
-
-const containing = listSearch(SURAHS, ({ number, name, meaning }) => [
-  `${number}`,
-  name.ar,
-  name.en,
-  meaning,
-]);
-
-/** The surahs that a query names, however it is spelled, and then those that contain it. */
-function findSurahs(query: string): number[] {
-  const named = findPlaces(query).places.flatMap(place => (place.kind === 'surah' ? [place] : []));
-  return [...new Set([...named, ...containing(query)].map(({ number }) => number))];
-}
 
 type SurahProps = {
   label: string;
@@ -35,7 +21,7 @@ type SurahProps = {
 function SurahChoices(choice: SurahProps) {
   const { t, format } = useLocale();
   const [query, setQuery] = useState('');
-  const options = findSurahs(query).map(number => ({
+  const options = findSurahs(query).map(({ number }) => ({
     value: number,
     label: t('reader.numberedSurah', { number, name: format.surah(number) }),
   }));

@@ -1,4 +1,12 @@
-import { memo, useCallback, useImperativeHandle, useLayoutEffect, useReducer, useRef, useState } from 'react';
+import {
+  memo,
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useReducer,
+  useRef,
+  useState,
+} from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { SCROLLER } from '../../components/organisms/scrolling';
 import { rowHeights } from '../../utils/rowHeights';
@@ -48,7 +56,10 @@ const Slot = memo(function Slot({ row, height, minHeight, renderRow, onMeasured 
   return (
     <View collapsable={false} style={{ height, overflow: 'hidden' }}>
       {renderRow && (
-        <View style={{ minHeight }} onLayout={event => onMeasured(row, event.nativeEvent.layout.height)}>
+        <View
+          style={{ minHeight }}
+          onLayout={event => onMeasured(row, event.nativeEvent.layout.height)}
+        >
           {renderRow(row)}
         </View>
       )}
@@ -93,15 +104,20 @@ export function AnchoredList({ ref, guesses, initialRow, height, renderRow, onTo
     [heights, place, fill],
   );
 
-  useLayoutEffect(() => scroller.current?.scrollTo({ ...contentOffset, animated: false }), [contentOffset]);
+  useLayoutEffect(
+    () => scroller.current?.scrollTo({ ...contentOffset, animated: false }),
+    [contentOffset],
+  );
 
   useLayoutEffect(() => {
-    if (IN_BROWSER && place.owed !== 0) scroller.current?.scrollTo({ y: place.offset, animated: false });
+    if (IN_BROWSER && place.owed !== 0)
+      scroller.current?.scrollTo({ y: place.offset, animated: false });
     place.owed = 0;
   });
 
   useImperativeHandle(ref, () => ({
-    isInView: row => row >= heights.rowAt(place.offset) && row <= heights.rowAt(place.offset + height),
+    isInView: row =>
+      row >= heights.rowAt(place.offset) && row <= heights.rowAt(place.offset + height),
     reveal(row, part) {
       const y = heights.topOf(row) + part.top + NUDGE;
       if (y >= place.offset && y + part.height <= place.offset + height) return;

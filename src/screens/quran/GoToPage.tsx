@@ -19,6 +19,7 @@ function PageForm({ page, onGo }: Props) {
         hint={wanted ? format.verse(PAGES.range(wanted).from) : undefined}
         value={wanted}
         onChange={setWanted}
+        onSubmitEditing={go}
         min={1}
         max={PAGES.count}
       />

@@ -43,7 +43,9 @@ test('the font ships untouched, and every glyph is drawn with its own curves', a
   for (const glyph of new Set(script.pieces.map(([id]) => id))) {
     const curves = glyphs.get(glyph).path.commands.filter(step => step.type === 'Q');
     expect(Object.values(script.outline(glyph)).flatMap(curvesOf).sort()).toEqual(
-      curves.map(({ x1, y1, x, y }) => String([2 * x1, -2 * y1, 2 * x, -2 * y].map(Math.round))).sort(),
+      curves
+        .map(({ x1, y1, x, y }) => String([2 * x1, -2 * y1, 2 * x, -2 * y].map(Math.round)))
+        .sort(),
     );
   }
 });
