@@ -76,3 +76,7 @@ export function endAtPlannedPace(khatma: Khatma, day: Day): Day {
   const pagesLeft = pagesInPlan(khatma) - readBefore(khatma, day);
   return addDays(day, Math.ceil(pagesLeft / plannedPagesADay(khatma)) - 1);
 }
+
+/** In whole hundredths, rounded down so that only a finished khatma shows 100%. */
+export const fractionRead = (khatma: Khatma): number =>
+  Math.floor((khatma.pagesRead * 100) / pagesInPlan(khatma)) / 100;

@@ -8,6 +8,7 @@ const HAMZA = '[ءئؤأ]';
 /** What a typed letter may be in the text. */
 const ANYWHERE: Record<string, string> = {
   ...Object.fromEntries([...ALEFS].map(alef => [alef, `[${ALEFS}]`])),
+  ءا: `(?:آ|${HAMZA}ا)`,
   ء: HAMZA,
   ئ: HAMZA,
   ؤ: HAMZA,
@@ -26,7 +27,7 @@ const AT_WORD_END: Record<string, string> = {
 const JOINED_YA = /(?:^| )و?يا(?=\S)/g;
 
 function closeSpelling(word: string): string {
-  const letters = [...word.replace(/و+/g, 'و')];
+  const letters = word.replace(/و+/g, 'و').match(/ءا|./g)!;
   const last = letters.pop()!;
   return letters.map(letter => ANYWHERE[letter] ?? letter).join('') + (AT_WORD_END[last] ?? last);
 }

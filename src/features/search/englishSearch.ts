@@ -44,7 +44,11 @@ function holding({ postings }: EnglishIndex, lists: number[][]) {
   return { editions, verses };
 }
 
-/** Searches all five translations. Of two equal matches, the one in `chosen` comes first. */
+const APART = 4;
+const SHORT_VERSE = 100;
+const LONG_VERSE = 250;
+
+/** Searches all five translations. It ranks by the very words, then `chosen`, then shortness. */
 export function searchEnglish(
   index: EnglishIndex,
   texts: string[][],
@@ -62,7 +66,6 @@ export function searchEnglish(
   const first = TRANSLATIONS.indexOf(chosen);
   const order = [first, ...TRANSLATIONS.map((_, at) => at).filter(at => at !== first)];
 
-  const APART = 4;
   const [together, apart] = [createRanking(), createRanking()];
   const shownIn = new Uint8Array(VERSE_COUNT);
   for (const verse of new Uint16Array(any.verses).sort()) {
@@ -76,7 +79,9 @@ export function searchEnglish(
       best = rank;
       shownIn[verse] = edition;
     }
-    (best < APART ? together : apart).add(verse, best);
+    const { length } = texts[first]![verse]!;
+    const size = length < SHORT_VERSE ? 0 : length < LONG_VERSE ? 1 : 2;
+    (best < APART ? together : apart).add(verse, best * 3 + size);
   }
 
   return {

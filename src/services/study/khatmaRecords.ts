@@ -11,10 +11,9 @@ export async function readActiveKhatma(records: RecordReader): Promise<Khatma | 
 export const readPastKhatmas = (records: RecordReader, limit: number): Promise<Khatma[]> =>
   records.all(KHATMAS, 'WHERE endedOn NOT NULL ORDER BY endedOn DESC, rowid DESC LIMIT ?', [limit]);
 
-/** Stores it, unless that would make two active at once. Gives whether it did. */
-export async function storeKhatma(records: RecordWriter, khatma: Khatma): Promise<boolean> {
+/** Stores it, unless that would make two active at once. */
+export async function storeKhatma(records: RecordWriter, khatma: Khatma): Promise<void> {
   const active = await readActiveKhatma(records);
-  if (khatma.status === 'active' && active && active.id !== khatma.id) return false;
+  if (khatma.status === 'active' && active && active.id !== khatma.id) return;
   await records.put(KHATMAS, khatma);
-  return true;
 }

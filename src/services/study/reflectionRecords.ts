@@ -9,13 +9,13 @@ import { REFLECTIONS } from '../database/tables/study';
 const NEWEST_FIRST = 'ORDER BY updatedAt DESC';
 
 /** The `verseKey` of every verse with a reflection. One row crosses the bridge, however many. */
-export async function readReflectedVerses(records: RecordReader): Promise<ReadonlySet<string>> {
+export async function readReflectedVerses(records: RecordReader): Promise<string[]> {
   const [row] = await records.query(
     v.object({ keys: v.nullable(v.string()) }),
     `SELECT group_concat(surah || ':' || ayah) AS keys
       FROM (SELECT DISTINCT surah, ayah FROM reflections)`,
   );
-  return new Set(row?.keys?.split(','));
+  return row?.keys?.split(',') ?? [];
 }
 
 export const readReflection = async (

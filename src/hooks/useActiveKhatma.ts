@@ -1,0 +1,5 @@
+import { KHATMAS } from '../services/database/tables/study';
+import { readActiveKhatma } from '../services/study/khatmaRecords';
+import { useRecords } from './useRecords';
+
+export const useActiveKhatma = () => useRecords(['activeKhatma'], [KHATMAS], readActiveKhatma);

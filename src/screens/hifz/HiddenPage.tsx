@@ -1,0 +1,51 @@
+import { useCallback } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ScriptMarks } from '../../components/molecules/ScriptMarks';
+import { MushafPage } from '../../components/organisms/MushafPage';
+import { isStillHidden, shownAfterVerse, type WordPlace } from '../../features/hifz/pages';
+import { PAGE_PROPORTION } from '../../features/mushaf';
+import { verseIndex, type VerseRef } from '../../features/quran';
+import { useBox } from '../../hooks/useBox';
+import { SPACE } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+
+type Props = { page: number; words: WordPlace[]; shown: number; onShow: (count: number) => void };
+
+const HEADER_ROOM = 112;
+const LEAST_WIDTH = 340;
+
+/** A page on which all but the first `shown` of `words` are blanks. */
+export function HiddenPage({ page, words, shown, onShow }: Props) {
+  const { width, onLayout } = useBox();
+  const { isWide } = useTheme();
+  const fitting = (useWindowDimensions().height - HEADER_ROOM) / PAGE_PROPORTION;
+  // The page has margins of its own, so on a phone it may reach into the gutters.
+  const room = isWide
+    ? ({ width: '100%', alignSelf: 'center', maxWidth: Math.max(LEAST_WIDTH, fitting) } as const)
+    : { marginHorizontal: -SPACE.md };
+  const isHidden = useCallback(
+    (verse: VerseRef, word: number) =>
+      isStillHidden(words, shown, { verse: verseIndex(verse), word }),
+    [words, shown],
+  );
+  return (
+    <View style={[room, { aspectRatio: 1 / PAGE_PROPORTION }]} onLayout={onLayout}>
+      {width > 0 && (
+        <MushafPage
+          page={page}
+          width={width}
+          height={width * PAGE_PROPORTION}
+          isHidden={isHidden}
+          underlay={lines => (
+            <ScriptMarks
+              lines={lines}
+              testID="blank"
+              covers={token => isStillHidden(words, shown, token)}
+            />
+          )}
+          onWordPress={(_, word) => onShow(word === 0 ? shownAfterVerse(words, shown) : shown + 1)}
+        />
+      )}
+    </View>
+  );
+}

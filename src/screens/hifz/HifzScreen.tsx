@@ -1,0 +1,96 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Plus from 'lucide-react-native/icons/plus';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { Row } from '../../components/atoms/Flex';
+import { IconButton } from '../../components/atoms/IconButton';
+import { HeroCard } from '../../components/molecules/HeroCard';
+import { Loaded } from '../../components/molecules/Loaded';
+import { Section } from '../../components/molecules/Section';
+import { ListScreen } from '../../components/organisms/ListScreen';
+import { versesOf, type Portion } from '../../features/hifz/portion';
+import { dueOn } from '../../features/hifz/revision';
+import { useToday } from '../../hooks/useClock';
+import { useGrowingLimit } from '../../hooks/useGrowingLimit';
+import { useLocale } from '../../hooks/useLocale';
+import { useRecords } from '../../hooks/useRecords';
+import { versesLabel } from '../../i18n/rangeLabel';
+import { HIFZ_PORTIONS } from '../../services/database/tables/study';
+import { readSchedule } from '../../services/study/hifzRecords';
+import { openPath } from '../../store/navigator';
+import { useSetting } from '../../store/settingsStore';
+import { CeilingButton } from './CeilingButton';
+import { openReview, PortionRow } from './PortionRow';
+
+const addOne = () => openPath('/hifz/new');
+
+function NextUp({ next, due }: { next?: Portion; due: number }) {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const ceilingDays = useSetting('hifzCeilingDays');
+  const state = !next ? 'none' : due > 0 ? 'due' : 'rested';
+  return (
+    <HeroCard>
+      <AppText variant="title" ink="heading" role="heading" aria-level={2}>
+        {t(`hifz.hero.${state}`, { count: due })}
+      </AppText>
+      <AppText ink="muted">
+        {t(`hifz.hero.${state}Note`, {
+          verses: next && versesLabel(locale, versesOf(next)),
+          date: next && format.day(dueOn(next, ceilingDays), 'weekday'),
+        })}
+      </AppText>
+      {state !== 'rested' && (
+        <Row>
+          <Button
+            kind="gold"
+            icon={ArrowRight}
+            mirrors
+            title={t(next ? 'hifz.hero.start' : 'hifz.add')}
+            onPress={() => (next ? openReview(next) : addOne())}
+          />
+        </Row>
+      )}
+    </HeroCard>
+  );
+}
+
+export function HifzScreen() {
+  const { t } = useLocale();
+  const today = useToday();
+  const ceilingDays = useSetting('hifzCeilingDays');
+  const { limit, growPast } = useGrowingLimit();
+  const wanted = { today, ceilingDays, limit };
+  const query = useRecords(
+    ['hifz', wanted],
+    [HIFZ_PORTIONS],
+    records => readSchedule(records, wanted),
+    {
+      keepPrevious: true,
+    },
+  );
+  const { portions = [], total = 0 } = query.data ?? {};
+
+  return (
+    <ListScreen
+      title={t('hifz.title')}
+      caption={t('hifz.caption')}
+      actions={
+        total > 0 && (
+          <>
+            <CeilingButton />
+            <IconButton icon={Plus} tone="emerald" label={t('hifz.add')} onPress={addOne} />
+          </>
+        )
+      }
+      items={portions}
+      keyOf={portion => portion.id}
+      renderItem={portion => <PortionRow portion={portion} today={today} />}
+      onEndReached={() => growPast(portions.length)}
+      empty={null}
+    >
+      <Loaded query={query}>{({ due }) => <NextUp next={portions[0]} due={due} />}</Loaded>
+      {total > 0 && <Section title={t('hifz.portions', { count: total })}>{null}</Section>}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,21 @@
+import { BadLink } from '../../components/organisms/BadLink';
+import { themeKey } from '../../features/reflections/themes';
+import { verseOfKey } from '../../features/reader/position';
+import { useLocale } from '../../hooks/useLocale';
+import { useParams } from '../../hooks/useParams';
+import { AllReflections } from './AllReflections';
+import { ThemeReflections } from './ThemeReflections';
+import { VerseReflections } from './VerseReflections';
+
+export function ReflectionsScreen() {
+  const { t } = useLocale();
+  const { verse: key, tag } = useParams();
+  if (tag !== undefined) return <ThemeReflections key={tag} themeKey={themeKey(tag)} />;
+  if (key === undefined) return <AllReflections />;
+  const verse = verseOfKey(key);
+  return verse ? (
+    <VerseReflections key={key} verse={verse} />
+  ) : (
+    <BadLink reason={t('reflections.badVerse')} />
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { Button } from '../../components/atoms/Button';
+import { Loaded } from '../../components/molecules/Loaded';
+import { BadLink } from '../../components/organisms/BadLink';
+import { Screen } from '../../components/organisms/Screen';
+import { VersePicker } from '../../components/organisms/VersePicker';
+import type { VerseRef } from '../../features/quran';
+import { verseOfKey } from '../../features/reader/position';
+import { useLocale } from '../../hooks/useLocale';
+import { useParams, useSetParams } from '../../hooks/useParams';
+import { useRecords } from '../../hooks/useRecords';
+import { readReflection, readThemeGroups } from '../../services/study/reflectionRecords';
+import { ReflectionEditor } from './ReflectionEditor';
+import { VersePanel } from './VersePanel';
+
+function VerseChoice() {
+  const { t } = useLocale();
+  const setParams = useSetParams();
+  const [verse, setVerse] = useState<VerseRef | null>({ surah: 1, ayah: 1 });
+  return (
+    <Screen narrow title={t('reflections.editor.title')} caption={t('reflections.chooseVerse')}>
+      <VersePicker value={verse} onChange={setVerse} />
+      <Button
+        title={t('common.next')}
+        disabled={!verse}
+        onPress={() => setParams({ surah: String(verse!.surah), ayah: String(verse!.ayah) })}
+      />
+      {verse && <VersePanel verse={verse} />}
+    </Screen>
+  );
+}
+
+/** Reads once, and never from the cache: an editor that began on stale text would store it. */
+function Opened({ verse }: { verse: VerseRef | null }) {
+  const { t } = useLocale();
+  const params = useParams();
+  const [ownId] = useState(() => uuid());
+  const [id] = useState(params.id ?? ownId);
+  const query = useRecords(['reflectionDraft', ownId], [], async records => ({
+    stored: await readReflection(records, id),
+    known: (await readThemeGroups(records)).flatMap(group => group.spellings.slice(0, 1)),
+  }));
+
+  if (!query.data) {
+    return (
+      <Screen title={t('reflections.editor.title')}>
+        <Loaded query={query}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+  const { stored, known } = query.data;
+  const start = stored ?? (verse && { id: ownId, ...verse, text: '', themes: [] });
+  if (!start)
+    return <BadLink reason={t(params.id ? 'reflections.gone' : 'reflections.badVerse')} />;
+  return <ReflectionEditor start={start} isNew={!stored} known={known} />;
+}
+
+export function WriteReflectionScreen() {
+  const { id, surah, ayah } = useParams();
+  if (!id && !surah && !ayah) return <VerseChoice />;
+  const key = `${surah}:${ayah}`;
+  // A new reflection adds its id to the address as it is written, which must not reopen it.
+  return <Opened key={surah ? key : id} verse={verseOfKey(key)} />;
+}

@@ -1,0 +1,48 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { ListRow } from '../../components/molecules/ListRow';
+import { PAGES, verseKey } from '../../features/quran';
+import type { Place } from '../../features/search/namedPlaces';
+import { firstVerseOf } from '../../features/search/places';
+import { useLocale } from '../../hooks/useLocale';
+import { useVersePath } from '../../hooks/useVersePath';
+import type { Locale } from '../../i18n/locale';
+import { openPath } from '../../store/navigator';
+
+export function useOpenPlace() {
+  const pathOf = useVersePath();
+  return (place: Place) =>
+    openPath(place.kind === 'page' ? `/quran/page/${place.number}` : pathOf(firstVerseOf(place)));
+}
+
+function describe({ t, format }: Locale, place: Place) {
+  const first = firstVerseOf(place);
+  const verse = format.verse(first);
+  const page = t('common.page', { page: PAGES.of(first) });
+  switch (place.kind) {
+    case 'verse':
+      return place.passage
+        ? { title: t(`search.passages.${place.passage}`), hint: verse }
+        : { title: verse, hint: page };
+    case 'surah':
+      return { title: t('search.surah', { name: format.surah(place.number) }), hint: page };
+    case 'page':
+      return { title: page, hint: verse };
+    case 'juz':
+      return { title: t('common.juz', { juz: place.number }), hint: verse };
+    case 'hizb':
+      return { title: t('reader.page.hizb', { hizb: place.number }), hint: verse };
+  }
+}
+
+export function PlaceRow({ place }: { place: Place }) {
+  const openPlace = useOpenPlace();
+  return (
+    <ListRow
+      {...describe(useLocale(), place)}
+      tone="gold"
+      icon={BookOpen}
+      testID={`${place.kind}-${place.kind === 'verse' ? verseKey(place.verse) : place.number}`}
+      onPress={() => openPlace(place)}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { AppText } from '../../components/atoms/AppText';
+import { Grid } from '../../components/molecules/Grid';
+import { Loaded } from '../../components/molecules/Loaded';
+import { NoMatches } from '../../components/molecules/NoMatches';
+import { Notice } from '../../components/molecules/Notice';
+import { SearchField } from '../../components/molecules/SearchField';
+import { Segmented } from '../../components/molecules/Choices';
+import { ListScreen } from '../../components/organisms/ListScreen';
+import { LONGEST_QUERY } from '../../features/search/hits';
+import { useLocale } from '../../hooks/useLocale';
+import { HitCard } from './HitCard';
+import { PlaceRow, useOpenPlace } from './PlaceRow';
+import { SearchExamples } from './SearchExamples';
+import { useLinkedQuery } from './useLinkedQuery';
+import { useSearch } from './useSearch';
+
+export function QuranSearchScreen() {
+  const { t, format } = useLocale();
+  const openPlace = useOpenPlace();
+  const [typed, setTyped] = useLinkedQuery();
+  const query = useDeferredValue(typed);
+  const { kind, places, miss, hits, engine } = useSearch(query);
+  const [widenedQuery, setWidenedQuery] = useState<string>();
+  const hasBoth = !!hits?.together.length && hits.apart.length > 0;
+  const isWidened = !hasBoth || widenedQuery === query;
+  const verses = useMemo(
+    () => hits?.together.concat(isWidened ? hits.apart : []) ?? [],
+    [hits, isWidened],
+  );
+
+  function whenEmpty() {
+    if (kind === 'words')
+      return <Loaded query={engine}>{() => places.length === 0 && <NoMatches />}</Loaded>;
+    return kind === 'unfinished' && places.length === 0 ? (
+      <SearchExamples onChoose={setTyped} />
+    ) : null;
+  }
+  return (
+    <ListScreen
+      title={t('search.title')}
+      items={verses}
+      keyOf={String}
+      renderItem={index => <HitCard hits={hits!} index={index} />}
+      empty={whenEmpty()}
+    >
+      <SearchField
+        label={t('search.title')}
+        placeholder={t('search.placeholder')}
+        autoFocus={typed === ''}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={() =>
+          query === typed && places.length === 1 && verses.length === 0 && openPlace(places[0]!)
+        }
+        error={
+          kind === 'refused' ? t('search.tooLong', { most: format.grouped(LONGEST_QUERY) }) : null
+        }
+      />
+      {miss && (
+        <Notice
+          message={t(`search.miss.${miss.kind}`, {
+            first: 1,
+            last: miss.last,
+            name: miss.kind === 'verse' && format.surah(miss.surah),
+          })}
+        />
+      )}
+      {places.length > 0 && (
+        <Grid>
+          {places.map((place, at) => (
+            <PlaceRow key={at} place={place} />
+          ))}
+        </Grid>
+      )}
+      {hasBoth && (
+        <Segmented
+          label={t('search.matching')}
+          options={[
+            { value: false, label: t('search.asPhrase') },
+            { value: true, label: t('search.anyOrder') },
+          ]}
+          value={isWidened}
+          onChange={widen => setWidenedQuery(widen ? query : undefined)}
+        />
+      )}
+      {verses.length > 0 && (
+        <AppText variant="label" ink="accent" aria-live="polite" testID="search-count">
+          {t('search.count', { count: verses.length })}
+          {hits?.isApproximate && t('search.approximate')}
+        </AppText>
+      )}
+    </ListScreen>
+  );
+}
