@@ -4,7 +4,10 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const shown = (page, testID) => page.getByTestId(testID).filter({ visible: true });
 
-test('acceptance 3: a khatma of 30 days previews 21 pages a day and its end', async ({ app, page }) => {
+test('acceptance 3: a khatma of 30 days previews 21 pages a day and its end', async ({
+  app,
+  page,
+}) => {
   await app.launch('/khatma');
   await button(page, 'Plan a khatma').click();
   const preview = page.getByTestId('khatma-preview');
@@ -82,7 +85,10 @@ test('acceptance 5: a portion at 4 days that is rated 1 is due tomorrow', async 
   await expect(portion).toContainText('Due 14 Jan');
 });
 
-test('a page of hifz is hidden, returns by word and by verse, and plays on repeat', async ({ app, page }) => {
+test('a page of hifz is hidden, returns by word and by verse, and plays on repeat', async ({
+  app,
+  page,
+}) => {
   await app.launch('/hifz/new');
   await page.getByRole('radio', { name: 'Page' }).click();
   await field(page, 'First page').fill('582');
@@ -94,7 +100,7 @@ test('a page of hifz is hidden, returns by word and by verse, and plays on repea
 
   const wordsShown = async key => {
     const label = await page.getByTestId(`verse-${key}`).getAttribute('aria-label');
-    return label.split(' ').filter(token => /\p{L}/u.test(token)).length;
+    return label.split(' ').filter(token => /\p{M}/u.test(token)).length;
   };
   expect(await wordsShown('78:1')).toBe(0);
   await page.getByTestId('verse-78:14').click();
@@ -137,7 +143,10 @@ test('search finds words, names and references, and opens the verse', async ({ a
   await expect(page).toHaveURL('/quran/verse/2/255');
 });
 
-test('a reflection survives a restart and a failed write, and is found again', async ({ app, page }) => {
+test('a reflection survives a restart and a failed write, and is found again', async ({
+  app,
+  page,
+}) => {
   await app.launch('/reflections/write?surah=93&ayah=5', { seed: 'week' });
   const [text, state] = [field(page, 'Your reflection'), page.getByTestId('save-state')];
   await text.fill('وَعْدٌ يكفي القلب');

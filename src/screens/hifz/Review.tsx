@@ -112,9 +112,11 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
               next={{ label: t('reader.page.next'), disabled: isLastPage, onPress: () => turn(1) }}
             />
           )}
-          {(!hasFooter || parts.length === 1) && (<AppText variant="small" ink="muted">
-            {t('hifz.review.tip')}
-          </AppText>)}
+          {(!hasFooter || parts.length === 1) && (
+            <AppText variant="small" ink="muted">
+              {t('hifz.review.tip')}
+            </AppText>
+          )}
           {!hasFooter && controls}
         </Column>
       </Grid>

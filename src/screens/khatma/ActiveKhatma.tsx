@@ -66,7 +66,8 @@ export function ActiveKhatma({ khatma }: { khatma: Khatma }) {
           {share.phase !== 'waiting' && <LastPageRow khatma={khatma} />}
           <ListRow
             icon={CalendarClock}
-            title={t('khatma.moveEnd')} hint={format.day(endDateOf(khatma), 'full')}
+            title={t('khatma.moveEnd')}
+            hint={format.day(endDateOf(khatma), 'full')}
             onPress={() => setChoosingEnd(true)}
           />
           {share.nextPage > share.firstPage && (

@@ -134,7 +134,10 @@ describe('English', () => {
   });
 
   test('a short verse comes before a long one', () => {
-    expect(keysOf(english('with hardship', 'sahih').together).slice(0, 2)).toEqual(['94:5', '94:6']);
+    expect(keysOf(english('with hardship', 'sahih').together).slice(0, 2)).toEqual([
+      '94:5',
+      '94:6',
+    ]);
   });
 
   test('a wording of another edition is found, shown in it and marked', () => {
