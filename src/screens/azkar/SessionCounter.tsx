@@ -1,9 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Pointer from 'lucide-react-native/icons/pointer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { AppText } from '../../components/atoms/AppText';
 import { Row } from '../../components/atoms/Flex';
+import { Icon } from '../../components/atoms/Icon';
 import { IconButton } from '../../components/atoms/IconButton';
 import { afterUnsaying, shownDhikr, timesSaid } from '../../features/dhikr/azkarSession';
 import { useLocale } from '../../hooks/useLocale';
@@ -48,12 +50,18 @@ export function SessionCounter({ set, session, controls }: SessionProps) {
         label={t('dhikr.countButton', { done, goal })}
         onPress={controls.say}
       >
-        <AppText variant="title" selectable={false}>
-          {format.digits(done)}
-        </AppText>
-        <AppText variant="cell" ink="muted" selectable={false}>
-          {t('dhikr.ofGoal', { goal })}
-        </AppText>
+        {done === 0 ? (
+          <Icon icon={Pointer} size={32} />
+        ) : (
+          <>
+            <AppText variant="title" selectable={false}>
+              {format.digits(done)}
+            </AppText>
+            <AppText variant="cell" ink="muted" selectable={false}>
+              {t('dhikr.ofGoal', { goal })}
+            </AppText>
+          </>
+        )}
       </CountOrb>
       {arrow('next')}
       <IconButton

@@ -2,14 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import { Column } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
 import { ListRow } from '../../components/molecules/ListRow';
-import { isSaid, shownDhikr, timesSaid } from '../../features/dhikr/azkarSession';
+import { isSaid, shownDhikr } from '../../features/dhikr/azkarSession';
 import type { Dhikr } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
 import type { SessionProps } from './useSessionControls';
 
 type Props = Omit<SessionProps, 'controls'> & { onChoose: (dhikr: Dhikr) => void };
 
-/** Every text of a session, with how far each has come. */
+/** Every text of a session, and whether it has been said. */
 export function SessionOutline({ set, session, onChoose }: Props) {
   const { t, language } = useLocale();
   const shown = shownDhikr(set, session);
@@ -22,7 +22,9 @@ export function SessionOutline({ set, session, onChoose }: Props) {
           aria-checked={dhikr === shown}
           tone={dhikr === shown ? 'emerald' : 'card'}
           title={dhikr.title[language]}
-          value={t('dhikr.position', { at: timesSaid(session, dhikr), total: dhikr.count })}
+          value={
+            isSaid(session, dhikr) ? t('common.done') : t('dhikr.times', { count: dhikr.count })
+          }
           trailing={isSaid(session, dhikr) && <Icon icon={Check} ink="accent" size={18} />}
           onPress={() => onChoose(dhikr)}
         />

@@ -2,32 +2,22 @@ import Check from 'lucide-react-native/icons/check';
 import Pointer from 'lucide-react-native/icons/pointer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Column, Row } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
 import { IconButton } from '../../components/atoms/IconButton';
 import { beadAt, type Program } from '../../features/dhikr/tasbih';
 import { useLocale } from '../../hooks/useLocale';
-import { SPACE, TARGET } from '../../theme/metrics';
-import { clamp } from '../../utils/numbers';
+import { useTheme } from '../../theme/useTheme';
 import { CountOrb } from '../worship/CountOrb';
 import { useTally } from './useTally';
 
-/** The height that the header, the words, the count and the dock need. */
-const ROOM_FOR_THE_REST = 570;
-
-export function BeadCounter({ program }: { program: Program }) {
+export function BeadCounter({ program, size }: { program: Program; size: number }) {
   const { t, format } = useLocale();
-  const { width, height } = useWindowDimensions();
+  const { isCramped } = useTheme();
   const { taps, tap, undo, reset } = useTally(program);
   const { stepIndex, count, rounds, reached } = beadAt(program, taps);
   const goal = program.steps[stepIndex]!.count;
-  const size = clamp(
-    Math.min(height - ROOM_FOR_THE_REST, width - 2 * (TARGET + SPACE.xl)),
-    136,
-    280,
-  );
   const status = [
     reached && t(`dhikr.tasbih.reached.${reached}`),
     rounds > 0 && t('dhikr.tasbih.rounds', { count: rounds }),
@@ -46,7 +36,7 @@ export function BeadCounter({ program }: { program: Program }) {
         </Row>
         <AppText
           testID="tasbih-status"
-          variant="label"
+          variant={isCramped ? 'cell' : 'label'}
           ink={reached ? 'accent' : 'muted'}
           numberOfLines={1}
         >
@@ -68,7 +58,7 @@ export function BeadCounter({ program }: { program: Program }) {
           label={t('dhikr.countButton', { done: count, goal })}
           onPress={tap}
         >
-          <Icon icon={reached ? Check : Pointer} size={size / 5} />
+          <Icon icon={reached === 'round' ? Check : Pointer} size={size / 5} />
         </CountOrb>
         <IconButton
           icon={Undo2}

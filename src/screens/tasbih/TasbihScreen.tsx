@@ -1,4 +1,4 @@
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/atoms/Button';
@@ -13,11 +13,16 @@ import { useParams, useSetParams } from '../../hooks/useParams';
 import { usePrograms } from '../../hooks/usePrograms';
 import { openPath } from '../../store/navigator';
 import { saveSettings, useSetting } from '../../store/settingsStore';
+import { SPACE, TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
+import { clamp } from '../../utils/numbers';
 import { HapticsSwitch } from '../worship/HapticsSwitch';
 import { BeadCounter } from './BeadCounter';
 import { FreeGoal } from './FreeGoal';
 import { StepWords } from './StepWords';
+
+/** The height that the rest of the screen needs, with the words beside the orb or above it. */
+const AROUND_ORB = { beside: 260, stacked: 570 };
 
 function ProgramPanel({ program }: { program: Program }) {
   const { t } = useLocale();
@@ -26,7 +31,7 @@ function ProgramPanel({ program }: { program: Program }) {
       <Button
         compact
         kind="soft"
-        icon={ListOrdered}
+        icon={ChevronsUpDown}
         title={program.name}
         label={t('dhikr.tasbih.change', { name: program.name })}
         onPress={() => openPath('/tasbih/programs')}
@@ -41,6 +46,10 @@ export function TasbihScreen() {
   const { t } = useLocale();
   const { width, height } = useWindowDimensions();
   const isSideBySide = useTheme().isWide || width > height;
+  const room = isSideBySide
+    ? Math.min(height - AROUND_ORB.beside, width / 3.2)
+    : Math.min(height - AROUND_ORB.stacked, width - 2 * (TARGET + SPACE.xl));
+  const orbSize = clamp(Math.round(room), 136, 360);
   const { program: linked } = useParams();
   const setParams = useSetParams();
   const lastUsed = useSetting('tasbihProgram');
@@ -61,7 +70,7 @@ export function TasbihScreen() {
   if (linked && program && !isKnown) return <BadLink reason={t('dhikr.tasbih.unknown')} />;
 
   // On a phone the orb is in the footer, so that longer words never move it from under the thumb.
-  const counter = program && <BeadCounter key={program.id} program={program} />;
+  const counter = program && <BeadCounter key={program.id} program={program} size={orbSize} />;
   const panel = <Loaded query={programs}>{() => <ProgramPanel program={program!} />}</Loaded>;
   return (
     <Screen
@@ -70,8 +79,8 @@ export function TasbihScreen() {
       footer={!isSideBySide && counter}
     >
       {isSideBySide ? (
-        <Row gap="xxl" align="flex-start">
-          <Card radius="hero" style={{ flex: 1 }}>
+        <Row gap="xxl" align="stretch">
+          <Card radius="hero" style={{ flex: 1, justifyContent: 'center' }}>
             {panel}
           </Card>
           {counter}

@@ -68,7 +68,7 @@ export function CountOrb({ size, fraction, isAtTarget, label, onPress, children 
           <Circle {...ring} stroke={ornament} strokeDasharray={[around * fraction, around]} />
         </Svg>
       </View>
-      <Animated.View style={[{ borderRadius: RADIUS.pill, boxShadow: shadows.hero }, squeeze]}>
+      <Animated.View style={[{ borderRadius: RADIUS.pill, boxShadow: shadows.row }, squeeze]}>
         <Disc size={size - 2 * RING_GAP} tone={isAtTarget ? 'bright' : 'emerald'}>
           {children}
         </Disc>
