@@ -3,18 +3,22 @@ import { Card } from '../../components/atoms/Card';
 import { Column } from '../../components/atoms/Flex';
 import { RecitedText } from '../../components/organisms/RecitedText';
 import { SourceNote } from '../../components/organisms/SourceNote';
-import type { Remembrance } from '../../features/texts';
+import type { Quotation, Remembrance } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
 import { useSurface } from '../../theme/useTheme';
 
-type Props = { text: Remembrance };
+type Words = Quotation & Pick<Remembrance, 'transliteration' | 'english'>;
+
+/** A phrase of up to this many words fits a line in the large face. */
+const MOST_LARGE_WORDS = 4;
 
 /** The Arabic and, for a reader of English, how it sounds and what it means. */
-export function RemembranceWords({ text }: Props) {
+export function RemembranceWords({ text }: { text: Words }) {
   const { language } = useLocale();
+  const isShort = text.arabic.split(' ').length <= MOST_LARGE_WORDS;
   return (
     <Column gap="sm">
-      <RecitedText text={text} />
+      <RecitedText text={text} variant={isShort ? 'scriptureTitle' : 'scripture'} />
       {language === 'en' && (
         <>
           <AppText variant="small" ink="accent" align="center">
@@ -27,7 +31,7 @@ export function RemembranceWords({ text }: Props) {
   );
 }
 
-export function RemembranceNotes({ text }: Props) {
+export function RemembranceNotes({ text }: { text: Remembrance }) {
   const { t, language } = useLocale();
   return (
     <Card tone={useSurface().inset} radius="row" padding="lg">
