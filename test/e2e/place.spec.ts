@@ -50,6 +50,27 @@ test('in Arabic, someone goes on without a place and gives it later', async ({ a
   await expect(page.getByTestId('qibla-bearing')).toHaveText('١١٩°');
 });
 
+test('a backup takes the place of the set-up', async ({ app, page }) => {
+  await app.launch('/settings/backup');
+  await page.getByRole('switch', { name: 'Protect with a passphrase' }).uncheck();
+  const [file] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Save backup file').click(),
+  ]);
+
+  await app.launch('/', { seed: 'fresh' });
+  await button(page, 'Restore from a backup').click();
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose a backup file').click(),
+  ]);
+  await chooser.setFiles(await file.path());
+  await button(page, 'Restore this backup').click();
+  await button(page, 'Replace all data').click();
+  await button(page, /^OK$/).click();
+  await expect(page.getByTestId('time-fajr')).toBeVisible();
+});
+
 test('pasted coordinates are reviewed, corrected, saved and undone', async ({ app, page }) => {
   await app.launch('/place');
   await page.getByRole('searchbox').fill('6°54′S 107°36′E');

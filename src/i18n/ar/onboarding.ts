@@ -10,6 +10,7 @@ export const onboarding: ArabicOf<typeof english.onboarding> = {
     message: 'مؤنس رفيقك في يومك: مواقيت الصلاة، والقرآن الكريم، والأذكار.',
     promise: 'يعمل دون إنترنت، بلا إعلانات ولا حساب.',
   },
+  restore: { title: 'مرحبًا', accent: 'بعودتك', message: 'انقل إعداداتك وسجلاتك من جهاز آخر.' },
   place: {
     title: 'أين',
     accent: 'تصلّي؟',

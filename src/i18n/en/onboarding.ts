@@ -7,6 +7,11 @@ export const onboarding = {
     message: 'Munis keeps you company through the day, with prayer times, the Quran and dhikr.',
     promise: 'Works offline. No ads, no account.',
   },
+  restore: {
+    title: 'Welcome',
+    accent: 'back',
+    message: 'Bring your settings and records from another device.',
+  },
   place: {
     title: 'Where do',
     accent: 'you pray?',

@@ -8,7 +8,7 @@ import { saveSettings } from '../../store/settingsStore';
 import { Assurance } from './Assurance';
 import { StepFrame } from './StepFrame';
 
-export function WelcomeStep({ onDone }: { onDone: () => void }) {
+export function WelcomeStep({ onDone, onRestore }: { onDone: () => void; onRestore: () => void }) {
   const { t, language } = useLocale();
   const languages = LANGUAGES.map(value => ({ value, label: t(`settings.languages.${value}`) }));
   return (
@@ -19,8 +19,9 @@ export function WelcomeStep({ onDone }: { onDone: () => void }) {
       accent={t('onboarding.welcome.accent')}
       message={t('onboarding.welcome.message')}
       footer={
-        <Column gap="md">
+        <Column gap="xs">
           <Button icon={ArrowRight} mirrors title={t('onboarding.continue')} onPress={onDone} />
+          <Button compact kind="plain" title={t('backup.restore')} onPress={onRestore} />
           <Assurance text={t('onboarding.welcome.promise')} />
         </Column>
       }

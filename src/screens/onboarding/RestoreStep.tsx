@@ -1,0 +1,24 @@
+import { Card } from '../../components/atoms/Card';
+import { useLocale } from '../../hooks/useLocale';
+import { RestoreForm } from '../backup/RestoreForm';
+import { StepFrame } from './StepFrame';
+
+/** A backup holds a finished set-up, so restoring one ends this one. */
+export function RestoreStep({ onBack }: { onBack: () => void }) {
+  const { t } = useLocale();
+  return (
+    <StepFrame
+      step={1}
+      emblem="niche"
+      isDense
+      title={t('onboarding.restore.title')}
+      accent={t('onboarding.restore.accent')}
+      message={t('onboarding.restore.message')}
+      onBack={onBack}
+    >
+      <Card padding="lg" gap="lg">
+        <RestoreForm />
+      </Card>
+    </StepFrame>
+  );
+}
