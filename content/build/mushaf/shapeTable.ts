@@ -2,6 +2,9 @@ import { OVERHANG, packed, type Piece } from '../../../src/features/mushaf';
 
 export type ShapeTable = Awaited<ReturnType<typeof createShapeTable>>;
 
+/** It reaches over to the next word on purpose, high above its letters. */
+const SAJDAH_OVERLINE = '\u06e4';
+
 /** Shapes each distinct text once with HarfBuzz, and numbers the results. */
 export async function createShapeTable(fontFile: Uint8Array) {
   const harfBuzz = await import('harfbuzzjs');
@@ -39,6 +42,7 @@ export async function createShapeTable(fontFile: Uint8Array) {
       right = Math.max(right, pen + dx + xBearing + width - OVERHANG);
       pen += advance;
     }
+    if (text.includes(SAJDAH_OVERLINE)) return { width: pen, start: 0 };
     return { width: Math.max(pen, right) - left, start: -left };
   }
 

@@ -10,7 +10,8 @@ type Props = { lines: SetLine[]; width: number; height: number; isOpening: boole
 export function PageOrnaments({ lines, width, height, isOpening }: Props) {
   const { ornament, surfaces } = useTheme();
   const { background } = useSurface();
-  const { size, top, height: pitch } = lines[0]!;
+  const { top, height: pitch } = lines[0]!;
+  const { size } = lines.find(line => line.kind !== 'title')!;
   const half = (size * MEASURE) / EM / 2;
   const drawings = lines
     .filter(line => line.kind === 'title')

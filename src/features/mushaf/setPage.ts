@@ -11,6 +11,9 @@ const PITCH = { least: 1.72, most: 2.2 };
 /** The further margin, in ems, that the frame of the two opening pages takes. */
 const FRAME_WIDTH = 0.7;
 
+/** A title has no vowel marks, and must fit within its banner. */
+const TITLE = { scale: 0.9, lift: 0.1 };
+
 export const isOpeningPage = (page: number): boolean => page <= 2;
 
 /** The height over the width of a page whose lines are as close as they may be. */
@@ -37,6 +40,8 @@ export function setPage(pack: MushafPack, page: number, width: number, height: n
       top: top + at * pitch,
       height: pitch,
     };
-    return setLine(pack, tokens, { kind, gap, size, room });
+    if (kind !== 'title') return setLine(pack, tokens, { kind, gap, size, room });
+    const title = setLine(pack, tokens, { kind, gap, size: size * TITLE.scale, room });
+    return { ...title, baseline: title.baseline - size * TITLE.lift };
   });
 }

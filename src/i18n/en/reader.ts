@@ -13,7 +13,7 @@ export const reader = {
   resume: {
     last: 'Last read',
     first: 'Begin here',
-    place: 'Verse {{ayah}} · Page {{page}} · Juz {{juz}}',
+    place: 'Verse\u00a0{{ayah}} · Page\u00a0{{page}} · Juz\u00a0{{juz}}',
     action: 'Continue',
     start: 'Start reading',
   },

@@ -4,6 +4,7 @@ import { NumberField } from '../../components/molecules/NumberField';
 import { Sheet } from '../../components/organisms/Sheet';
 import { PAGES } from '../../features/quran';
 import { useLocale } from '../../hooks/useLocale';
+import { useTheme } from '../../theme/useTheme';
 import { useSheet } from './useSheet';
 
 type Props = { page: number; onGo: (page: number) => void };
@@ -30,7 +31,8 @@ function PageForm({ page, onGo }: Props) {
 
 /** The page's number as a pill, which asks for another. */
 export function GoToPage({ page, onGo }: Props) {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
+  const { isCramped } = useTheme();
   const sheet = useSheet();
   function go(wanted: number) {
     sheet.close();
@@ -41,7 +43,7 @@ export function GoToPage({ page, onGo }: Props) {
       <Button
         compact
         kind="soft"
-        title={t('common.page', { page })}
+        title={isCramped ? format.digits(page) : t('common.page', { page })}
         label={t('reader.page.goToFrom', { page })}
         onPress={sheet.show}
       />

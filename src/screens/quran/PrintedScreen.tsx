@@ -79,7 +79,7 @@ function OpenMushaf({ page, linked }: { page: number; linked: VerseRef | null })
           <ReaderMenu mode="mushaf" verse={verse} onSwitchMode={switchMode} />
         </Row>
       </Row>
-      <View onLayout={onLayout} style={styles.pages}>
+      <View testID="reading-area" onLayout={onLayout} style={styles.pages}>
         {width > 0 && (
           <LeafPager count={spreads.count} current={spread} onTurn={turnTo} {...{ width, height }}>
             {shown => {

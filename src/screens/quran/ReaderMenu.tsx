@@ -7,7 +7,7 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { ReciterRow } from '../../components/organisms/ReciterRow';
 import { Sheet } from '../../components/organisms/Sheet';
-import { TRANSLATIONS, verseKey, type VerseRef } from '../../features/quran';
+import { verseKey, type VerseRef } from '../../features/quran';
 import type { ReadingMode } from '../../features/reader/position';
 import { useLocale } from '../../hooks/useLocale';
 import { ReadingOptions } from './ReadingOptions';

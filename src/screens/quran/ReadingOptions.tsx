@@ -5,7 +5,7 @@ import { Card } from '../../components/atoms/Card';
 import { Chips, Segmented } from '../../components/molecules/Choices';
 import { Section } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
-import { TRANSLATIONS, verseKey, type VerseRef } from '../../features/quran';
+import { TRANSLATIONS } from '../../features/quran';
 import type { ReadingMode } from '../../features/reader/position';
 import { PAPER_CHOICES } from '../../features/reader/settings';
 import { tafsirLanguage } from '../../features/reader/tafsir';

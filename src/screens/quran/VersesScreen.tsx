@@ -43,7 +43,7 @@ function OpenSurah({ linked }: { linked: VerseRef }) {
       caption={surahFacts(verse.surah, locale)}
       actions={<ReaderMenu mode="verse" verse={verse} onSwitchMode={switchMode} />}
     >
-      <View onLayout={onLayout} style={{ flex: 1 }}>
+      <View testID="reading-area" onLayout={onLayout} style={{ flex: 1 }}>
         <Loaded query={query}>
           {script =>
             width > 0 && (

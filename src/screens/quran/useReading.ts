@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import type { VerseRef } from '../../features/quran';
 import { placeOf, versePath, type ReadingMode } from '../../features/reader/position';
 import { useParams } from '../../hooks/useParams';
@@ -30,12 +30,16 @@ export function useReading({ mode, verse, isInView, bringIntoView }: Reading) {
     }, [isAside, mode, surah, ayah]),
   );
 
-  const follow = useEffectEvent((last: VerseRef | null) => {
+  // Under another screen this stands still, so the reader catches up when it is uncovered.
+  const lastRecited = useRef(useRecited.getState().verse);
+  const follow = useEffectEvent(() => {
+    if (!isFocused) return;
     const recited = useRecited.getState();
-    if (isFocused && last && recited.verse && isInView(last))
-      bringIntoView(recited.verse, recited.word);
+    const last = lastRecited.current;
+    lastRecited.current = recited.verse;
+    if (last && recited.verse && isInView(last)) bringIntoView(recited.verse, recited.word);
   });
-  useEffect(() => useRecited.subscribe((_, last) => follow(last.verse)), []);
+  useEffect(() => useRecited.subscribe(() => follow()), []);
 
   return {
     switchMode() {
