@@ -20,6 +20,13 @@ export const useNowPlaying = create<NowPlaying>(() => ({
 /** Whole seconds of a talk or the adhan. The duration is 0 while unknown. */
 export const usePlayedTime = create(() => ({ position: 0, duration: 0 }));
 
+export function showPlayedTime(seconds: number, length: number) {
+  const [position, duration] = [Math.floor(seconds), Math.floor(length)];
+  const shown = usePlayedTime.getState();
+  if (position === shown.position && duration === shown.duration) return;
+  usePlayedTime.setState({ position, duration });
+}
+
 let bound: Services;
 
 export const bindAudio = (services: Services) => void (bound = services);

@@ -1,7 +1,7 @@
 import type { PlayerEvent, PlayerState, RemoteCommand, Track } from '../services/audio/audioPlayer';
 import { clamp } from '../utils/numbers';
 import type { Unsubscribe } from '../utils/signal';
-import { boundServices, useNowPlaying, usePlayedTime } from './nowPlaying';
+import { boundServices, showPlayedTime, useNowPlaying, usePlayedTime } from './nowPlaying';
 import type { Programme } from './programme';
 import { currentLocale, useSettings } from './settingsStore';
 
@@ -13,6 +13,7 @@ let programme: Programme | null = null;
 let loaded: Track | null = null;
 /** Counts choices, so that one that was overtaken while it loaded is dropped. */
 let turn = 0;
+let beforeAdhan: Programme | null = null;
 let subscriptions: Unsubscribe[] = [];
 let patience: ReturnType<typeof setTimeout> | undefined;
 
@@ -119,12 +120,16 @@ export function startProgramme(next: Programme) {
   void cue();
 }
 
+const holdsAdhan = () => useNowPlaying.getState().playing?.kind === 'adhan';
+
+/** Whatever an adhan interrupted is back in the player after it, paused. */
 export function stopPlayback(): void {
   if (!programme) return;
+  const next = holdsAdhan() ? beforeAdhan : null;
   hold();
   player().stop();
-  switchTo(null);
-  useNowPlaying.setState({ playing: null, sleep: null });
+  switchTo(next);
+  if (!next) useNowPlaying.setState({ playing: null });
 }
 
 export function pausePlayback() {
@@ -155,28 +160,13 @@ export function seekTo(seconds: number) {
   if (loaded) player().seek(position);
 }
 
-export function showPlayedTime(seconds: number, length: number) {
-  const [position, duration] = [Math.floor(seconds), Math.floor(length)];
-  const shown = usePlayedTime.getState();
-  if (position === shown.position && duration === shown.duration) return;
-  usePlayedTime.setState({ position, duration });
-}
-
-let beforeAdhan: Programme | null = null;
-
-/** Whatever the adhan interrupts is back in the player afterwards, paused. */
 export function playAdhan({ url, title }: { url: string; title: string }): void {
-  if (useNowPlaying.getState().playing?.kind !== 'adhan') beforeAdhan = programme;
+  if (!holdsAdhan()) beforeAdhan = programme;
   const artist = currentLocale().t('common.appName');
   startProgramme({
     show: () => useNowPlaying.setState({ playing: { kind: 'adhan', title } }),
     track: () => ({ kind: 'adhan', url, start: 0, title, artist }),
     onProgress: showPlayedTime,
-    onEnded() {
-      if (!beforeAdhan) return stopPlayback();
-      hold();
-      player().stop();
-      switchTo(beforeAdhan);
-    },
+    onEnded: stopPlayback,
   });
 }

@@ -40,15 +40,16 @@ function presentRecitation() {
 }
 
 /** Moves to a verse of the plan that is playing. */
-export function moveToVerse(verse: VerseRef): void {
+export function moveToVerse({ surah, ayah }: VerseRef): void {
   const present = presentRecitation();
-  if (present) programme.goTo(stepInto(verse, present.step.round));
+  if (present) programme.goTo(stepInto({ surah, ayah }, present.step.round));
 }
 
 /** Recites on to the end of the Quran. Within a range that is being repeated, the repeat stays. */
 export function playFromVerse(verse: VerseRef): void {
   const plan = presentRecitation()?.plan;
-  if (plan && isRepeating(plan) && isPlanned(plan, verse)) moveToVerse(verse);
+  const isInRepeat = plan && isRepeating(plan) && isPlanned(plan, verse);
+  if (isInRepeat || plan === STRAIGHT_THROUGH) moveToVerse(verse);
   else recite(STRAIGHT_THROUGH, verse);
 }
 

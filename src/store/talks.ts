@@ -3,10 +3,11 @@ import { downloadId, TALK_FILE } from '../features/audio/downloads';
 import { isHeardThrough, JUMP_SECONDS, type PlayedTime } from '../features/audio/playing';
 import { momentOf } from '../features/values';
 import { playingTitles } from '../i18n/playingTitles';
+import { urlIfSaved } from '../services/audio/audioFiles';
 import { talkPosition } from '../services/audio/listeningRecords';
 import { TALK_POSITIONS } from '../services/database/tables/audio';
-import { boundServices, useNowPlaying } from './nowPlaying';
-import { seekTo, showPlayedTime, startProgramme, stopPlayback } from './playback';
+import { boundServices, showPlayedTime, useNowPlaying } from './nowPlaying';
+import { seekTo, startProgramme, stopPlayback } from './playback';
 import { currentLocale, reportFailedSave } from './settingsStore';
 
 const SAVE_EVERY_SECONDS = 10;
@@ -43,11 +44,6 @@ export function playTalk(talk: Talk): void {
     return { position: stored, duration: left?.duration ?? talk.seconds ?? 0 };
   }
 
-  async function address() {
-    const path = `${downloadId({ talk })}/${TALK_FILE}`;
-    return (await audioFiles.sizeOf(path).catch(() => 0)) ? audioFiles.urlOf(path) : talk.url;
-  }
-
   function show() {
     useNowPlaying.setState({ playing });
     if (time) moveTo(time.position);
@@ -56,7 +52,8 @@ export function playTalk(talk: Talk): void {
   startProgramme({
     show,
     async track() {
-      const url = await address();
+      const url =
+        (await urlIfSaved(audioFiles, `${downloadId({ talk })}/${TALK_FILE}`)) ?? talk.url;
       time ??= await whereLeft();
       return {
         kind: 'talk',

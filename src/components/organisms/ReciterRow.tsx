@@ -1,4 +1,4 @@
-import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Mic from 'lucide-react-native/icons/mic';
 import { useLocale } from '../../hooks/useLocale';
 import { useReciters } from '../../hooks/useReciters';
 import { reciterName } from '../../i18n/playingTitles';
@@ -13,7 +13,7 @@ export function ReciterRow({ onPress = openPicker, tone }: Pick<ListRowProps, 'o
   const { chosen } = useReciters();
   return (
     <ListRow
-      icon={MicVocal}
+      icon={Mic}
       tone={tone}
       title={locale.t('audio.reciter')}
       value={chosen && reciterName(locale, chosen)}

@@ -49,6 +49,17 @@ const threeDigits = (number: number) => String(number).padStart(3, '0');
 export const addressOf = (pattern: string, surah: number, ayah = 1): string =>
   pattern.replace('{SSS}', threeDigits(surah)).replace('{AAA}', threeDigits(ayah));
 
+/** By kind, and then by name. */
+export function stationsInOrder(stations: Station[], language: Language): Station[] {
+  const keyOf = ({ kind, name }: Station) => STATION_KINDS.indexOf(kind) + name[language];
+  return [...stations].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+}
+
+export const ownLanguageFirst = (talks: Talk[], own: Language): Talk[] => [
+  ...talks.filter(({ language }) => language === own),
+  ...talks.filter(({ language }) => language !== own),
+];
+
 /** The pinned items in the order that they were pinned, and then the others. */
 export function pinnedFirst<T extends { id: string }>(items: readonly T[], pinned: string[]): T[] {
   return [

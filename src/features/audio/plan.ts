@@ -26,20 +26,27 @@ export const isRepeating = (plan: Plan) => plan.rounds > 1 || plan.takes > 1;
 export const isPlanned = ({ range }: Plan, verse: VerseRef) =>
   verseIndex(range.from) <= verseIndex(verse) && verseIndex(verse) <= verseIndex(range.to);
 
-/** Where a verse begins: at the basmala, if it opens a surah and is not being repeated. */
-export function stepInto(verse: VerseRef, round = 1, take = 1): Step {
-  const hasBasmala = take === 1 && verse.ayah === 1 && opensWithBasmala(verse.surah);
-  return { kind: hasBasmala ? 'basmala' : 'verse', verse, take, round };
+/** Where a verse begins: at the basmala, if it opens a surah. */
+export function stepInto(verse: VerseRef, round = 1): Step {
+  const hasBasmala = verse.ayah === 1 && opensWithBasmala(verse.surah);
+  return { kind: hasBasmala ? 'basmala' : 'verse', verse, take: 1, round };
+}
+
+/** A passage opens with its basmala in every round. A single verse is repeated without it. */
+function repeatOf({ range }: Plan, step: Step): Step {
+  const isOneVerse = step.take > 1 || verseIndex(range.from) === verseIndex(range.to);
+  return isOneVerse ? { ...step, kind: 'verse' } : stepInto(step.verse, step.round);
 }
 
 /** Null at the end of the plan. */
 export function stepAfter(plan: Plan, step: Step, pauses: boolean): Step | null {
   const { kind, verse, take, round } = step;
   if (kind === 'basmala') return { ...step, kind: 'verse' };
-  if (kind === 'pause') return stepInto(verse, round, take);
+  if (kind === 'pause') return repeatOf(plan, step);
 
-  const repeat = (again: Step): Step => (pauses ? { ...again, kind: 'pause' } : again);
-  if (take < plan.takes) return repeat(stepInto(verse, round, take + 1));
+  const repeat = (again: Step): Step =>
+    pauses ? { ...again, kind: 'pause' } : repeatOf(plan, again);
+  if (take < plan.takes) return repeat({ ...step, take: take + 1 });
   const index = verseIndex(verse);
   if (index < verseIndex(plan.range.to)) return stepInto(verseAt(index + 1), round);
   return round < plan.rounds ? repeat(stepInto(plan.range.from, round + 1)) : null;

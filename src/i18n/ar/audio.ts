@@ -5,7 +5,7 @@ export const audio: ArabicOf<typeof english.audio> = {
   title: 'استمع',
   surah: 'سورة {{name}}',
   shelves: { label: 'ماذا تسمع', quran: 'القرآن', lecture: 'المحاضرات', ibtihal: 'الابتهالات' },
-  findTalk: 'ابحث بالعنوان أو باسم الشيخ',
+  findTalk: 'العنوان أو اسم الشيخ',
   language: 'اللغة',
   languages: { all: 'الكل', ar: 'العربية', en: 'الإنجليزية' },
   speaker: 'الشيخ',
@@ -68,8 +68,7 @@ export const audio: ArabicOf<typeof english.audio> = {
   sleep: {
     label: 'مؤقت النوم',
     off: 'متوقف',
-    left: 'يتوقف بعد {{time}}',
-    due: 'يتوقف عند نهاية هذه الآية',
+    due: 'بعد هذه الآية',
   },
   repeat: {
     label: 'التكرار',

@@ -2,7 +2,7 @@ export const audio = {
   title: 'Listen',
   surah: 'Surah {{name}}',
   shelves: { label: 'What to hear', quran: 'Quran', lecture: 'Lectures', ibtihal: 'Ibtihalat' },
-  findTalk: 'Search titles and speakers',
+  findTalk: 'Title or speaker',
   language: 'Language',
   languages: { all: 'All', ar: 'Arabic', en: 'English' },
   speaker: 'Speaker',
@@ -62,8 +62,7 @@ export const audio = {
   sleep: {
     label: 'Sleep timer',
     off: 'Off',
-    left: 'Stops in {{time}}',
-    due: 'Stops at the end of this verse',
+    due: 'After this verse',
   },
   repeat: {
     label: 'Repeat',

@@ -1,11 +1,15 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Moon from 'lucide-react-native/icons/moon';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
-import { ListRow } from '../../components/molecules/ListRow';
-import { RowGroup } from '../../components/molecules/Section';
-import { ChoiceRow } from '../../components/organisms/ChoiceRow';
-import { ReciterRow } from '../../components/organisms/ReciterRow';
+import { AppText } from '../../components/atoms/AppText';
+import { Card } from '../../components/atoms/Card';
+import { Icon } from '../../components/atoms/Icon';
+import type { ChoiceProps } from '../../components/molecules/Choices';
+import { Grid } from '../../components/molecules/Grid';
+import { ChoiceList } from '../../components/organisms/ChoiceRow';
+import { Sheet } from '../../components/organisms/Sheet';
 import type { Playing, Recitation } from '../../features/audio/playing';
 import { SPEEDS } from '../../features/audio/settings';
 import { useClock } from '../../hooks/useClock';
@@ -18,53 +22,98 @@ import { RepeatSheet } from './RepeatSheet';
 
 const SLEEP_MINUTES = [0, 5, 10, 15, 30, 45, 60, 90];
 
-function RepeatRow({ recitation }: { recitation: Recitation }) {
-  const locale = useLocale();
+type Face = { icon: LucideIcon; label: string; state: string };
+type SheetOf = (sheet: { open: boolean; onClose: () => void }) => React.ReactNode;
+
+function Dial({ icon, label, state, children }: Face & { children: SheetOf }) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <ListRow
-        icon={Repeat}
-        title={locale.t('audio.repeat.label')}
-        value={planSummary(locale, recitation)}
+      <Card
+        tone="panel"
+        radius="row"
+        padding="md"
+        gap="none"
+        label={`${label}: ${state}`}
+        style={{ alignItems: 'center', flexGrow: 1 }}
         onPress={() => setOpen(true)}
-      />
-      <RepeatSheet recitation={recitation} open={open} onClose={() => setOpen(false)} />
+      >
+        <Icon icon={icon} size={20} />
+        <AppText variant="label" ink="heading" align="center">
+          {label}
+        </AppText>
+        <AppText variant="caption" ink="accent" align="center">
+          {state}
+        </AppText>
+      </Card>
+      {children({ open, onClose: () => setOpen(false) })}
     </>
   );
 }
 
-function SpeedRow() {
-  const { t } = useLocale();
+function ChoiceDial<T>({ icon, state, onChange, ...choice }: Face & ChoiceProps<T>) {
   return (
-    <ChoiceRow
+    <Dial icon={icon} label={choice.label} state={state}>
+      {sheet => (
+        <Sheet {...sheet} title={choice.label}>
+          <ChoiceList
+            {...choice}
+            onChange={value => {
+              sheet.onClose();
+              onChange(value);
+            }}
+          />
+        </Sheet>
+      )}
+    </Dial>
+  );
+}
+
+function RepeatDial({ recitation }: { recitation: Recitation }) {
+  const locale = useLocale();
+  return (
+    <Dial
+      icon={Repeat}
+      label={locale.t('audio.repeat.label')}
+      state={planSummary(locale, recitation)}
+    >
+      {sheet => <RepeatSheet recitation={recitation} {...sheet} />}
+    </Dial>
+  );
+}
+
+function SpeedDial() {
+  const { t } = useLocale();
+  const speed = useSetting('playbackSpeed');
+  return (
+    <ChoiceDial
       icon={Gauge}
       label={t('audio.speed')}
+      state={t('audio.times', { value: speed })}
       options={SPEEDS.map(value => ({ value, label: t('audio.times', { value }) }))}
-      value={useSetting('playbackSpeed')}
+      value={speed}
       onChange={playbackSpeed => saveSettings({ playbackSpeed })}
     />
   );
 }
 
-function SleepRow() {
+function SleepDial() {
   const { t, format } = useLocale();
   const sleep = useNowPlaying(now => now.sleep);
-  const left = useClock(
-    now => sleep && Math.min(sleep.minutes * 60, Math.ceil((sleep.at - now) / 1000)),
-  );
-  const options = SLEEP_MINUTES.map(count => ({
-    value: count,
-    label: count ? t('dates.minutes', { count }) : t('audio.sleep.off'),
-  }));
-  const hint = (seconds: number) =>
-    seconds > 0 ? t('audio.sleep.left', { time: format.duration(seconds) }) : t('audio.sleep.due');
+  const state = useClock(now => {
+    if (!sleep) return t('audio.sleep.off');
+    const left = Math.min(sleep.minutes * 60, Math.ceil((sleep.at - now) / 1000));
+    return left > 0 ? t('audio.timeLeft', { time: format.duration(left) }) : t('audio.sleep.due');
+  });
   return (
-    <ChoiceRow
+    <ChoiceDial
       icon={Moon}
       label={t('audio.sleep.label')}
-      hint={left === null ? undefined : hint(left)}
-      options={options}
+      state={state}
+      options={SLEEP_MINUTES.map(count => ({
+        value: count,
+        label: count ? t('dates.minutes', { count }) : t('audio.sleep.off'),
+      }))}
       value={sleep?.minutes ?? 0}
       onChange={minutes => setSleepTimer(minutes || null)}
     />
@@ -72,13 +121,14 @@ function SleepRow() {
 }
 
 export function PlayerChoices({ playing }: { playing: Playing }) {
-  const isRecitation = playing.kind === 'recitation';
+  const dials = [
+    playing.kind === 'recitation' && <RepeatDial key="repeat" recitation={playing} />,
+    playing.kind !== 'radio' && <SpeedDial key="speed" />,
+    <SleepDial key="sleep" />,
+  ].filter(Boolean);
   return (
-    <RowGroup>
-      {isRecitation && <ReciterRow />}
-      {isRecitation && <RepeatRow recitation={playing} />}
-      {playing.kind !== 'radio' && <SpeedRow />}
-      <SleepRow />
-    </RowGroup>
+    <Grid phone={dials.length} wide={dials.length} gap="sm">
+      {dials}
+    </Grid>
   );
 }

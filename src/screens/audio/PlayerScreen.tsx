@@ -1,7 +1,9 @@
 import Headphones from 'lucide-react-native/icons/headphones';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Mic from 'lucide-react-native/icons/mic';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
 import { Disc } from '../../components/atoms/Disc';
 import { Column } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
@@ -14,7 +16,7 @@ import { Screen } from '../../components/organisms/Screen';
 import type { Playing } from '../../features/audio/playing';
 import { useLocale } from '../../hooks/useLocale';
 import { playingTitles } from '../../i18n/playingTitles';
-import { goBack, replacePath } from '../../store/navigator';
+import { goBack, openPath, replacePath } from '../../store/navigator';
 import { useNowPlaying } from '../../store/nowPlaying';
 import { stopPlayback } from '../../store/playback';
 import { HeardVerse } from './HeardVerse';
@@ -33,7 +35,7 @@ function Controls({ playing }: { playing: Playing }) {
   return (
     <Column gap="lg">
       <HeroCard testID="player">
-        <Column align="center" gap="xs">
+        <Column align="center" gap="sm">
           {!isRecitation && (
             <Disc size={96}>
               <Icon icon={KIND_ICONS[playing.kind]} ink="accent" size={40} />
@@ -47,9 +49,20 @@ function Controls({ playing }: { playing: Playing }) {
           >
             {title}
           </AppText>
-          <AppText ink="muted" align="center">
-            {artist}
-          </AppText>
+          {isRecitation ? (
+            <Button
+              compact
+              kind="soft"
+              icon={Mic}
+              title={artist}
+              label={`${t('audio.changeReciter')}: ${artist}`}
+              onPress={() => openPath('/audio/reciters')}
+            />
+          ) : (
+            <AppText ink="muted" align="center">
+              {artist}
+            </AppText>
+          )}
         </Column>
         {isRecitation && <VersePosition {...playing} />}
         {playing.kind === 'talk' && <TalkPosition />}
@@ -84,7 +97,12 @@ export function PlayerScreen() {
       title={t(playing ? 'audio.nowPlaying' : 'audio.player')}
       actions={
         playing && (
-          <IconButton icon={Square} tone="soft" label={t('audio.stop')} onPress={stopAndLeave} />
+          <IconButton
+            icon={CircleStop}
+            tone="soft"
+            label={t('audio.stop')}
+            onPress={stopAndLeave}
+          />
         )
       }
     >

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
+import { Directed } from '../../components/atoms/Directed';
 import { Disc } from '../../components/atoms/Disc';
 import { Column, Row } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
@@ -51,9 +52,9 @@ function ProgressLine({ playing }: { playing: Playing }) {
   const verse = playing.kind === 'recitation' && playing.step.verse;
   const fraction = verse ? verse.ayah / surahOf(verse.surah).verses : played;
   return (
-    <View style={styles.line}>
+    <Directed language="en" style={styles.line}>
       <ProgressBar height={3} fraction={fraction} label={t('audio.position')} />
-    </View>
+    </Directed>
   );
 }
 
@@ -110,6 +111,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.md,
   },
   titles: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  inset: { paddingStart: SPACE.md },
+  inset: { paddingStart: SPACE.md, paddingEnd: SPACE.sm },
   line: { position: 'absolute', bottom: 2, start: RADIUS.hero, end: RADIUS.hero },
 });

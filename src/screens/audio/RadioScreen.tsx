@@ -5,7 +5,7 @@ import { Loaded } from '../../components/molecules/Loaded';
 import { NoMatches } from '../../components/molecules/NoMatches';
 import { SearchField } from '../../components/molecules/SearchField';
 import { ListScreen } from '../../components/organisms/ListScreen';
-import { pinnedFirst, type Station } from '../../features/audio/catalogue';
+import { pinnedFirst, stationsInOrder, type Station } from '../../features/audio/catalogue';
 import { nameSearch } from '../../features/audio/search';
 import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
@@ -45,13 +45,13 @@ function StationRow({ station, isPinned }: { station: Station; isPinned: boolean
 }
 
 export function RadioScreen() {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const [query, setQuery] = useState('');
   const stations = useContent(['stations'], loadStations);
   const pins = useRecords(['pinned stations'], [RADIO_FAVOURITES], pinnedStations);
   const search = useMemo(
-    () => nameSearch(stations.data ?? [], ({ name }) => [name]),
-    [stations.data],
+    () => nameSearch(stationsInOrder(stations.data ?? [], language), ({ name }) => [name]),
+    [stations.data, language],
   );
 
   return (

@@ -1,12 +1,12 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Mic from 'lucide-react-native/icons/mic';
 import Radio from 'lucide-react-native/icons/radio';
 import { WHOLE_QURAN } from '../../features/audio/plan';
 import type { Recitation } from '../../features/audio/playing';
 import type { Locale } from '../../i18n/locale';
 
-export const KIND_ICONS = { recitation: BookOpen, talk: MicVocal, radio: Radio, adhan: BellRing };
+export const KIND_ICONS = { recitation: BookOpen, talk: Mic, radio: Radio, adhan: BellRing };
 
 /** Beside Arabic digits a middle dot reads as a zero. */
 export const inOneLine = ({ isRtl }: Locale, parts: (string | false | undefined)[]) =>

@@ -1,10 +1,10 @@
 import Languages from 'lucide-react-native/icons/languages';
-import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Mic from 'lucide-react-native/icons/mic';
 import { useMemo, useState } from 'react';
 import { Grid } from '../../components/molecules/Grid';
 import { RowGroup } from '../../components/molecules/Section';
 import { ChoiceRow } from '../../components/organisms/ChoiceRow';
-import type { Talk } from '../../features/audio/catalogue';
+import { ownLanguageFirst, type Talk } from '../../features/audio/catalogue';
 import { nameSearch } from '../../features/audio/search';
 import { useLocale } from '../../hooks/useLocale';
 import { groupedBy } from '../../utils/lists';
@@ -33,8 +33,13 @@ function useNarrowed(
 export function useTalkFilters(talks: Talk[], kind: string, query: string) {
   const { t, language } = useLocale();
   const search = useMemo(
-    () => nameSearch(talks, talk => [talk.title, talk.speaker, talk.series]),
-    [talks],
+    () =>
+      nameSearch(ownLanguageFirst(talks, language), talk => [
+        talk.title,
+        talk.speaker,
+        talk.series,
+      ]),
+    [talks, language],
   );
   const spoken = useNarrowed(
     talks.filter(talk => talk.kind === kind),
@@ -53,7 +58,7 @@ export function useTalkFilters(talks: Talk[], kind: string, query: string) {
       <RowGroup>
         <Grid gap="none">
           {spoken.row && <ChoiceRow icon={Languages} label={t('audio.language')} {...spoken.row} />}
-          {given.row && <ChoiceRow icon={MicVocal} label={t('audio.speaker')} {...given.row} />}
+          {given.row && <ChoiceRow icon={Mic} label={t('audio.speaker')} {...given.row} />}
         </Grid>
       </RowGroup>
     ),

@@ -25,6 +25,13 @@ export interface AudioFiles {
   servedSize(url: string): Promise<number>;
 }
 
+/** Null if the file is absent or cannot be read, so that it is streamed instead. */
+export const urlIfSaved = (files: AudioFiles, path: string): Promise<string | null> =>
+  files
+    .sizeOf(path)
+    .then(bytes => (bytes > 0 ? files.urlOf(path) : null))
+    .catch(() => null);
+
 export async function servedSize(url: string): Promise<number> {
   const reply = await fetch(url, { method: 'HEAD', credentials: 'omit' }).catch(() => null);
   return reply?.ok ? Number(reply.headers.get('content-length')) : 0;

@@ -6,6 +6,12 @@ import { optionsFor, registerRemote, setUp, stateOf, type TrackLibrary } from '.
 /** A track and its place in the native queue, by which events name it. */
 type Entry = { track: Track; index: number };
 
+/** Progress from before a seek can still arrive after it. */
+function isFromBeforeSeek(reported: number, from: number, to: number): boolean {
+  const moved = Math.abs(reported - from);
+  return moved < 3 && Math.abs(reported - to) > Math.max(0.3, moved);
+}
+
 export function phonePlayer(
   library: TrackLibrary,
   localCopy: (url: string, signal: AbortSignal) => Promise<string>,
@@ -16,12 +22,12 @@ export function phonePlayer(
   const ready = loadedOnce(setUp);
   let front: Entry | null = null;
   let back: Entry | null = null;
-  let isOpen = false;
+
   let speed = 1;
   let turn = 0;
   let queueing = new AbortController();
   let position = 0;
-  /** Progress from before a seek can still arrive after it. */
+
   let soughtTo: number | null = null;
 
   function end(type: 'ended' | 'error') {
@@ -33,8 +39,12 @@ export function phonePlayer(
   function send(job: (isWanted: () => boolean) => Promise<unknown>) {
     const mine = turn;
     const isWanted = () => mine === turn;
-    if (!isOpen) return;
-    inTurn(async () => isWanted() && job(isWanted)).catch(() => isWanted() && end('error'));
+
+    inTurn(async () => isWanted() && job(isWanted)).catch(() => {
+      if (!isWanted()) return;
+      turn++;
+      end('error');
+    });
   }
 
   const described = ({ kind, title, artist }: Track, url: string) => ({
@@ -47,7 +57,7 @@ export function phonePlayer(
 
   function open(track: Track) {
     turn++;
-    isOpen = true;
+
     front = back = null;
     send(async isWanted => {
       await ready(library);
@@ -110,8 +120,7 @@ export function phonePlayer(
     emit({ type: 'advanced', track: front.track });
   });
   native.addEventListener(Event.PlaybackProgressUpdated, event => {
-    const distanceTo = (seconds: number) => Math.abs(event.position - seconds);
-    const isLate = soughtTo !== null && distanceTo(soughtTo) > Math.max(0.5, distanceTo(position));
+    const isLate = soughtTo !== null && isFromBeforeSeek(event.position, position, soughtTo);
     if (event.track !== front?.index || isLate) return;
     [position, soughtTo] = [event.position, null];
     emit({ type: 'progress', position, duration: Math.max(0, event.duration) });
@@ -134,13 +143,12 @@ export function phonePlayer(
       seek(track.start);
       resume();
     },
-    pause: () => send(() => native.pause()),
+    pause: () => send(() => native.pause().catch(() => {})),
     stop() {
       turn++;
       queueing.abort();
       front = back = null;
       send(() => native.reset().catch(() => {}));
-      isOpen = false;
     },
     setSpeed(chosen) {
       speed = chosen;
