@@ -37,9 +37,9 @@ test('acceptance 9: the Hanafi school moves Asr later', async ({ app, page }) =>
   await press(page, /^Calculation method/);
   await page.getByRole('radio', { name: /^Custom angles/ }).click();
   await press(page, /^Twilight angles/);
-  await page.getByLabel('Fajr angle').fill('16,5');
-  await page.getByLabel('Isha angle').fill('0');
-  await expect(page.getByText('Enter an angle from 9 to 22.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Fajr angle' }).fill('16,5');
+  await page.getByRole('textbox', { name: 'Isha angle' }).fill('0');
+  await expect(page.getByRole('alert')).toHaveText('Enter an angle from 9 to 22.');
   await press(page, 'Close');
   await expect(page.getByRole('button', { name: /^Twilight angles/ })).toContainText(
     'Fajr 16.5°, Isha 17°',
@@ -137,11 +137,14 @@ test('a service refines the times through the real client, or shows Offline', as
 }) => {
   const server = await startTimesServer();
   try {
-    await app.launch('/prayer/online');
+    await app.launch('/prayer');
+    await press(page, 'Online refinement');
     await app.steer('Prayer-times service', 'real client');
     await page.getByLabel('Service address').fill('my mosque');
     await press(page, 'Save and refine');
     await expect(page.getByText('This is not a service’s address.')).toBeVisible();
+    await press(page, 'Back');
+    await press(page, 'Cancel');
 
     server.manner = { minutesOff: 8 };
     await page.getByLabel('Service address').fill(server.address);

@@ -15,6 +15,7 @@ export function withOffsets(times: SixTimes, offsets: Offsets, around: Neighbour
   const latest = (prayer: Prayer, time: Instant, limit: Instant) =>
     Math.min(Math.max(time, moved(prayer, time)), limit - MINUTE_MS);
 
+  // Where two offsets collide the delay wins, since an early prayer is the worse fault.
   const ishaLimit = latest('isha', times.isha, around.nextFajr);
   const maghribLimit = latest('maghrib', times.maghrib, ishaLimit);
   const fajr = between('fajr', latest('isha', around.lastIsha, times.fajr), times.sunrise);

@@ -3,20 +3,33 @@ import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Flex';
 import { TextField } from '../../components/atoms/TextField';
 import { readServiceAddress } from '../../features/prayer/serviceAddress';
+import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { useLocale } from '../../hooks/useLocale';
 import { saveSettings, useSetting } from '../../store/settingsStore';
+import { showToast } from '../../store/toastStore';
 
 /** The address is saved by the button alone, so that no half-typed one is ever contacted. */
 export function ServiceAddressForm() {
   const { t } = useLocale();
   const saved = useSetting('timesService');
-  const [typed, setTyped] = useState(saved ?? '');
+  const [edited, setEdited] = useState<string | null>(null);
+  const typed = edited ?? saved ?? '';
   const [error, setError] = useState<string | null>(null);
 
+  useLeaveQuestion(!!edited && edited !== saved, {
+    title: t('prayer.online.leaveTitle'),
+    message: t('prayer.online.leaveMessage'),
+    action: t('prayer.online.leave'),
+  });
+
+  async function turnOff() {
+    if (!(await saveSettings({ timesService: null }))) return;
+    showToast(t('prayer.online.turnedOff'), () => void saveSettings({ timesService: saved }));
+  }
   async function save() {
     const { address, fault } = readServiceAddress(typed);
     if (fault) return setError(t(`prayer.online.${fault}`));
-    if (await saveSettings({ timesService: address })) setTyped(address);
+    if (await saveSettings({ timesService: address })) setEdited(null);
   }
 
   return (
@@ -30,19 +43,13 @@ export function ServiceAddressForm() {
         autoCorrect={false}
         value={typed}
         onChangeText={text => {
-          setTyped(text);
+          setEdited(text);
           setError(null);
         }}
         onSubmitEditing={save}
       />
       {typed !== saved && <Button title={t('prayer.online.save')} onPress={save} />}
-      {saved && (
-        <Button
-          kind="soft"
-          title={t('prayer.online.turnOff')}
-          onPress={() => saveSettings({ timesService: null })}
-        />
-      )}
+      {saved && <Button kind="soft" title={t('prayer.online.turnOff')} onPress={turnOff} />}
     </Column>
   );
 }

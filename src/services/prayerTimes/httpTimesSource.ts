@@ -1,4 +1,5 @@
-import axios from 'axios';
+// Metro loads a named import at its first use, but a default one at start-up.
+import { create } from 'axios';
 import { addDays, bundledZone } from '../../features/time';
 import { calendarQuery } from './calendarQuery';
 import { readCalendar, reversedDate } from './calendarReply';
@@ -8,13 +9,9 @@ import { PATIENCE_MS, type PrayerTimesSource } from './prayerTimesSource';
 export const httpTimesSource = (timeout = PATIENCE_MS): PrayerTimesSource => ({
   async fetchDays(lat, lng, method, asrSchool, from, days, { address, ...details }) {
     const last = addDays(from, days - 1);
-    const { data } = await axios.get<unknown>(
+    const { data } = await create({ timeout, withCredentials: false }).get<unknown>(
       `${address}/v1/calendar/from/${reversedDate(from)}/to/${reversedDate(last)}`,
-      {
-        params: calendarQuery({ lat, lng, method, asrSchool, ...details }),
-        timeout,
-        withCredentials: false,
-      },
+      { params: calendarQuery({ lat, lng, method, asrSchool, ...details }) },
     );
     const asked = readCalendar(data, bundledZone(details.timezone)).filter(
       ({ date, dhuhr }) => dhuhr && date >= from && date <= last,
