@@ -8,7 +8,7 @@ import { FileFault } from './fileFault';
 dayjs.extend(customParseFormat);
 
 /** `title` holds the date words above the row, which supply a month or year that it leaves out. */
-export type DateCell = { row: number; value: string; title: string[] };
+type DateCell = { row: number; value: string; title: string[] };
 
 type Order = 'D M' | 'M D';
 
