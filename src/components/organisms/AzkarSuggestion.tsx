@@ -1,9 +1,11 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
-import { setForHour } from '../../features/dhikr/azkarHour';
-import type { AzkarSet } from '../../features/texts';
-import { dayAt, minutesAt } from '../../features/time';
-import { useAzkarStatus } from '../../hooks/useAzkarSession';
+import { setForClock, setForPeriod } from '../../features/dhikr/azkarHour';
+import { isFinished } from '../../features/dhikr/azkarSession';
+import { periodAt } from '../../features/prayer';
+import type { AzkarSet, AzkarSetId } from '../../features/texts';
+import { minutesAt } from '../../features/time';
+import { useAzkarSession, useAzkarStatus } from '../../hooks/useAzkarSession';
 import { useClock } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useAzkarSets } from '../../hooks/useTexts';
@@ -19,18 +21,22 @@ import { Loaded } from '../molecules/Loaded';
 
 type Props = { hero?: boolean };
 
-function useSetForNow() {
+function useSetForNow(sets: AzkarSet[]): AzkarSet {
+  const setOf = (id: AzkarSetId) => sets.find(set => set.id === id)!;
   const timetable = useTimetable();
-  return useClock((now, phoneZone) => {
-    if (!timetable) return setForHour(minutesAt(now, phoneZone));
-    const { zone } = timetable;
-    const times = timetable.on(dayAt(now, zone));
-    return setForHour(minutesAt(now, zone), prayer => minutesAt(times[prayer], zone));
-  });
+  const isSaid = isFinished(setOf('after-prayer'), useAzkarSession(setOf('after-prayer')));
+  return useClock((now, zone) =>
+    setOf(
+      timetable
+        ? setForPeriod(periodAt(timetable, now), now, isSaid)
+        : setForClock(minutesAt(now, zone)),
+    ),
+  );
 }
 
-function Suggested({ set, hero }: Props & { set: AzkarSet }) {
+function Suggested({ sets, hero }: Props & { sets: AzkarSet[] }) {
   const { t, language } = useLocale();
+  const set = useSetForNow(sets);
   const status = useAzkarStatus(set);
   const Surface = hero ? HeroCard : Card;
   return (
@@ -62,10 +68,5 @@ function Suggested({ set, hero }: Props & { set: AzkarSet }) {
 
 /** The azkar that fit the hour: by the prayer times, or by the clock until a place is chosen. */
 export function AzkarSuggestion({ hero }: Props) {
-  const id = useSetForNow();
-  return (
-    <Loaded query={useAzkarSets()}>
-      {sets => <Suggested set={sets.find(set => set.id === id) ?? sets[0]!} hero={hero} />}
-    </Loaded>
-  );
+  return <Loaded query={useAzkarSets()}>{sets => <Suggested sets={sets} hero={hero} />}</Loaded>;
 }

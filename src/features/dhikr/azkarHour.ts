@@ -1,30 +1,34 @@
-import { PRAYERS, type Prayer } from '../prayer/prayers';
+import type { Period, TimeName } from '../prayer';
 import type { AzkarSetId } from '../texts';
+import { MINUTE_MS, type Instant } from '../time';
 
-/** Prayer times, in minutes after midnight, that serve until a place is chosen. */
-const USUAL_DAY = { fajr: 300, dhuhr: 750, asr: 930, maghrib: 1110, isha: 1200 };
-
-const SET_FROM: Record<Prayer, AzkarSetId> = {
+const SET_FROM: Record<TimeName, AzkarSetId> = {
   fajr: 'morning',
+  sunrise: 'morning',
   dhuhr: 'after-prayer',
   asr: 'evening',
   maghrib: 'evening',
   isha: 'sleep',
 };
 
-const AFTER_PRAYER_MINUTES = 30;
-const WAKING_MINUTES = 60;
+const AFTER_PRAYER_MS = 30 * MINUTE_MS;
+const WAKING_MS = 60 * MINUTE_MS;
 
-const minutesFrom = (from: number, to: number) => (to - from + 1440) % 1440;
-
-/** The set that fits a time of day. It goes round the clock, since Isha can fall after midnight. */
-export function setForHour(
-  minutes: number,
-  minutesOf = (prayer: Prayer) => USUAL_DAY[prayer],
+/** The set that fits a moment. Those after a prayer come first, until they have been said. */
+export function setForPeriod(
+  { last, next }: Period,
+  now: Instant,
+  isAfterPrayerSaid: boolean,
 ): AzkarSetId {
-  const since = (prayer: Prayer) => minutesFrom(minutesOf(prayer), minutes);
-  const last = PRAYERS.reduce((latest, next) => (since(next) <= since(latest) ? next : latest));
-  if (since(last) < AFTER_PRAYER_MINUTES) return 'after-prayer';
-  const isNearDawn = last === 'isha' && minutesFrom(minutes, minutesOf('fajr')) <= WAKING_MINUTES;
-  return isNearDawn ? 'waking' : SET_FROM[last];
+  const hasJustPrayed = last.name !== 'sunrise' && now - last.at < AFTER_PRAYER_MS;
+  if (hasJustPrayed && !isAfterPrayerSaid) return 'after-prayer';
+  return next.name === 'fajr' && next.at - now <= WAKING_MS ? 'waking' : SET_FROM[last.name];
+}
+
+/** Serves until a place is chosen. `minutes` are counted from midnight. */
+export function setForClock(minutes: number): AzkarSetId {
+  const hour = minutes / 60;
+  if (hour < 4 || hour >= 21) return 'sleep';
+  if (hour < 12) return 'morning';
+  return hour < 15 ? 'after-prayer' : 'evening';
 }

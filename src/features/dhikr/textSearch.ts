@@ -1,13 +1,14 @@
 import { parseWhole } from '../../utils/digits';
 import { folded, listSearch } from '../../utils/text';
-import type { DivineName, DuaCollection } from '../texts';
+import { citesQuran, type DivineName, type DuaCollection } from '../texts';
 
-/** Arabic in Latin letters is spelt many ways: Raheem and Rahim, Ghafoor and Ghafur, Razaq and Razzaq. */
+/** Evens out spellings: Raheem and Rahim, Ghafoor and Ghafur, Razaq and Razzaq, السموات and السماوات. */
 const loosely = (text: string) =>
   folded(text)
     .replace(/ee/g, 'i')
-    .replace(/oo|ou/g, 'u')
-    .replace(/([a-z])\1/g, '$1');
+    .replace(/o[ou]/g, 'u')
+    .replace(/([^ ])[اء]+/g, '$1')
+    .replace(/(\S)\1/g, '$1');
 
 function looseSearch<Item>(items: readonly Item[], textsOf: (item: Item) => string[]) {
   const exact = listSearch(items, textsOf);
@@ -31,9 +32,17 @@ export function nameSearch(names: DivineName[]) {
   };
 }
 
+/** The mushaf's small letters as a keyboard has them, so that الصلاة finds ٱلصَّلَوٰةِ. */
+const inFullLetters = (verse: string) =>
+  verse
+    .replace(/[وى]?\u0670/g, 'ا')
+    .replace(/\u06e6|\u06e7/g, 'ي')
+    .replace(/\u0640\p{M}*\u0654/gu, 'ئ');
+
 export const duaSearch = ({ duas, topics }: DuaCollection) =>
-  looseSearch(duas, ({ title, arabic, transliteration, english, topic }) => [
+  looseSearch(duas, ({ title, arabic, source, transliteration, english, topic }) => [
     arabic,
+    citesQuran(source) ? inFullLetters(arabic) : '',
     transliteration,
     english,
     ...Object.values(title),

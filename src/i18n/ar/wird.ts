@@ -35,7 +35,6 @@ export const wird: ArabicOf<typeof english.wird> = {
   items_other: '{{count}} عمل',
   kind: 'النوع',
   kinds: { adhkar: 'أذكار', surah: 'سورة', tasbih: 'تسبيح', dua: 'دعاء' },
-  searchSurahs: 'اسم السورة أو رقمها',
   surah: 'سورة {{name}}',
   verses_zero: 'لا آيات',
   verses_one: 'آية واحدة',

@@ -16,16 +16,17 @@ import { momentOf } from '../../features/values';
 import { useAutosave } from '../../hooks/useAutosave';
 import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
+import { useReturnTo } from '../../hooks/useReturnTo';
 import { useServices } from '../../hooks/useServices';
 import { deletePersonalDua, storePersonalDua } from '../../services/dhikr/dhikrRecords';
 import { askToConfirm } from '../../store/dialogStore';
-import { goBack } from '../../store/navigator';
 import { PeopleField } from './PeopleField';
 
 export function DuaEditor({ stored }: { stored?: PersonalDua }) {
   const { t } = useLocale();
   const { clock } = useServices();
   const write = useWrite();
+  const leave = useReturnTo('/duas/mine');
   const [dua] = useState(
     () => stored ?? { id: uuid(), text: '', people: [], createdAt: momentOf(clock.now()) },
   );
@@ -41,7 +42,7 @@ export function DuaEditor({ stored }: { stored?: PersonalDua }) {
     const question = { title: t('dhikr.mine.deleteTitle'), message: t('dhikr.mine.deleteMessage') };
     if (!(await askToConfirm({ ...question, tone: 'danger', action: t('common.delete') }))) return;
     discard();
-    if (await write(records => deletePersonalDua(records, dua.id))) goBack();
+    if (await write(records => deletePersonalDua(records, dua.id))) leave();
   }
 
   return (
@@ -53,7 +54,7 @@ export function DuaEditor({ stored }: { stored?: PersonalDua }) {
           <IconButton icon={Trash} ink="error" label={t('common.delete')} onPress={remove} />
         )
       }
-      footer={<Button title={t('common.done')} onPress={goBack} />}
+      footer={<Button title={t('common.done')} onPress={leave} />}
     >
       <TextField
         multiline

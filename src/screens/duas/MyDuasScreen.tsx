@@ -1,7 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
-import { useState } from 'react';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
@@ -12,13 +12,12 @@ import { Loaded } from '../../components/molecules/Loaded';
 import { ListScreen } from '../../components/organisms/ListScreen';
 import type { PersonalDua } from '../../features/dhikr/personalDua';
 import { withQuery } from '../../features/links';
+import { useGrowingLimit } from '../../hooks/useGrowingLimit';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
 import { PERSONAL_DUAS } from '../../services/database/tables/dhikr';
 import { readPersonalDuas } from '../../services/dhikr/dhikrRecords';
 import { openPath } from '../../store/navigator';
-
-const PAGE = 20;
 
 const cardOf = ({ id, text, people }: PersonalDua) => (
   <Card
@@ -43,12 +42,12 @@ const cardOf = ({ id, text, people }: PersonalDua) => (
 
 export function MyDuasScreen() {
   const { t } = useLocale();
-  const [limit, setLimit] = useState(PAGE);
+  const { limit, growPast } = useGrowingLimit();
   const mine = useRecords(
     ['personalDuas', limit],
     [PERSONAL_DUAS],
     records => readPersonalDuas(records, limit),
-    { keepPrevious: true },
+    { keepPrevious: true, paused: !useIsFocused() },
   );
   return (
     <ListScreen
@@ -57,7 +56,7 @@ export function MyDuasScreen() {
       items={mine.data ?? []}
       keyOf={dua => dua.id}
       renderItem={cardOf}
-      onEndReached={() => mine.data?.length === limit && setLimit(limit * 2)}
+      onEndReached={() => growPast(mine.data?.length ?? 0)}
       empty={
         <Loaded query={mine}>
           {() => (

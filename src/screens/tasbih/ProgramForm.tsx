@@ -18,10 +18,10 @@ import { PROGRAM_LIMITS, type OwnProgram } from '../../features/dhikr/tasbih';
 import { momentOf } from '../../features/values';
 import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
+import { useReturnTo } from '../../hooks/useReturnTo';
 import { useServices } from '../../hooks/useServices';
 import { TASBIH_PROGRAMS } from '../../services/database/tables/dhikr';
 import { askToConfirm } from '../../store/dialogStore';
-import { goBack } from '../../store/navigator';
 import { shifted } from '../../utils/reorder';
 import { ReorderButtons } from '../worship/ReorderButtons';
 import { WordsField } from './WordsField';
@@ -31,6 +31,7 @@ export function ProgramForm({ stored }: { stored?: OwnProgram }) {
   const { clock } = useServices();
   const navigation = useNavigation();
   const write = useWrite();
+  const leave = useReturnTo('/tasbih/programs');
   const [untouched] = useState(() => draftOf(stored));
   const [name, setName] = useState(untouched.name);
   const [steps, setSteps] = useState(untouched.steps);
@@ -53,7 +54,7 @@ export function ProgramForm({ stored }: { stored?: OwnProgram }) {
     if (!finished || isSaved.current) return;
     const program = { id: uuid(), createdAt: momentOf(clock.now()), ...stored, ...finished };
     isSaved.current = await write(records => records.put(TASBIH_PROGRAMS, program));
-    if (isSaved.current) goBack();
+    if (isSaved.current) leave();
   }
   const changeStep = (key: number, changes: Partial<StepDraft>) =>
     setSteps(steps.map(step => (step.key === key ? { ...step, ...changes } : step)));

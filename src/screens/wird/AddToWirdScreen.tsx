@@ -6,14 +6,16 @@ import { Loaded } from '../../components/molecules/Loaded';
 import { NoMatches } from '../../components/molecules/NoMatches';
 import { SearchField } from '../../components/molecules/SearchField';
 import { ListScreen } from '../../components/organisms/ListScreen';
+import { duaSearch } from '../../features/dhikr/textSearch';
+import { findSurahs } from '../../features/reader/findSurahs';
 import { WIRD_ITEM_TYPES } from '../../features/texts';
 import { activityKey, isAmong, type Activity } from '../../features/wird/wird';
 import { joinReads } from '../../hooks/joinReads';
 import { useLocale } from '../../hooks/useLocale';
+import { useDuas } from '../../hooks/useTexts';
 import { useWird, useWriteToday } from '../../hooks/useWird';
 import { addToWird, removeFromWird } from '../../services/dhikr/wirdRecords';
 import { goBack } from '../../store/navigator';
-import { listSearch } from '../../utils/text';
 import { TickMark } from './TickMark';
 import { useActivities, type NamedActivity } from './useActivities';
 
@@ -24,16 +26,19 @@ export function AddToWirdScreen() {
   const activities = useActivities();
   const [kind, setKind] = useState<Activity['type']>('adhkar');
   const [query, setQuery] = useState('');
-  const search = useMemo(
-    () =>
-      listSearch(
-        activities.data?.filter(({ type }) => type === kind) ?? [],
-        ({ title, aliases = [] }) => [title, ...aliases],
-      ),
-    [activities.data, kind],
-  );
+  const duas = useDuas().data;
+  const findDuas = useMemo(() => duaSearch(duas ?? { duas: [], topics: [] }), [duas]);
   const held = wird.data?.items;
 
+  function offered(): NamedActivity[] {
+    const ofKind = activities.data?.filter(({ type }) => type === kind) ?? [];
+    if (query === '') return ofKind;
+    const found =
+      kind === 'surah'
+        ? findSurahs(query).map(({ number }) => String(number))
+        : findDuas(query).map(({ id }) => id);
+    return found.flatMap(id => ofKind.filter(({ refId }) => refId === id));
+  }
   function rowOf({ type, refId, title, hint }: NamedActivity) {
     const activity = { type, refId };
     const isHeld = isAmong(held ?? [], activity);
@@ -64,7 +69,7 @@ export function AddToWirdScreen() {
       caption={
         held && t('dhikr.wird.holds', { items: t('dhikr.wird.items', { count: held.length }) })
       }
-      items={held ? search(query) : []}
+      items={held ? offered() : []}
       keyOf={activityKey}
       renderItem={rowOf}
       empty={
@@ -82,7 +87,7 @@ export function AddToWirdScreen() {
       />
       {(kind === 'surah' || kind === 'dua') && (
         <SearchField
-          label={t(kind === 'dua' ? 'dhikr.duas.search' : 'dhikr.wird.searchSurahs')}
+          label={t(kind === 'dua' ? 'dhikr.duas.search' : 'reader.findSurah')}
           value={query}
           onChangeText={setQuery}
         />

@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 import { withQuery, type AppPath } from '../../features/links';
-import { PAGES, SURAHS } from '../../features/quran';
+import { SURAHS } from '../../features/quran';
+import { versePath } from '../../features/reader/position';
 import type { Activity } from '../../features/wird/wird';
 import { joinReads } from '../../hooks/joinReads';
 import { useLocale } from '../../hooks/useLocale';
 import { usePrograms } from '../../hooks/usePrograms';
 import { useAzkarSets, useDuas } from '../../hooks/useTexts';
+import { useSettings } from '../../store/settingsStore';
 import { programSummary } from '../tasbih/programSummary';
 
 export type NamedActivity = Activity & {
   title: string;
   hint: string;
-  /** More words that a search finds it by. */
-  aliases?: string[];
   path: AppPath;
 };
 
@@ -22,6 +22,7 @@ export function useActivities() {
   const azkar = useAzkarSets();
   const programs = usePrograms();
   const duas = useDuas();
+  const mode = useSettings(settings => settings.readingPosition?.mode ?? 'mushaf');
 
   const activities = useMemo((): NamedActivity[] | undefined => {
     if (!azkar.data || !programs.data || !duas.data) return undefined;
@@ -33,13 +34,12 @@ export function useActivities() {
         hint: t('dhikr.azkar.size', { count: items.length }),
         path: `/azkar/${id}`,
       })),
-      ...SURAHS.map<NamedActivity>(({ number, name, meaning, verses }) => ({
+      ...SURAHS.map<NamedActivity>(({ number, name, verses }) => ({
         type: 'surah',
         refId: String(number),
         title: t('dhikr.wird.surah', { name: name[language] }),
         hint: t('dhikr.wird.verses', { count: verses }),
-        aliases: [name.en, name.ar, meaning, String(number)],
-        path: `/quran/page/${PAGES.of({ surah: number, ayah: 1 })}?verse=${number}:1&aside=1`,
+        path: versePath(mode, { surah: number, ayah: 1 }, true),
       })),
       ...programs.data.map<NamedActivity>(program => ({
         type: 'tasbih',
@@ -53,11 +53,10 @@ export function useActivities() {
         refId: dua.id,
         title: dua.title[language],
         hint: t('dhikr.wird.kinds.dua'),
-        aliases: [dua.arabic, dua.english],
         path: withQuery('/duas', { id: dua.id }),
       })),
     ];
-  }, [azkar.data, programs.data, duas.data, t, language]);
+  }, [azkar.data, programs.data, duas.data, mode, t, language]);
 
   return joinReads([azkar, programs, duas], activities);
 }
