@@ -18,6 +18,7 @@ type Props = { services: Services };
 
 function Running({ services }: Props) {
   const [queries] = useState(() => queryClientFor(services.database));
+  useEffect(() => () => void setTimeout(() => queries.clear()), [queries]);
   useEffect(() => startTasks(services), [services]);
   return (
     <QueryClientProvider client={queries}>

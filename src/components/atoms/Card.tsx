@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, type Space } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
 import { ToneContext, useTheme } from '../../theme/useTheme';
@@ -29,10 +29,12 @@ export function Card({
     gap: SPACE[gap],
     boxShadow: tone === 'card' && radius !== 'pill' ? shadows.row : undefined,
   };
+  // In a browser, an unflattened `look` would outrank any style that came from a style sheet.
+  const styled = StyleSheet.flatten([look, style]);
   const inside = <ToneContext value={tone}>{children}</ToneContext>;
 
   return rest.onPress ? (
-    <Touch {...rest} style={[look, style]}>
+    <Touch {...rest} style={styled}>
       {inside}
     </Touch>
   ) : (
@@ -41,7 +43,7 @@ export function Card({
       role={rest.role}
       aria-label={rest.label}
       onLayout={rest.onLayout}
-      style={[look, style]}
+      style={styled}
     >
       {inside}
     </View>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { textStyle } from '../../theme/textVariants';
@@ -111,5 +111,11 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 160, paddingVertical: SPACE.md, verticalAlign: 'top' },
+  multiline: {
+    minHeight: 160,
+    paddingVertical: SPACE.md,
+    verticalAlign: 'top',
+    // Phones grow a field with its text unasked.
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
+  },
 });

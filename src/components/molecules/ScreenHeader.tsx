@@ -1,11 +1,8 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useLocale } from '../../hooks/useLocale';
-import { goBack } from '../../store/navigator';
 import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
 import { Column, Row } from '../atoms/Flex';
-import { IconButton } from '../atoms/IconButton';
+import { BackButton } from './BackButton';
 
 export type HeaderProps = {
   title: string;
@@ -18,28 +15,12 @@ export type HeaderProps = {
   onBack?: () => void;
 };
 
-export function ScreenHeader({
-  title,
-  caption,
-  actions,
-  isTabRoot,
-  accent,
-  onBack = goBack,
-}: HeaderProps) {
-  const { t } = useLocale();
+export function ScreenHeader({ title, caption, actions, isTabRoot, accent, onBack }: HeaderProps) {
   const { isCramped } = useTheme();
   const variant = isTabRoot ? 'title' : isCramped ? 'cellFigure' : 'section';
   return (
     <Row style={{ paddingVertical: isTabRoot ? 0 : SPACE.sm }}>
-      {!isTabRoot && (
-        <IconButton
-          icon={ChevronLeft}
-          mirrors
-          tone="soft"
-          label={t('common.back')}
-          onPress={onBack}
-        />
-      )}
+      {!isTabRoot && <BackButton onPress={onBack} />}
       <Column grow>
         <AppText variant={variant} ink="heading" role="heading">
           {title}

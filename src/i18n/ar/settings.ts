@@ -12,7 +12,10 @@ export const settings: ArabicOf<typeof english.settings> = {
   digitStyles: { language: 'حسب اللغة', western: 'غربية 123', arabic: 'مشرقية ١٢٣' },
   clock: 'نظام الساعة',
   hours: '{{value}} ساعة',
-  prayer: 'الصلاة',
-  alerts: 'التنبيهات',
-  about: 'عن التطبيق والخصوصية',
+  prayer: 'الصلاة والتقويم',
+  place: 'المكان',
+  notifications: 'الإشعارات',
+  reading: 'القراءة',
+  readingHint: 'التشكيل الأحمر والورق والترجمة والتفسير',
+  data: 'بياناتك',
 };

@@ -9,7 +9,10 @@ export const settings = {
   digitStyles: { language: 'By language', western: 'Western 123', arabic: 'Arabic ١٢٣' },
   clock: 'Clock',
   hours: '{{value}} hours',
-  prayer: 'Prayer',
-  alerts: 'Alerts',
-  about: 'About and privacy',
+  prayer: 'Prayer and calendar',
+  place: 'Place',
+  notifications: 'Notifications',
+  reading: 'Reading',
+  readingHint: 'Red marks, paper, translation and tafsir',
+  data: 'Your data',
 };

@@ -1,4 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect } from 'react';
 import {
   BackHandler,
@@ -11,7 +10,7 @@ import {
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../components/atoms/AppText';
 import { Column, Row } from '../../components/atoms/Flex';
-import { IconButton } from '../../components/atoms/IconButton';
+import { BackButton } from '../../components/molecules/BackButton';
 import { usePageColumn } from '../../components/organisms/ScreenFrame';
 import { SCROLLER } from '../../components/organisms/scrolling';
 import { useLocale } from '../../hooks/useLocale';
@@ -70,13 +69,7 @@ export function StepFrame({
           <Row style={[column, styles.bar]}>
             <Row grow>
               {onBack ? (
-                <IconButton
-                  icon={ChevronLeft}
-                  mirrors
-                  tone="soft"
-                  label={t('common.back')}
-                  onPress={onBack}
-                />
+                <BackButton onPress={onBack} />
               ) : (
                 <AppText variant="section" ink="heading">
                   {t('common.appName')}
