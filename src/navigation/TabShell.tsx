@@ -6,6 +6,7 @@ import { Dock } from '../components/organisms/Dock';
 import { ToastHost } from '../components/organisms/ToastHost';
 import type { RoutePattern } from '../features/links';
 import { useLocale } from '../hooks/useLocale';
+import { usePaper } from '../hooks/usePaper';
 import { PlayerBar } from '../screens/audio/PlayerBar';
 import { openPath } from '../store/navigator';
 import { useTheme } from '../theme/useTheme';
@@ -28,6 +29,8 @@ function ShellFrame({ state, navigation, children }: FrameProps) {
   const route = findFocusedRoute(state)?.name as RoutePattern;
   const hasDock = !SCREENS[route]?.fullScreen;
 
+  const paper = usePaper().surfaces.page.background;
+
   const slots = TABS.map(({ name, root, icon }, index) => {
     const isActive = index === state.index;
     const onPress = () => (isActive ? openPath(root) : navigation.navigate(name));
@@ -42,7 +45,13 @@ function ShellFrame({ state, navigation, children }: FrameProps) {
         { paddingHorizontal: Math.max(insets.left, insets.right) },
       ]}
     >
-      <View style={[styles.fill, (isWide || !hasDock) && { paddingBottom: insets.bottom }]}>
+      <View
+        style={[
+          styles.fill,
+          (isWide || !hasDock) && { paddingBottom: insets.bottom },
+          SCREENS[route]?.onPaper && { backgroundColor: paper },
+        ]}
+      >
         <View role="main" style={styles.fill}>
           {children}
           <ToastHost />

@@ -9,6 +9,8 @@ type ScreenEntry = {
   screen: () => ComponentType;
   /** Hides the dock. */
   fullScreen?: boolean;
+  /** The reading paper runs on under the player bar and the home indicator. */
+  onPaper?: boolean;
 };
 
 export type ScreenMap = Partial<Record<RoutePattern, ScreenEntry>>;

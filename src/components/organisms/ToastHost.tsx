@@ -48,6 +48,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    maxWidth: '100%',
+  },
   message: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
 });

@@ -1,6 +1,10 @@
 import { Column } from '../../components/atoms/Flex';
 import { Grid } from '../../components/molecules/Grid';
 import { PlaceNeeded } from '../../components/molecules/PlaceNeeded';
+import { AzkarSuggestion } from '../../components/organisms/AzkarSuggestion';
+import { DuaOfTheDay } from '../../components/organisms/DuaOfTheDay';
+import { KhatmaProgress } from '../../components/organisms/KhatmaProgress';
+import { WirdProgress } from '../../components/organisms/WirdProgress';
 import { Screen } from '../../components/organisms/Screen';
 import { useLocale } from '../../hooks/useLocale';
 import { useTimetable } from '../../hooks/useTimetable';
@@ -18,6 +22,10 @@ export function TodayScreen() {
       <Grid gap="xl">
         {timetable ? <PrayersToday timetable={timetable} /> : <PlaceNeeded />}
         <Column gap="lg">
+          <AzkarSuggestion />
+          <WirdProgress />
+          <KhatmaProgress />
+          <DuaOfTheDay />
           <PrayerTiles />
         </Column>
       </Grid>
