@@ -1,1 +1,3 @@
-export const cardsServices = () => ({});
+export const cardsServices = () => ({
+  pictures: { savesTo: 'photos', save: jest.fn(async () => true), share: jest.fn(async () => {}) },
+});

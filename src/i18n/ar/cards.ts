@@ -1,4 +1,50 @@
 import type { ArabicOf } from '../arabicOf';
 import type * as english from '../en/cards';
 
-export const cards: ArabicOf<typeof english.cards> = {};
+export const cards: ArabicOf<typeof english.cards> = {
+  title: 'صمّم بطاقة',
+  parts: { label: 'ما تريد تغييره', words: 'المحتوى', background: 'الخلفية', layout: 'التنسيق' },
+  kind: 'نوع البطاقة',
+  kinds: { verse: 'آية', text: 'دعاء أو ذكر', name: 'أسماء الله', greeting: 'تهنئة' },
+  collection: 'الباب',
+  wording: 'النص',
+  name: 'الاسم',
+  occasion: 'المناسبة',
+  greetings: { jumuah: 'الجمعة', ramadan: 'رمضان', fitr: 'عيد الفطر', adha: 'عيد الأضحى' },
+  backdrops: {
+    mihrab: 'محراب زمردي',
+    night: 'ليلة الهلال',
+    lanterns: 'فوانيس',
+    shamsa: 'شمسة عنّابية',
+    lattice: 'مشربية',
+    manuscript: 'مخطوطة',
+    zellige: 'زليج',
+    dawn: 'شروق',
+    rose: 'وريدات',
+    arcade: 'رواق',
+  },
+  shape: 'الشكل',
+  shapes: { square: 'مربع', story: 'طولي' },
+  font: 'الخط',
+  letterings: { classic: 'نسخ', bold: 'نسخ عريض', modern: 'حديث' },
+  keepsScript: 'تبقى الآيات دائمًا بخط المصحف.',
+  translation: 'الترجمة الإنجليزية',
+  translator: 'المترجم',
+  isSmall: 'النص طويل، فظهر كاملًا بخط صغير. الشكل الطولي أوسع له.',
+  useStory: 'اجعلها طولية',
+  names: 'من أسماء الله الحسنى',
+  nameNumber: 'الاسم رقم {{number}} في السرد المشهور',
+  nameList: 'رواية السرد: {{source}}',
+  translatedBy: '{{source}} · ترجمة المعاني: {{translator}}',
+  save: { photos: 'حفظ في الصور', downloads: 'حفظ الصورة' },
+  saved: { photos: 'حُفظت البطاقة في صورك', downloads: 'حُفظت البطاقة في التنزيلات' },
+  refused: {
+    title: 'لم يُسمح لمؤنس بالإضافة إلى صورك',
+    message: 'اسمح بذلك من إعدادات الهاتف، أو شارك البطاقة مباشرة.',
+    action: 'فتح الإعدادات',
+  },
+  failed: {
+    title: 'تعذّر إنشاء الصورة',
+    message: 'تأكد من وجود مساحة فارغة في الجهاز، ثم أعد المحاولة.',
+  },
+};

@@ -1,3 +1,6 @@
+import { CardsScreen } from '../../screens/cards/CardsScreen';
 import type { ScreenMap } from '../screenMap';
 
-export const CARDS_SCREENS: ScreenMap = {};
+export const CARDS_SCREENS: ScreenMap = {
+  '/cards': { tab: 'worship', screen: () => CardsScreen },
+};

@@ -1,3 +1,4 @@
 import type { CardsServices } from '../groups/cards';
+import { browserPictures } from './browserPictures';
 
-export const cardsServices = (): CardsServices => ({});
+export const cardsServices = (): CardsServices => ({ pictures: browserPictures() });

@@ -1,1 +1,3 @@
-export type CardsServices = object;
+import type { Pictures } from '../pictures';
+
+export type CardsServices = { pictures: Pictures };

@@ -1,0 +1,5 @@
+export * from './drawing';
+export * from './fit';
+export * from './measures';
+export * from './passages';
+export * from './subject';
