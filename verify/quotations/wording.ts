@@ -15,16 +15,22 @@ export type Match = {
 
 const LETTER = /[ء-غف-ي][\u064b-\u0652]*/g;
 const WORD = new RegExp(`(?:${LETTER.source})+`, 'g');
+/** The records spell out what we write as the one sign ﷺ. */
+const BLESSING = new RegExp([...'صلى الله عليه وسلم', ''].join('[\u064b-\u0652]*'), 'g');
 const SHADDA = '\u0651';
 const SUKUN = '\u0652';
 const SAME_LETTER: Record<string, string> = { ى: 'ي', ؤ: 'ء', ئ: 'ء' };
 
 /** The records' old spelling has undotted ya, other seats for hamza, and lam's marks after its alif. */
 function spell(text: string): Spelling {
-  const words = text.replace(/\u0640|\u0670/g, '').match(WORD) ?? [];
+  const words =
+    text
+      .replace(/\u0640|\u0670/g, '')
+      .replace(BLESSING, '')
+      .match(WORD) ?? [];
   const letters = words.flatMap((written, word) =>
     written
-      .replace(/(?<=ل\u0651?)ا([\u064b\u064e\u0651]+)/g, '$1ا')
+      .replace(/(?<=ل\u0651?)ا([\u064b\u064e\u0650\u0651]+)/g, '$1ا')
       .replace(/([اى])\u064b/g, '\u064b$1')
       .match(LETTER)!
       .map(([base, ...marks]) => ({

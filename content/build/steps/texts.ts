@@ -3,6 +3,7 @@ import { hafsText } from '../quranSources';
 import { expectEqual, type ContentStep } from '../step';
 import { readAuthored, TEXTS_FOLDER, textsIn } from '../texts/authored';
 import { compileTexts } from '../texts/compileTexts';
+import { expectAtLeast } from '../texts/refusals';
 
 const LEAST_AZKAR: Record<AzkarSetId, number> = {
   morning: 14,
@@ -12,10 +13,6 @@ const LEAST_AZKAR: Record<AzkarSetId, number> = {
   waking: 4,
   travel: 8,
 };
-
-function expectAtLeast(what: string, { length }: unknown[], least: number): void {
-  if (length < least) throw new Error(`${what}: expected at least ${least}, found ${length}`);
-}
 
 export const step: ContentStep = {
   inputs: [TEXTS_FOLDER],

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import * as v from 'valibot';
 import { inProject } from '../../../scripts/project';
 import { AZKAR_SET_IDS, WIRD_ITEM_TYPES } from '../../../src/features/texts';
@@ -9,13 +9,10 @@ import {
   hadithCitationSchema,
   quranCitationSchema,
 } from './citations';
+import { bilingual, english, id, readerOf, vowelled } from './fields';
 
 export const TEXTS_FOLDER = 'content/texts';
 
-const id = v.pipe(idSchema, v.regex(/^[a-z]+(-[a-z\d]+)*$/));
-const english = v.pipe(v.string(), v.regex(/^[^ء-ي]+$/));
-const bilingual = v.strictObject({ en: english, ar: v.pipe(v.string(), v.regex(/^[^a-z]+$/i)) });
-const vowelled = v.pipe(v.string(), v.regex(/^[ء-غف-\u0652 ،.]+$/));
 const evidence = v.array(citationSchema);
 
 /** Words of its own, or the key of a wording that many texts share in `notes.json`. */
@@ -76,12 +73,7 @@ const names = v.strictObject({
 export type AuthoredText = v.InferOutput<typeof text>;
 export type TextUse = v.InferOutput<typeof use>;
 
-function read<Schema extends v.GenericSchema>(file: string, schema: Schema) {
-  const json: unknown = JSON.parse(readFileSync(inProject(TEXTS_FOLDER, file), 'utf8'));
-  const result = v.safeParse(schema, json);
-  if (!result.success) throw new Error(`${TEXTS_FOLDER}/${file}\n${v.summarize(result.issues)}`);
-  return result.output;
-}
+const read = readerOf(TEXTS_FOLDER);
 
 /** Everything in the folder, each file checked against its schema. */
 export const readAuthored = () => ({

@@ -11,6 +11,7 @@ import type {
 } from '../../../src/features/texts';
 import { textsIn, type Authored, type AuthoredText, type TextUse } from './authored';
 import { quranQuotation } from './quranQuotation';
+import { expectDistinct, idsOf, refuse } from './refusals';
 
 type CompiledTexts = {
   sets: AzkarSet[];
@@ -20,18 +21,7 @@ type CompiledTexts = {
   names: DivineNames;
 };
 
-function refuse(message: string): never {
-  throw new Error(message);
-}
-
-function expectDistinct(what: string, values: string[]): void {
-  const repeated = values.find((value, at) => values.indexOf(value) !== at);
-  if (repeated) refuse(`${what} appears twice: ${repeated}`);
-}
-
-const idsOf = (items: { id: string }[]) => items.map(item => item.id);
-
-function resolver(texts: AuthoredText[], notes: Authored['notes'], quran: string[]) {
+export function resolver(texts: AuthoredText[], notes: Authored['notes'], quran: string[]) {
   const textOf = (id: string) =>
     texts.find(text => text.id === id) ?? refuse(`No text has the id ${id}`);
   const note = (given: AuthoredText['virtue']) =>
@@ -62,7 +52,7 @@ function resolver(texts: AuthoredText[], notes: Authored['notes'], quran: string
     ...remembrance({ ...textOf(text), ...here }),
     count,
   });
-  return { note, remembrance, dhikr };
+  return { textOf, note, remembrance, dhikr };
 }
 
 function checkReferences({ sets, collection, programs, templates }: CompiledTexts): void {

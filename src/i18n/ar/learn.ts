@@ -1,4 +1,47 @@
 import type { ArabicOf } from '../arabicOf';
 import type * as english from '../en/learn';
 
-export const learn: ArabicOf<typeof english.learn> = {};
+export const learn: ArabicOf<typeof english.learn> = {
+  courses: 'الدورات',
+  lessons: 'الدروس',
+  startHere: 'ابدأ من هنا',
+  upNext: 'درسك التالي',
+  start: 'ابدأ',
+  continue: 'تابع',
+  lessonOf: 'الدرس {{at}} من {{total}}',
+  lessonInCourse: '{{course}}، الدرس {{at}} من {{total}}',
+  doneOf: 'أتممت {{done}} من {{total}}',
+  length_zero: 'لا دروس',
+  length_one: 'درس واحد',
+  length_two: 'درسان',
+  length_few: '{{count}} دروس',
+  length_many: '{{count}} درسًا',
+  length_other: '{{count}} درس',
+  continueTo: 'تابع: {{lesson}}',
+  finished: 'مكتمل',
+  finish: 'أتممت الدرس',
+  reopen: 'إلغاء إتمام الدرس',
+  lessonFinished: 'اكتمل الدرس',
+  courseFinished: 'اكتملت الدورة',
+  previousLesson: 'الدرس السابق',
+  nextLesson: 'الدرس التالي',
+  allFinished: {
+    title: 'أتممت الدورات كلها',
+    message: 'نفعك الله بما تعلّمت. يمكنك مراجعة أي درس متى شئت.',
+  },
+  step: 'الخطوة {{at}}',
+  difference: 'مما اختلفت فيه المذاهب',
+  scope:
+    'اضغط على المصدر لتقرأ الآية أو الحديث. تقتصر الدروس على ما اتفقت عليه المذاهب الأربعة، وتنبّه على أهم مواضع الخلاف. وفيما يخص حالتك فاسأل عالمًا تثق به.',
+  unknownCourse: 'لا توجد دورة بهذا الاسم. اختر دورة من صفحة «تعلّم».',
+  unknownLesson: 'لا يوجد درس بهذا الرقم. عدد دروس هذه الدورة {{total}}.',
+  source: {
+    label: 'المصدر: {{source}}',
+    prophetSaid: 'قال رسول الله ﷺ',
+    narratedBy: 'الراوي: {{name}}',
+    inSahih: 'الدرجة: صحيح',
+    graded: 'حكم الألباني: {{grade}}',
+    excerpt: 'هذا موضع الشاهد من الحديث.',
+    openVerse: 'افتح في المصحف',
+  },
+};

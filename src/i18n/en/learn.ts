@@ -1,1 +1,41 @@
-export const learn = {};
+export const learn = {
+  courses: 'Courses',
+  lessons: 'Lessons',
+  startHere: 'Start here',
+  upNext: 'Up next',
+  start: 'Start',
+  continue: 'Continue',
+  lessonOf: 'Lesson {{at}} of {{total}}',
+  lessonInCourse: '{{course}}, lesson {{at}} of {{total}}',
+  doneOf: '{{done}} of {{total}} finished',
+  length_one: '{{count}} lesson',
+  length_other: '{{count}} lessons',
+  continueTo: 'Continue: {{lesson}}',
+  finished: 'Finished',
+  finish: 'Finish lesson',
+  reopen: 'Mark as not finished',
+  lessonFinished: 'Lesson finished',
+  courseFinished: 'Course finished',
+  previousLesson: 'Previous lesson',
+  nextLesson: 'Next lesson',
+  allFinished: {
+    title: 'You have finished every course',
+    message: 'May Allah make it useful to you. Every lesson stays open to read again.',
+  },
+  step: 'Step {{at}}',
+  difference: 'Where the schools differ',
+  scope:
+    'Tap a source to read the verse or hadith behind a point. The lessons keep to what the four Sunni schools share, and mark the main differences. For your own case, ask a scholar you trust.',
+  unknownCourse: 'There is no course by that name. Choose one under Worship, in Learn.',
+  unknownLesson: 'This course has lessons 1 to {{total}}.',
+  source: {
+    label: 'Source: {{source}}',
+    prophetSaid: 'The Prophet (peace be upon him) said',
+    narratedBy: 'Narrated by {{name}}',
+    inSahih: 'Grade: sahih',
+    graded: 'Graded {{grade}} by al-Albani',
+    excerpt:
+      'The part of the hadith that the lesson relies on. Words in [brackets] are added for sense.',
+    openVerse: 'Open in the Quran',
+  },
+};

@@ -1,5 +1,6 @@
 import { builtContent } from '../../../content/build/generated';
 import { readAuthored, textsIn } from '../../../content/build/texts/authored';
+import { loadCourses } from '../../../src/services/content/courses';
 import {
   loadAzkarSets,
   loadDivineNames,
@@ -86,7 +87,10 @@ test('each transliteration has its Arabic’s consonants, so a passage starts an
   const undoubled = sounds => sounds.filter((sound, at) => sound !== sounds[at - 1]).join(' ');
   const latin = new RegExp(Object.values(SOUNDS).join('|'), 'g');
   const { names } = await loadDivineNames(content);
-  const differing = [...(await everyText()), ...names]
+  const inLessons = (await loadCourses(content))
+    .flatMap(course => course.lessons)
+    .flatMap(lesson => lesson.claims.flatMap(claim => claim.recite));
+  const differing = [...(await everyText()), ...inLessons, ...names]
     .map(({ arabic, transliteration }) => ({
       written: undoubled([...arabic].flatMap(letter => SOUNDS[letter] ?? [])),
       spoken: undoubled(transliteration.toLowerCase().match(latin) ?? []),

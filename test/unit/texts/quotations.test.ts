@@ -43,6 +43,14 @@ describe('a wording', () => {
     expect(faultOf(OURS.replace(/([\u064b-\u0650])\u0651/g, '\u0651$1'))).toBeUndefined();
     expect(faultOf(OURS.normalize('NFC'))).toBeUndefined();
     expect(findWording('عِلْمًا', ['عِلْماً']).wrongVowels).toEqual([]);
+    expect(findWording('الِاثْنَيْنِ', ['الاِثْنَيْنِ']).wrongVowels).toEqual([]);
+  });
+
+  test.each(['صلى الله عليه وسلم', 'صَلَّى اللَّهُ عَلَيْهِ وَسَلَّمَ'])('may have ﷺ for %s', spelt => {
+    expect(findWording('تَوَضَّأَ النَّبِيُّ ﷺ مَرَّةً', [`تَوَضَّأَ النَّبِيُّ ${spelt} مَرَّةً`])).toMatchObject({
+      wrongVowels: [],
+      skipped: [],
+    });
   });
 
   test('fails with any one letter changed, and with any one mark changed or lost', () => {

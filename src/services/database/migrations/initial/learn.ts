@@ -1,1 +1,3 @@
-export const LEARN_SQL = ``;
+export const LEARN_SQL = `
+CREATE TABLE lesson_progress (lessonId TEXT PRIMARY KEY NOT NULL, doneAt TEXT NOT NULL);
+`;

@@ -1,0 +1,7 @@
+import type { Proof } from '../../features/learn';
+import type { Locale } from '../../i18n/locale';
+import { sourceLabel } from '../../i18n/sourceLabel';
+
+/** Short enough for a button: the grade waits for the sheet. */
+export const proofLabel = (locale: Locale, { source }: Proof) =>
+  sourceLabel(locale, { ...source, grade: undefined });
