@@ -45,8 +45,11 @@ test('acceptance 4: two missed days are spread over those that remain', async ({
 
   await button(page, 'Read from page 31').click();
   await expect(page.getByTestId('mushaf-page-31')).toBeInViewport();
-  await expect(page).toHaveURL(/aside=1/);
+  await button(page, 'Next page').click();
+  await expect(page).toHaveURL('/quran/page/32?aside=1');
   await page.goBack();
+  await button(page, 'Mark up to page 32').click();
+  await expect(read).toHaveText('32 of 604');
   await button(page, 'Unmark today’s pages').press('Enter');
   await expect(read).toHaveText('21 of 604');
 
@@ -111,7 +114,7 @@ test('a page of hifz is hidden, returns by word and by verse, and plays on repea
 
   await page.getByRole('button', { name: /^Listen on repeat/ }).click();
   await button(page, '3 times').click();
-  await expect.poll(() => page.evaluate(() => munisDev.player.now.track?.url)).toBeTruthy();
+  await expect.poll(() => page.evaluate(() => munisDev.player.now.track?.url)).toMatch(/78|001001/);
 });
 
 test('search finds words, names and references, and opens the verse', async ({ app, page }) => {
@@ -183,4 +186,13 @@ test('a reflection survives a restart and a failed write, and is found again', a
   await button(page, 'Undo').click();
   await app.open('/reflections?verse=93:5');
   await expect(shown(page, 'reflection')).toHaveText([/كله.*PatienceHope/]);
+
+  await shown(page, 'reflection').click();
+  await app.open('/reflections?verse=93:5');
+  await shown(page, 'reflection').click();
+  await text.fill('From a second editor');
+  await button(page, 'Done').click();
+  await expect(shown(page, 'reflection')).toHaveText([/second editor/]);
+  await button(page, 'Back').click();
+  await expect(text).toHaveValue('From a second editor');
 });

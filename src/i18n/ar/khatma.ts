@@ -35,6 +35,7 @@ export const khatma: ArabicOf<typeof english.khatma> = {
   ahead_other: 'زدت {{count}} صفحة',
   readFrom: 'اقرأ من صفحة {{page}}',
   markRead: 'أتممت القراءة',
+  markReached: 'قرأت إلى صفحة {{page}}',
   markedUpTo: 'سُجّلت القراءة إلى صفحة {{page}}',
   unmark: 'إلغاء تسجيل قراءة اليوم',
   unmarked: 'أُلغي تسجيل قراءة اليوم',

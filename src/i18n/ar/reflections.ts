@@ -30,7 +30,7 @@ export const reflections: ArabicOf<typeof english.reflections> = {
     text: 'تدبّرك',
     prompt: 'ما الذي استوقفك في هذه الآية؟',
     themes: 'الموضوعات',
-    themeHint: 'اكتب موضوعًا أو اختر مما يلي',
+    themeHint: 'أضف موضوعًا',
     addTheme: 'إضافة الموضوع: {{theme}}',
     removeTheme: 'إزالة الموضوع: {{theme}}',
     starterThemes: 'الشكر|الصبر|الرحمة|التوكل|التوبة|الصلاة|الأسرة|الآخرة',

@@ -28,6 +28,7 @@ export const khatma = {
   ahead_other: '{{count}} pages ahead',
   readFrom: 'Read from page {{page}}',
   markRead: 'Mark read',
+  markReached: 'Mark up to page {{page}}',
   markedUpTo: 'Marked up to page {{page}}',
   unmark: 'Unmark today’s pages',
   unmarked: 'Today’s pages are unmarked',

@@ -23,7 +23,7 @@ export const reflections = {
     text: 'Your reflection',
     prompt: 'What does this verse say to you today?',
     themes: 'Themes',
-    themeHint: 'Type a theme, or pick one below',
+    themeHint: 'Add a theme',
     addTheme: 'Add theme: {{theme}}',
     removeTheme: 'Remove theme: {{theme}}',
     starterThemes: 'Gratitude|Patience|Mercy|Trust|Repentance|Prayer|Family|The Hereafter',

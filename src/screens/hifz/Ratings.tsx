@@ -56,7 +56,7 @@ export function Ratings({ portion }: { portion: Portion }) {
               key={rating}
               tone={isGiven ? 'emerald' : 'card'}
               radius="field"
-              padding="xs"
+              padding="none"
               gap="none"
               label={t(isGiven ? 'hifz.review.given' : 'hifz.review.gives', { name, date })}
               style={{ flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.md }}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Flex';
-import { Chips } from '../../components/molecules/Choices';
+import { Segmented } from '../../components/molecules/Choices';
 import { Grid } from '../../components/molecules/Grid';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { ListRow } from '../../components/molecules/ListRow';
@@ -38,7 +38,7 @@ export function PlanForm({ onStart }: { onStart: (plan: Plan) => Promise<void> }
     <Grid gap="xl">
       <Column gap="lg">
         <NumberField label={t('khatma.form.days')} value={days} onChange={setDays} {...PLAN_DAYS} />
-        <Chips<number>
+        <Segmented<number>
           label={t('khatma.form.usualLengths')}
           options={LENGTHS.map(([name, value]) => ({ value, label: t(`khatma.form.${name}`) }))}
           value={days}

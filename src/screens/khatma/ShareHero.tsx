@@ -1,4 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Check from 'lucide-react-native/icons/check';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
@@ -13,12 +14,14 @@ import { useLocale } from '../../hooks/useLocale';
 import { pagesLabel, versesLabel } from '../../i18n/rangeLabel';
 import { openPath } from '../../store/navigator';
 import { useKhatmaChanges } from './useKhatmaChanges';
+import { usePageReached } from './usePageReached';
 
 export function ShareHero({ khatma, share }: { khatma: Khatma; share: Share }) {
   const locale = useLocale();
   const { t, format } = locale;
   const { markUpTo } = useKhatmaChanges(khatma);
   const { phase, firstPage, lastPage, nextPage, pages } = share;
+  const reached = usePageReached();
   const read = nextPage - firstPage;
   const soFar =
     read > pages ? t('khatma.ahead', { count: read - pages }) : t('khatma.soFar', { read, pages });
@@ -60,6 +63,14 @@ export function ShareHero({ khatma, share }: { khatma: Khatma; share: Share }) {
               icon={Check}
               title={t('khatma.markRead')}
               onPress={() => markUpTo(lastPage)}
+            />
+          )}
+          {reached > nextPage && reached !== lastPage && (
+            <Button
+              kind="soft"
+              icon={BookmarkCheck}
+              title={t('khatma.markReached', { page: reached })}
+              onPress={() => markUpTo(reached)}
             />
           )}
         </Column>

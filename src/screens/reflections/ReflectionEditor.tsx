@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Column } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
 import { TextField } from '../../components/atoms/TextField';
@@ -27,9 +27,15 @@ import { goBack } from '../../store/navigator';
 import { ThemeField } from './ThemeField';
 import { VersePanel } from './VersePanel';
 
-type Props = { start: Written; isNew: boolean; known: string[] };
+type Props = {
+  start: Written;
+  isNew: boolean;
+  known: string[];
+  /** Asks to be opened anew, because another editor or a restore may have changed the record. */
+  onStale: () => void;
+};
 
-export function ReflectionEditor({ start, isNew, known }: Props) {
+export function ReflectionEditor({ start, isNew, known, onStale }: Props) {
   const { t, format } = useLocale();
   const { clock } = useServices();
   const navigation = useNavigation();
@@ -56,6 +62,13 @@ export function ReflectionEditor({ start, isNew, known }: Props) {
   useEffect(() => {
     if (isNew && isBegun) setParams({ id });
   }, [isNew, isBegun, id, setParams]);
+
+  const isFocused = useIsFocused();
+  const wasCovered = useRef(false);
+  useEffect(() => {
+    if (isFocused && wasCovered.current && (!isBegun || status === 'saved')) onStale();
+    wasCovered.current = !isFocused;
+  }, [isFocused, isBegun, status, onStale]);
 
   const leave = () => navigation.isFocused() && goBack();
   async function remove() {

@@ -21,7 +21,7 @@ const TALLEST = 200;
 
 export function VersePanel({ verse }: { verse: VerseRef }) {
   const { t, format, language } = useLocale();
-  const { isWide } = useTheme();
+  const { isWide, textScale } = useTheme();
   const edition = useSetting('translationEdition');
   const isTranslated = language === 'en';
   const translation = useContent(
@@ -48,7 +48,7 @@ export function VersePanel({ verse }: { verse: VerseRef }) {
         {...SCROLLER}
         nestedScrollEnabled
         persistentScrollbar
-        style={!isWide && { maxHeight: TALLEST }}
+        style={!isWide && { maxHeight: TALLEST * textScale }}
         contentContainerStyle={{ gap: SPACE.sm }}
       >
         <QuranText verse={verse} size={22} />

@@ -32,7 +32,7 @@ function VerseChoice() {
 }
 
 /** Reads once, and never from the cache: an editor that began on stale text would store it. */
-function Opened({ verse }: { verse: VerseRef | null }) {
+function Opened({ verse, onStale }: { verse: VerseRef | null; onStale: () => void }) {
   const { t } = useLocale();
   const params = useParams();
   const [ownId] = useState(() => uuid());
@@ -53,13 +53,20 @@ function Opened({ verse }: { verse: VerseRef | null }) {
   const start = stored ?? (verse && { id: ownId, ...verse, text: '', themes: [] });
   if (!start)
     return <BadLink reason={t(params.id ? 'reflections.gone' : 'reflections.badVerse')} />;
-  return <ReflectionEditor start={start} isNew={!stored} known={known} />;
+  return <ReflectionEditor start={start} isNew={!stored} known={known} onStale={onStale} />;
 }
 
 export function WriteReflectionScreen() {
   const { id, surah, ayah } = useParams();
+  const [opening, setOpening] = useState(0);
   if (!id && !surah && !ayah) return <VerseChoice />;
   const key = `${surah}:${ayah}`;
   // A new reflection adds its id to the address as it is written, which must not reopen it.
-  return <Opened key={surah ? key : id} verse={verseOfKey(key)} />;
+  return (
+    <Opened
+      key={`${surah ? key : id} ${opening}`}
+      onStale={() => setOpening(opening + 1)}
+      verse={verseOfKey(key)}
+    />
+  );
 }
