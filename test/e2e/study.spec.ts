@@ -188,6 +188,7 @@ test('a reflection survives a restart and a failed write, and is found again', a
   await expect(shown(page, 'reflection')).toHaveText([/كله.*PatienceHope/]);
 
   await shown(page, 'reflection').click();
+  await text.waitFor();
   await app.open('/reflections?verse=93:5');
   await shown(page, 'reflection').click();
   await text.fill('From a second editor');

@@ -6,7 +6,7 @@ export const themeKey = (theme: string): string =>
     .replace(/[\s\p{Cf}ـ]/gu, '');
 
 /** The themes in a typed line, which commas, semicolons or hash signs part. */
-export const themesIn = (typed: string): string[] =>
+const themesIn = (typed: string): string[] =>
   typed
     .split(/[,،;؛#\n]/)
     .map(theme => theme.replace(/\s+/g, ' ').trim())

@@ -9,6 +9,7 @@ const HAMZA = '[ءئؤأ]';
 const ANYWHERE: Record<string, string> = {
   ...Object.fromEntries([...ALEFS].map(alef => [alef, `[${ALEFS}]`])),
   ءا: `(?:آ|${HAMZA}ا)`,
+  مئ: `م(?:ائ|${HAMZA})`,
   ء: HAMZA,
   ئ: HAMZA,
   ؤ: HAMZA,
@@ -27,7 +28,7 @@ const AT_WORD_END: Record<string, string> = {
 const JOINED_YA = /(?:^| )و?يا(?=\S)/g;
 
 function closeSpelling(word: string): string {
-  const letters = word.replace(/و+/g, 'و').match(/ءا|./g)!;
+  const letters = word.replace(/و+/g, 'و').match(/ءا|مئ|./g)!;
   const last = letters.pop()!;
   return letters.map(letter => ANYWHERE[letter] ?? letter).join('') + (AT_WORD_END[last] ?? last);
 }
@@ -46,7 +47,9 @@ const RUNS = new RegExp(`[${SILENT}][${SILENT} ]*|([^ ])\\1*`, 'g');
 
 /** Alefs, hamzas and spaces may be added or left out, and a letter may be doubled or not. */
 function looseSpelling(plain: string): string {
-  const parts = plain.match(RUNS)!.map((run, at) => {
+  // A phrase that is typed by ear lengthens last vowels: ربي اغفر for رب اغفر.
+  const heard = plain.includes(' ') ? plain.replace(/(\S\S)[ويى](?= |$)/g, '$1ء') : plain;
+  const parts = heard.match(RUNS)!.map((run, at) => {
     if (SILENT_RUN.test(run)) return at === 0 ? '' : /[ءئؤ]/.test(run) ? 'ا?[ويى]?' : 'ى?';
     const letter = LOOSELY[run[0]!] ?? run[0];
     const again = run.length > 1 ? `(?:[${SILENT}]*${letter})*` : '+';

@@ -131,7 +131,7 @@ export function searchArabic(index: ArabicIndex, query: string): ArabicHits {
   if (!plain) return { together: [], apart: [], isApproximate: false, wordsIn: () => [] };
   const isPasted = MARKS.test(query);
   const close = withinVerses(index, plain, isPasted ? 'either' : 'everyday');
-  if (close.together.length > 0 || skeletonOf(plain).length < 2) return close;
+  if (close.together.length > 0 || plain.length < 3 || !skeletonOf(plain)) return close;
   const loose = withinVerses(index, plain, 'loose');
   if (loose.together.length > 0) return { ...loose, isApproximate: !isPasted };
   const across = plain.includes(' ') && acrossVerses(index, plain);

@@ -3,7 +3,7 @@ import { isVerse, JUZ, PAGES, QUARTERS, surahOf, SURAHS, type VerseRef } from '.
 import { placesNamed, type Place, type Unit } from './namedPlaces';
 
 /** A number that the mushaf does not have: `last` is the highest that it does. */
-export type Miss = { kind: Unit; last: number } | { kind: 'verse'; last: number; surah: number };
+type Miss = { kind: Unit; last: number } | { kind: 'verse'; last: number; surah: number };
 
 const LAST = { surah: SURAHS.length, page: PAGES.count, juz: JUZ.count, hizb: QUARTERS.count / 4 };
 
