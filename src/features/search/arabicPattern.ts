@@ -50,7 +50,8 @@ function looseSpelling(plain: string): string {
   // A phrase that is typed by ear lengthens last vowels: ربي اغفر for رب اغفر.
   const heard = plain.includes(' ') ? plain.replace(/(\S\S)[ويى](?= |$)/g, '$1ء') : plain;
   const parts = heard.match(RUNS)!.map((run, at) => {
-    if (SILENT_RUN.test(run)) return at === 0 ? '' : /[ءئؤ]/.test(run) ? 'ا?[ويى]?' : 'ى?';
+    if (SILENT_RUN.test(run))
+      return at === 0 ? '' : /[ءئؤ]/.test(run) ? `(?:[${SILENT}]*[ويى])?` : 'ى?';
     const letter = LOOSELY[run[0]!] ?? run[0];
     const again = run.length > 1 ? `(?:[${SILENT}]*${letter})*` : '+';
     return `[${SILENT} ${JOINER}]*${letter}${again}`;

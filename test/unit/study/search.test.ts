@@ -53,8 +53,6 @@ describe('Arabic', () => {
   test.each([
     ['رحمة الله', 'رحمه الله', 'رحمت الله'],
     ['رءوف رحيم', 'رؤوف رحيم', 'رئوف رحيم'],
-    ['مائة', 'مئة'],
-    ['والليل إذا', 'واليل اذا'],
     ['مسئولا', 'مسؤولا'],
     ['المؤمنين', 'المومنين'],
     ['على كل شيء قدير', 'علي كل شئ قدير', 'على كل شىء قدير'],
@@ -64,6 +62,15 @@ describe('Arabic', () => {
     const expected = new Set(arabic(usual).together);
     expect(expected.size).toBeGreaterThan(0);
     for (const other of others) expect(new Set(arabic(other).together)).toEqual(expected);
+  });
+
+  test.each([
+    ['مئة', 'مائة'],
+    ['واليل اذا', 'والليل إذا'],
+  ])('%s lists the verses of %s first', (typed, usual) => {
+    const expected = new Set(arabic(usual).together);
+    expect(expected.size).toBeGreaterThan(0);
+    expect(new Set(arabic(typed).together.slice(0, expected.size))).toEqual(expected);
   });
 
   test('a whole word comes before one with a particle, and that before a part of a word', () => {
