@@ -16,8 +16,17 @@ type Run = { from: number; to: number; width: number };
 export type FittedRow = Run & { top: number; height: number; size: number };
 
 const MOST_SCALE = 1.25;
-const SHRINK = 0.97;
-const BALANCING_STEPS = 8;
+const HALVINGS = 7;
+
+/** Moves from a value that suits towards one that does not, as far as it can. */
+function furthest(good: number, bad: number, suits: (value: number) => boolean): number {
+  for (let step = 0; step < HALVINGS; step++) {
+    const middle = (good + bad) / 2;
+    if (suits(middle)) good = middle;
+    else bad = middle;
+  }
+  return good;
+}
 
 function broken({ widths, space }: Paragraph, measure: number): Run[] {
   const runs: Run[] = [];
@@ -34,13 +43,8 @@ function broken({ widths, space }: Paragraph, measure: number): Run[] {
 /** As many lines as `broken` gives, but of even length, so that no word is left alone. */
 function balanced(paragraph: Paragraph, measure: number): Run[] {
   const count = broken(paragraph, measure).length;
-  let [tooNarrow, enough] = [0, measure];
-  for (let step = 0; step < BALANCING_STEPS; step++) {
-    const tried = (tooNarrow + enough) / 2;
-    if (broken(paragraph, tried).length > count) tooNarrow = tried;
-    else enough = tried;
-  }
-  return broken(paragraph, enough);
+  const narrowest = furthest(measure, 0, tried => broken(paragraph, tried).length <= count);
+  return broken(paragraph, narrowest);
 }
 
 function stacked(paragraphs: Paragraph[], width: number, scale: number, breakUp: typeof broken) {
@@ -59,10 +63,12 @@ function stacked(paragraphs: Paragraph[], width: number, scale: number, breakUp:
 
 /** Each paragraph's rows, one under another, at the largest scale at which all of them fit. */
 export function fit(paragraphs: Paragraph[], width: number, height: number) {
-  for (let scale = MOST_SCALE; ; scale *= SHRINK) {
+  function fits(scale: number): boolean {
     const tried = stacked(paragraphs, width, scale, broken);
-    if (tried.height <= height && tried.rows.flat().every(row => row.width <= width)) {
-      return stacked(paragraphs, width, scale, balanced);
-    }
+    return tried.height <= height && tried.rows.flat().every(row => row.width <= width);
   }
+  let safe = MOST_SCALE;
+  while (!fits(safe)) safe /= 2;
+  const scale = furthest(safe, Math.min(2 * safe, MOST_SCALE), fits);
+  return stacked(paragraphs, width, scale, balanced);
 }

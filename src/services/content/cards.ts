@@ -86,7 +86,9 @@ function ofGreeting(
 ) {
   return [
     said('display', 'ar', title.ar),
-    ...(locale.isRtl || !isTranslated ? [said('gloss', 'ar', wish.ar)] : []),
+    ...(locale.isRtl || !isTranslated
+      ? wish.ar.split('\n').map(line => said('gloss', 'ar', line))
+      : []),
     ...(isTranslated ? [said('subtitle', 'en', title.en), said('gloss', 'en', wish.en)] : []),
   ];
 }

@@ -99,12 +99,13 @@ export const lattice: Backdrop = {
   text: '#f4fffd',
   accent: '#f2dca0',
   draw({ height, reach, ground, light, accent }) {
+    const stars = twelvefold(height, 216);
     const panel = (inset: number) =>
       tablet(height, Math.min(reach * 0.36, 76) + inset, reach * 0.68 - 24 + inset);
     return [
       { d: border(height), paint: light },
-      { d: twelvefold(height, 216), paint: ground, opacity: 0.7 },
-      { d: twelvefold(height, 216), paint: accent, line: 1.8, opacity: 0.8 },
+      { d: stars, paint: ground, opacity: 0.7 },
+      { d: stars, paint: accent, line: 1.8, opacity: 0.8 },
       { d: panel(0), paint: ground },
       { ...glow(light, MIDDLE, height / 2, height * 0.45), d: panel(0) },
       { d: panel(0), paint: accent, line: 5 },
