@@ -5,6 +5,11 @@ import type { ScreenMap } from '../screenMap';
 
 export const READER_SCREENS: ScreenMap = {
   '/quran': { tab: 'quran', screen: () => QuranIndexScreen },
-  '/quran/page/:page': { tab: 'quran', screen: () => PrintedScreen, fullScreen: true },
-  '/quran/verse/:surah/:ayah': { tab: 'quran', screen: () => VersesScreen },
+  '/quran/page/:page': {
+    tab: 'quran',
+    screen: () => PrintedScreen,
+    fullScreen: true,
+    onPaper: true,
+  },
+  '/quran/verse/:surah/:ayah': { tab: 'quran', screen: () => VersesScreen, onPaper: true },
 };

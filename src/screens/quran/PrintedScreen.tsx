@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Directed } from '../../components/atoms/Directed';
 import { Row } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
+import { BackButton } from '../../components/molecules/BackButton';
 import { BadLink } from '../../components/organisms/BadLink';
 import { PAGES, verseIndex, type VerseRef } from '../../features/quran';
 import { verseOfKey } from '../../features/reader/position';
@@ -12,7 +13,6 @@ import { spreadsOf } from '../../features/reader/spreads';
 import { useBox } from '../../hooks/useBox';
 import { useLocale } from '../../hooks/useLocale';
 import { useParams, useSetParams } from '../../hooks/useParams';
-import { goBack } from '../../store/navigator';
 import { SPACE, WIDTH } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { parseWhole } from '../../utils/digits';
@@ -66,13 +66,7 @@ function OpenMushaf({ page, linked }: { page: number; linked: VerseRef | null })
     <View {...keys} style={[styles.screen, { paddingTop: top }]}>
       <Row gap="none" style={styles.bar}>
         <Row grow>
-          <IconButton
-            icon={ChevronLeft}
-            mirrors
-            tone="soft"
-            label={t('common.back')}
-            onPress={goBack}
-          />
+          <BackButton />
         </Row>
         <GoToPage page={page} onGo={goTo} />
         <Row grow gap="none" justify="flex-end" style={styles.menu}>

@@ -8,6 +8,7 @@ import { Loaded } from '../../components/molecules/Loaded';
 import { ListScreen } from '../../components/organisms/ListScreen';
 import { JUZ, SURAHS } from '../../features/quran';
 import type { Bookmark } from '../../features/reader/bookmark';
+import { useGrowingLimit } from '../../hooks/useGrowingLimit';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
 import { BOOKMARKS } from '../../services/database/tables/reader';
@@ -19,19 +20,17 @@ import { SearchLink, StudyTiles } from './StudyLinks';
 
 const LISTS = ['surahs', 'juz', 'bookmarks'] as const;
 const NUMBERS = { surahs: range(1, SURAHS.length), juz: range(1, JUZ.count) };
-const BOOKMARKS_A_READ = 50;
 
 export function QuranIndexScreen() {
   const { t } = useLocale();
   const [list, setList] = useState<(typeof LISTS)[number]>('surahs');
-  const [limit, setLimit] = useState(BOOKMARKS_A_READ);
+  const { limit, growPast } = useGrowingLimit();
   const bookmarks = useRecords(
     ['bookmarks', limit],
     [BOOKMARKS],
     records => readLatestBookmarks(records, limit),
     { keepPrevious: true },
   );
-  const hasMore = list === 'bookmarks' && bookmarks.data?.length === limit;
 
   function entry(item: number | Bookmark) {
     if (typeof item !== 'number') return <BookmarkEntry bookmark={item} />;
@@ -46,7 +45,7 @@ export function QuranIndexScreen() {
       items={list === 'bookmarks' ? (bookmarks.data ?? []) : NUMBERS[list]}
       keyOf={item => (typeof item === 'number' ? list + item : item.id)}
       renderItem={entry}
-      onEndReached={() => hasMore && setLimit(limit + BOOKMARKS_A_READ)}
+      onEndReached={() => list === 'bookmarks' && growPast(bookmarks.data?.length ?? 0)}
       empty={
         <Loaded query={bookmarks}>
           {() => (

@@ -12,7 +12,7 @@ import { tafsirLanguage } from '../../features/reader/tafsir';
 import { TEXT_SIZES } from '../../features/settings/generalSettings';
 import { useLocale } from '../../hooks/useLocale';
 import { saveSettings, useSetting } from '../../store/settingsStore';
-import { useTafsirEdition } from './VerseMeaning';
+import { useTafsirEdition } from './useMeaning';
 
 const SWITCH_ICONS = { redVowels: Baseline, translationShown: Languages, tafsirShown: ScrollText };
 

@@ -2,27 +2,10 @@ import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { Loaded } from '../../components/molecules/Loaded';
 import { verseIndex, type VerseRef } from '../../features/quran';
-import { tafsirLanguage, tafsirToShow } from '../../features/reader/tafsir';
-import { useContent } from '../../hooks/useContent';
+import { tafsirLanguage } from '../../features/reader/tafsir';
 import { useLocale } from '../../hooks/useLocale';
-import { useServices } from '../../hooks/useServices';
-import { loadTranslation } from '../../services/content/quranText';
-import { bundledTafsirs, loadTafsir } from '../../services/content/tafsir';
-import { useSetting } from '../../store/settingsStore';
 import { useSurface } from '../../theme/useTheme';
-
-function useTranslated() {
-  const edition = useSetting('translationEdition');
-  return useContent(['translation', edition], content => loadTranslation(content, edition));
-}
-
-export function useTafsirEdition() {
-  const bundled = bundledTafsirs(useServices().content);
-  return {
-    bundled,
-    edition: tafsirToShow(bundled, useSetting('tafsirEdition'), useLocale().language),
-  };
-}
+import { useTafsir, useTranslated } from './useMeaning';
 
 export function VerseTranslation({ verse }: { verse: VerseRef }) {
   return (
@@ -38,8 +21,7 @@ export function VerseTranslation({ verse }: { verse: VerseRef }) {
 
 export function VerseTafsir({ verse }: { verse: VerseRef }) {
   const { t } = useLocale();
-  const { edition: chosen } = useTafsirEdition();
-  const query = useContent(['tafsir', chosen], content => loadTafsir(content, chosen));
+  const { edition: chosen, query } = useTafsir();
   return (
     <Card tone={useSurface().inset} radius="row" padding="lg" gap="sm">
       <Loaded query={query}>

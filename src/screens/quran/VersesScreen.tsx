@@ -13,12 +13,16 @@ import { ReaderMenu } from './ReaderMenu';
 import { ReadingRoom } from './ReadingRoom';
 import { surahFacts } from './surahFacts';
 import { SurahVerses } from './SurahVerses';
+import { useIsMeaningLoading } from './useMeaning';
 import { useReading, type Following } from './useReading';
 import { useVerseSheet } from './useVerseSheet';
 
 function OpenSurah({ linked }: { linked: VerseRef }) {
   const locale = useLocale();
   const query = useScript();
+  const isMeaningLoading = useIsMeaningLoading();
+  const [isReady, setReady] = useState(false);
+  if (!isReady && !isMeaningLoading) setReady(true);
   const { width, height, onLayout } = useBox();
   const { hold, sheet } = useVerseSheet();
   const setParams = useSetParams();
@@ -44,7 +48,7 @@ function OpenSurah({ linked }: { linked: VerseRef }) {
       actions={<ReaderMenu mode="verse" verse={verse} onSwitchMode={switchMode} />}
     >
       <View testID="reading-area" onLayout={onLayout} style={{ flex: 1 }}>
-        <Loaded query={query}>
+        <Loaded query={{ ...query, data: isReady ? query.data : undefined }}>
           {script =>
             width > 0 && (
               <SurahVerses
