@@ -66,7 +66,7 @@ describe('Arabic', () => {
 
   test.each([
     ['مئة', 'مائة'],
-    ['واليل اذا', 'والليل إذا'],
+    ['واليل اذا سجي', 'والليل إذا سجى'],
   ])('%s lists the verses of %s first', (typed, usual) => {
     const expected = new Set(arabic(usual).together);
     expect(expected.size).toBeGreaterThan(0);
