@@ -10,8 +10,7 @@ import { SearchField } from '../../components/molecules/SearchField';
 import { ListScreen } from '../../components/organisms/ListScreen';
 import { reciterOrDefault, TALK_KINDS, type Talk } from '../../features/audio/catalogue';
 import { downloadId, type Downloadable } from '../../features/audio/downloads';
-import { nameSearch } from '../../features/audio/search';
-import { SURAHS } from '../../features/quran/surahs';
+import { findSurahs } from '../../features/reader/findSurahs';
 import { useLocale } from '../../hooks/useLocale';
 import { useParams, useSetParams } from '../../hooks/useParams';
 import { useRecords } from '../../hooks/useRecords';
@@ -28,11 +27,6 @@ import { useTalkFilters } from './useTalkFilters';
 const SHELVES = ['quran', ...TALK_KINDS] as const;
 const NO_TALKS: Talk[] = [];
 const LINK = { paddingHorizontal: SPACE.sm };
-
-const findSurahs = nameSearch(SURAHS, ({ name, meaning, number }) => [
-  name,
-  { en: meaning, ar: String(number) },
-]);
 
 export function AudioScreen() {
   const { t } = useLocale();

@@ -18,6 +18,9 @@ type Wanted = { url: string; name: string; exactBytes?: number };
 const RECEIPTS = 'receipts';
 const FILES_AT_ONCE = 4;
 
+/** The file is there to be had, so it is worth a retry: a surah's verse files lack its timings. */
+class BrokenOffError extends Error {}
+
 /** The size of each download, by id. What an interrupted one left behind is cleared away. */
 export async function readLibrary(files: AudioFiles): Promise<Record<string, number>> {
   const unclaimed = new Set(await files.namesIn(''));
@@ -61,9 +64,14 @@ async function fetchAll(files: AudioFiles, id: string, wanted: Wanted[], transfe
       counted = fraction;
       transfer.onProgress?.(done / wanted.length);
     }
-    const size =
-      (await files.sizeOf(path)) ||
-      (await files.download(url, path, { signal: transfer.signal, onProgress, exactBytes }));
+    const download = () =>
+      files
+        .download(url, path, { signal: transfer.signal, onProgress, exactBytes })
+        .catch(error => {
+          const wasMidway = counted > 0 && counted < 1;
+          throw wasMidway && !(error instanceof DiskFullError) ? new BrokenOffError() : error;
+        });
+    const size = (await files.sizeOf(path)) || (await download());
     bytes += size;
     onProgress(1);
   }
@@ -83,8 +91,8 @@ export async function addToLibrary(services: Services, item: Downloadable, trans
   const id = downloadId(item);
   async function tryInTurn([wanted, ...others]: Wanted[][]): Promise<number> {
     return fetchAll(services.audioFiles, id, wanted!, transfer).catch(error => {
-      if (others.length === 0 || error instanceof DiskFullError || transfer.signal.aborted)
-        throw error;
+      const isFinal = error instanceof DiskFullError || error instanceof BrokenOffError;
+      if (isFinal || others.length === 0 || transfer.signal.aborted) throw error;
       return tryInTurn(others);
     });
   }

@@ -7,17 +7,17 @@ import {
   type PlayerState,
   type Track,
 } from '../audio/audioPlayer';
+import { createHeadStart } from './headStart';
 import { showInMediaSession } from './mediaSession';
 
 type Deck = { audio: HTMLAudioElement; track: Track };
 
 const TICK_MS = { recited: 20, other: 250 };
-/** An element takes about this long to sound, so the next one starts that much before the end. */
-const HEAD_START_MS = 60;
 
 /** Two audio elements: one plays while the other loads what follows. */
 export function browserPlayer(): AudioPlayer {
   const { emit, subscribe } = createSignal<PlayerEvent>();
+  const headStart = createHeadStart();
   let front: Deck | null = null;
   let back: Deck | null = null;
   let speed = 1;
@@ -83,10 +83,13 @@ export function browserPlayer(): AudioPlayer {
     const { currentTime, duration, playbackRate, readyState } = front.audio;
     const length = Number.isFinite(duration) ? duration : 0;
     const isNextReady = length > 0 && back && back.audio.readyState >= back.audio.HAVE_FUTURE_DATA;
-    const untilNext = isNextReady
-      ? ((length - currentTime) / playbackRate) * 1000 - HEAD_START_MS
-      : Infinity;
-    if (untilNext < 1) return advance();
+    const msOf = (seconds: number) => (seconds / playbackRate) * 1000;
+    const untilNext = isNextReady ? msOf(length - currentTime) - headStart.ms() : Infinity;
+    headStart.observe(performance.now(), msOf(currentTime - front.track.start));
+    if (untilNext < 1) {
+      headStart.expectAt(performance.now() + msOf(length - currentTime));
+      return advance();
+    }
     const interval = TICK_MS[isRecited(front.track) ? 'recited' : 'other'];
     ticker = setTimeout(tick, Math.min(interval, untilNext));
     if (readyState > 0) emit({ type: 'progress', position: currentTime, duration: length });

@@ -5,6 +5,7 @@ import { serveAudio } from '../../../dev/audioServer';
 import { pretendAudioFiles } from '../../../dev/standIns/pretendAudioFiles';
 import { silentPlayer } from '../../../dev/standIns/silentPlayer';
 import { DiskFullError } from '../../../src/services/audio/audioFiles';
+import { createHeadStart } from '../../../src/services/browser/headStart';
 import { phoneAudioFiles } from '../../../src/services/phone/phoneAudioFiles';
 import { phonePlayer } from '../../../src/services/phone/phonePlayer';
 import { verseCopies } from '../../../src/services/phone/verseCopies';
@@ -137,6 +138,15 @@ describe('AudioPlayer', () => {
     expect(await copyOf(track('missing').url, signal)).toBe(track('missing').url);
     expect(readdirSync(`${root}/verses`)).toHaveLength(12);
   });
+});
+
+test.each([20, 120, 250])('a browser learns that its audio takes %i ms to start', delay => {
+  const headStart = createHeadStart();
+  for (const pausedMs of [0, 0, 0, 0, 0, 0, 5000]) {
+    headStart.expectAt(headStart.ms());
+    headStart.observe(delay + pausedMs + 400, 400);
+  }
+  expect(Math.abs(headStart.ms() - delay)).toBeLessThan(5);
 });
 
 describe('AudioFiles', () => {

@@ -153,6 +153,17 @@ describe('downloads', () => {
     expect(player.now.track.url).toBe('pretend:surah.alafasy.108/108002.mp3');
   });
 
+  test('a surah file that breaks off midway waits for a retry, to keep its timings', async () => {
+    jest.spyOn(files, 'download').mockImplementationOnce(async (_url, _path, { onProgress }) => {
+      onProgress(0.4);
+      throw new Error('Dropped');
+    });
+    await download(surah('alafasy', 108));
+    expect(states()).toEqual(['offline']);
+    await download(surah('alafasy', 108));
+    expect(await files.namesIn('surah.alafasy.108')).toEqual(['108.mp3']);
+  });
+
   test('cancelling leaves nothing, whether it runs or waits', async () => {
     await startDownloads(services, [surah('sudais', 2), { talk: talks[0] }]);
     while ((await files.namesIn('')).length === 0);
