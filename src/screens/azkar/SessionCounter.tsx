@@ -20,6 +20,7 @@ export function SessionCounter({ set, session, controls }: SessionProps) {
   const dhikr = shownDhikr(set, session);
   const done = timesSaid(session, dhikr);
   const goal = dhikr.count;
+  const taps = Object.values(session.counts).reduce((sum, count) => sum + count, 0);
 
   function arrow(name: 'previous' | 'next') {
     const neighbour = set.items[set.items.indexOf(dhikr) + (name === 'next' ? 1 : -1)];
@@ -39,12 +40,13 @@ export function SessionCounter({ set, session, controls }: SessionProps) {
       <IconButton
         icon={RotateCcw}
         label={t('dhikr.azkar.restart')}
-        disabled={!Object.values(session.counts).some(Boolean)}
+        disabled={taps === 0}
         onPress={controls.restart}
       />
       {arrow('previous')}
       <CountOrb
         size={116}
+        count={taps}
         fraction={done / goal}
         isAtTarget={done === goal}
         label={t('dhikr.countButton', { done, goal })}

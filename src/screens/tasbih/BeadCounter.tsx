@@ -1,74 +1,33 @@
-import Check from 'lucide-react-native/icons/check';
-import Pointer from 'lucide-react-native/icons/pointer';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useDeferredValue } from 'react';
+import type { TextStyle } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Column, Row } from '../../components/atoms/Flex';
-import { Icon } from '../../components/atoms/Icon';
-import { IconButton } from '../../components/atoms/IconButton';
-import { beadAt, type Program } from '../../features/dhikr/tasbih';
+import { beadAt, tapsOn, type Program } from '../../features/dhikr/tasbih';
+import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
-import { useTheme } from '../../theme/useTheme';
-import { CountOrb } from '../worship/CountOrb';
-import { useTally } from './useTally';
+import { useSettings } from '../../store/settingsStore';
+import { BeadPad } from './BeadPad';
 
+const STEADY_WIDTH: TextStyle = { fontVariant: ['tabular-nums'] };
+
+/** A tap draws the number first. The orb, which costs more, follows it. */
 export function BeadCounter({ program, size }: { program: Program; size: number }) {
   const { t, format } = useLocale();
-  const { isCramped } = useTheme();
-  const { taps, tap, undo, reset } = useTally(program);
-  const { stepIndex, count, rounds, reached } = beadAt(program, taps);
-  const goal = program.steps[stepIndex]!.count;
-  const status = [
-    reached && t(`dhikr.tasbih.reached.${reached}`),
-    rounds > 0 && t('dhikr.tasbih.rounds', { count: rounds }),
-  ];
+  const today = useToday();
+  const taps = useSettings(({ tasbihTallies }) => tapsOn(today, tasbihTallies, program));
+  const { stepIndex, count } = beadAt(program, taps);
 
   return (
-    <Column gap="md" align="center">
-      <Column align="center">
-        <Row gap="sm" align="baseline">
-          <AppText testID="tasbih-count" variant="counter" ink="heading">
-            {format.digits(count)}
-          </AppText>
-          <AppText testID="tasbih-goal" variant="cellFigure" ink="muted">
-            {t('dhikr.ofGoal', { goal })}
-          </AppText>
-        </Row>
-        <AppText
-          testID="tasbih-status"
-          variant={isCramped ? 'cell' : 'label'}
-          ink={reached ? 'accent' : 'muted'}
-          numberOfLines={1}
-        >
-          {status.filter(Boolean).join(t('dhikr.separator')) || t('dhikr.tapToCount')}
+    <Column align="center">
+      <Row gap="sm" align="baseline">
+        <AppText testID="tasbih-count" variant="counter" ink="heading" style={STEADY_WIDTH}>
+          {format.digits(count)}
         </AppText>
-      </Column>
-      <Row gap="none" align="flex-end">
-        <IconButton
-          icon={RotateCcw}
-          tone="soft"
-          label={t('dhikr.tasbih.reset')}
-          disabled={taps === 0}
-          onPress={reset}
-        />
-        <CountOrb
-          size={size}
-          fraction={count / goal}
-          isAtTarget={reached !== null}
-          label={t('dhikr.countButton', { done: count, goal })}
-          onPress={tap}
-        >
-          <Icon icon={reached === 'round' ? Check : Pointer} size={size / 5} />
-        </CountOrb>
-        <IconButton
-          icon={Undo2}
-          mirrors
-          tone="soft"
-          label={t('common.undo')}
-          disabled={taps === 0}
-          onPress={undo}
-        />
+        <AppText testID="tasbih-goal" variant="cellFigure" ink="muted">
+          {t('dhikr.ofGoal', { goal: program.steps[stepIndex]!.count })}
+        </AppText>
       </Row>
+      <BeadPad program={program} taps={useDeferredValue(taps)} size={size} />
     </Column>
   );
 }

@@ -6,7 +6,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { askToConfirm } from '../../store/dialogStore';
 import { saveSettings, useSettings } from '../../store/settingsStore';
 
-/** A program's taps today, and what changes them. Each change is stored as it is made. */
+/** What changes a program's count. Each change is stored as it is made. */
 export function useTally(program: Program) {
   const { t } = useLocale();
   const today = useToday();
@@ -20,7 +20,6 @@ export function useTally(program: Program) {
   }
 
   return {
-    taps: useSettings(({ tasbihTallies }) => tapsOn(today, tasbihTallies, program)),
     async tap() {
       const taps = latest() + 1;
       const { reached, stepIndex } = beadAt(program, taps);

@@ -1,19 +1,16 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { Disc } from '../../components/atoms/Disc';
 import { Touch } from '../../components/atoms/Touch';
-import { RADIUS } from '../../theme/metrics';
+import { MOTION, RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
 type Props = {
   size: number;
+  /** Each change of it sends out a ripple. */
+  count: number;
   /** How much of the ring is gold. */
   fraction: number;
   /** Turns the orb gold, for those who feel no haptics. */
@@ -25,25 +22,16 @@ type Props = {
 
 const RING_WIDTH = 5;
 const RING_GAP = 12;
-const RIPPLE = { duration: 600, easing: Easing.out(Easing.cubic) };
+const RIPPLE = css.keyframes({
+  from: { opacity: 0.5, transform: [{ scale: 0.85 }] },
+  to: { opacity: 0, transform: [{ scale: 1.1 }] },
+});
 
-/** The round target of a counter, in a ring that fills. A tap squeezes it and sends out a ripple. */
-export function CountOrb({ size, fraction, isAtTarget, label, onPress, children }: Props) {
-  const { faintLine, ornament, shadows } = useTheme();
-  const spread = useSharedValue(1);
-  const ripple = useAnimatedStyle(() => ({
-    opacity: 0.5 * (1 - spread.get()),
-    transform: [{ scale: 0.85 + 0.25 * (spread.get() % 1) }],
-  }));
-  const squeeze = useAnimatedStyle(() => ({
-    transform: [{ scale: interpolate(spread.get(), [0, 0.7, 1], [0.94, 1, 1]) }],
-  }));
-
-  function press() {
-    onPress();
-    spread.set(0);
-    spread.set(withTiming(1, RIPPLE));
-  }
+/** The round target of a counter, in a ring that fills. */
+export function CountOrb({ size, count, fraction, isAtTarget, label, onPress, children }: Props) {
+  const { faintLine, ornament } = useTheme();
+  const [firstCount] = useState(count);
+  const isStill = useReducedMotion() || count === firstCount;
 
   const centre = size / 2;
   const ring = {
@@ -58,21 +46,33 @@ export function CountOrb({ size, fraction, isAtTarget, label, onPress, children 
     <Touch
       testID="count-orb"
       label={label}
-      onPress={press}
+      onPress={onPress}
       style={[styles.orb, { width: size, height: size }]}
     >
-      <Animated.View style={[styles.layer, { backgroundColor: ornament }, ripple]} />
+      {!isStill && (
+        <Animated.View
+          key={count}
+          style={[
+            styles.layer,
+            {
+              backgroundColor: ornament,
+              opacity: 0,
+              animationName: RIPPLE,
+              animationDuration: MOTION.overlay,
+              animationTimingFunction: 'ease-out',
+            },
+          ]}
+        />
+      )}
       <View aria-hidden style={[styles.layer, styles.fromTop]}>
         <Svg width={size} height={size}>
           <Circle {...ring} stroke={faintLine} />
           <Circle {...ring} stroke={ornament} strokeDasharray={[around * fraction, around]} />
         </Svg>
       </View>
-      <Animated.View style={[{ borderRadius: RADIUS.pill, boxShadow: shadows.row }, squeeze]}>
-        <Disc size={size - 2 * RING_GAP} tone={isAtTarget ? 'bright' : 'emerald'}>
-          {children}
-        </Disc>
-      </Animated.View>
+      <Disc size={size - 2 * RING_GAP} tone={isAtTarget ? 'bright' : 'emerald'}>
+        {children}
+      </Disc>
     </Touch>
   );
 }
