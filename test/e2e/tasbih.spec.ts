@@ -17,6 +17,12 @@ test('1,000 quick taps survive a reload, and a tap that cannot be stored says so
   await expect(count).toHaveText('11');
   expect(await pulsesOf(page)).toEqual([]);
 
+  await press(page, 'Virtue and source');
+  await expect(page.getByTestId('source-note').last()).toHaveText(
+    'Sahih Muslim 2137; Sahih Muslim 597',
+  );
+  await press(page, 'Close');
+
   await press(page, /Change program/);
   await page.getByRole('radio', { name: /^Free count/ }).click();
   await page.getByRole('radio', { name: '1000' }).click();

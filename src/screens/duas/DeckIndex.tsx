@@ -1,6 +1,7 @@
 import { FlatList } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { ListRow } from '../../components/molecules/ListRow';
+import { RecitedText } from '../../components/organisms/RecitedText';
 import { SCROLLER } from '../../components/organisms/scrolling';
 import type { Dua } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
@@ -23,9 +24,13 @@ export function DeckIndex({ deck, onChoose }: { deck: Deck; onChoose: (dua: Dua)
           title={dua.title[language]}
           onPress={() => onChoose(dua)}
         >
-          <AppText variant="small" ink="muted" numberOfLines={1}>
-            {language === 'en' ? dua.english : dua.timing.ar}
-          </AppText>
+          {language === 'en' ? (
+            <AppText variant="small" ink="muted" numberOfLines={1}>
+              {dua.english}
+            </AppText>
+          ) : (
+            <RecitedText text={dua} ink="muted" align="start" numberOfLines={1} />
+          )}
         </ListRow>
       )}
     />

@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import type { TextStyle } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Column, Row } from '../../components/atoms/Flex';
@@ -10,9 +10,18 @@ import { BeadPad } from './BeadPad';
 
 const STEADY_WIDTH: TextStyle = { fontVariant: ['tabular-nums'] };
 
+const Goal = memo(function Goal({ goal }: { goal: number }) {
+  const { t } = useLocale();
+  return (
+    <AppText testID="tasbih-goal" variant="cellFigure" ink="muted">
+      {t('dhikr.ofGoal', { goal })}
+    </AppText>
+  );
+});
+
 /** A tap draws the number first. The orb, which costs more, follows it. */
 export function BeadCounter({ program, size }: { program: Program; size: number }) {
-  const { t, format } = useLocale();
+  const { format } = useLocale();
   const today = useToday();
   const taps = useSettings(({ tasbihTallies }) => tapsOn(today, tasbihTallies, program));
   const { stepIndex, count } = beadAt(program, taps);
@@ -23,9 +32,7 @@ export function BeadCounter({ program, size }: { program: Program; size: number 
         <AppText testID="tasbih-count" variant="counter" ink="heading" style={STEADY_WIDTH}>
           {format.digits(count)}
         </AppText>
-        <AppText testID="tasbih-goal" variant="cellFigure" ink="muted">
-          {t('dhikr.ofGoal', { goal: program.steps[stepIndex]!.count })}
-        </AppText>
+        <Goal goal={program.steps[stepIndex]!.count} />
       </Row>
       <BeadPad program={program} taps={useDeferredValue(taps)} size={size} />
     </Column>

@@ -48,7 +48,13 @@ export function StepWords({ program }: { program: Program }) {
             {...shareableText(locale, text)}
           >
             <RemembranceWords text={text} />
-            <RemembranceNotes text={{ ...text, virtue: guide.virtue, evidence: guide.evidence }} />
+            <RemembranceNotes
+              text={{
+                ...text,
+                virtue: guide.virtue,
+                evidence: [...text.evidence, ...guide.evidence],
+              }}
+            />
           </TextSheet>
         </>
       ) : (

@@ -5,6 +5,7 @@ import { RecitedText } from '../../components/organisms/RecitedText';
 import { SourceNote } from '../../components/organisms/SourceNote';
 import type { Quotation, Remembrance } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
+import { sourceLabel } from '../../i18n/sourceLabel';
 import { useSurface } from '../../theme/useTheme';
 
 type Words = Quotation & Pick<Remembrance, 'transliteration' | 'english'>;
@@ -32,7 +33,11 @@ export function RemembranceWords({ text }: { text: Words }) {
 }
 
 export function RemembranceNotes({ text }: { text: Remembrance }) {
-  const { t, language } = useLocale();
+  const locale = useLocale();
+  const { t, language } = locale;
+  const cited = new Map(
+    [text.source, ...text.evidence].map(source => [sourceLabel(locale, source), source]),
+  );
   return (
     <Card tone={useSurface().inset} radius="row" padding="lg">
       {(['timing', 'virtue', 'source'] as const).map(note => (
@@ -41,7 +46,7 @@ export function RemembranceNotes({ text }: { text: Remembrance }) {
             {t(`dhikr.${note}`)}
           </AppText>
           {note === 'source' ? (
-            <SourceNote sources={[text.source, ...text.evidence]} />
+            <SourceNote sources={[...cited.values()]} />
           ) : (
             <AppText variant="small">{text[note][language]}</AppText>
           )}
