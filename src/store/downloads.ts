@@ -7,7 +7,7 @@ import { createQueue, loadedOnce } from '../utils/async';
 import { inform } from './dialogStore';
 import { currentLocale } from './settingsStore';
 
-export type Download =
+type Download =
   | { state: 'waiting' | 'offline' | 'full' }
   | { state: 'running'; percent: number }
   | { state: 'saved'; bytes: number };

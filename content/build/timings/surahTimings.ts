@@ -6,13 +6,20 @@ import type { TimingSet } from './readTimingSet';
 import { timedWords, type TimedWord } from './timedWords';
 
 /** `start` and `end` are missing where the set does not tell. All in milliseconds. */
-type Heard = { words: TimedWord[]; start?: number; end?: number; precedesStrayAudio?: boolean };
+type Heard = {
+  words: TimedWord[];
+  wordCount: number;
+  start?: number;
+  end?: number;
+  precedesStrayAudio?: boolean;
+};
 
 /** Kept of the silence around a verse, so that its first and last sounds are whole. */
 const MARGIN = 250;
 /** The underline stays on a word through a pause up to this long. */
 const LINGER = 1000;
 const SHORTEST_VERSE = 400;
+const A_WORD = { least: 400, most: 3000 };
 
 function timingOf({ words }: Heard, start: number, end: number): VerseTiming {
   const inside = words.filter(word => word.end > start && word.start < end);
@@ -36,11 +43,18 @@ function cutBefore({ start }: Heard, before: number | undefined): number {
   return start - Math.max(0, Math.min(MARGIN, (start - (before ?? start)) / 2));
 }
 
+/** A verse with no times is placed only if its neighbours leave about the room that it needs. */
+function isLost(verses: Heard[], at: number): boolean {
+  const { words, start, wordCount } = verses[at]!;
+  if (words.length > 0 || start !== undefined) return false;
+  const room = (verses[at + 1]?.start ?? NaN) - (at > 0 ? (verses[at - 1]!.end ?? NaN) : 0);
+  const fits = room >= wordCount * A_WORD.least && room <= wordCount * A_WORD.most;
+  return !fits || [-1, 0, 1].some(by => verses[at + by]?.precedesStrayAudio);
+}
+
 /** Verses that meet end to end in one file. Null if one cannot be found in it. */
 function inOneFile(verses: Heard[], surah: number): VerseTiming[] | null {
-  const isLost = ({ words, start }: Heard) => words.length === 0 && start === undefined;
-  // Several sets leave out the basmala that is Al-Fatihah's first verse.
-  if (verses.slice(surah === 1 ? 1 : 0).some(isLost)) return null;
+  if (verses.some((_, at) => isLost(verses, at))) return null;
   const opening = verses[0]!.start ?? (opensWithBasmala(surah) ? NaN : 0);
   const starts = verses.map((verse, at) => {
     if (at > 0) return cutBefore(verse, verses[at - 1]!.end);
@@ -69,6 +83,7 @@ export function surahTimings(
     const isTimed = (word: number) => words.some(timed => timed.word === word);
     return {
       words,
+      wordCount: count,
       precedesStrayAudio,
       start: bounds?.[0] ?? (isTimed(1) ? words[0]!.start : undefined),
       end: bounds?.[1] ?? (isTimed(count) ? words.at(-1)!.end : undefined),

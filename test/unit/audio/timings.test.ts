@@ -82,6 +82,10 @@ test('verses meet end to end, except before stray audio', () => {
   expect(boundsOf(kawthar(WORDS, { sauts: [2] }))[1]).toEqual([5.75, 8.25]);
 });
 
+test('a verse with no words takes the gap between its neighbours, if that fits it', () => {
+  expect(boundsOf(kawthar([WORDS[0], null, [7000, 8000, 8000, 9000]]))[1]).toEqual([5, 7]);
+});
+
 test('verse bounds are read only where they carry a licence', () => {
   const versets = [
     [2000, 5500],
@@ -100,7 +104,7 @@ test('no word is guessed at: not an untimed one, nor one in a long pause', () =>
 });
 
 test.each([
-  ['has no words', [WORDS[0], null, WORDS[2]]],
+  ['has no words, in a gap too long for it', [WORDS[0], null, WORDS[2]]],
   ['cannot be told from the basmala', [[-1, -1, 4000, 5000], WORDS[1], WORDS[2]]],
   ['is out of order', [WORDS[0], WORDS[2], WORDS[1]]],
 ])('a surah is left to its verse files if a verse %s', (_, words) => {
