@@ -29,4 +29,6 @@ export function declareFonts(): void {
     })
     .join('\n');
   document.head.append(style);
+  // Hinted to whole pixels, the narrow spaces of the body face all but close up.
+  document.documentElement.style.textRendering = 'geometricPrecision';
 }
