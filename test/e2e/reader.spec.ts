@@ -80,13 +80,16 @@ test('acceptance 10: with red vowels off, marks take the text colour', async ({ 
 });
 
 for (const lang of ['en', 'ar']) {
-  test(`a swipe to the right turns page 50 to 51 (${lang})`, async ({ app, page, context }) => {
+  test(`each swipe to the right turns one page on (${lang})`, async ({ app, page, context }) => {
     await app.launch('/quran/page/50', { lang });
     await showsPage(page, 50);
     await expect(page.getByTestId(/^mushaf-page/)).toHaveCount(5);
-    await swipe(await context.newCDPSession(page), 280);
-    await showsPage(page, 51);
-    await expect(page).toHaveURL(/page\/51$/);
+    const session = await context.newCDPSession(page);
+    for (const next of [51, 52]) {
+      await swipe(session, 280);
+      await expect(page).toHaveURL(new RegExp(`page/${next}$`));
+      await showsPage(page, next);
+    }
   });
 }
 
@@ -191,6 +194,7 @@ test('verse mode holds its place as text grows, and Continue returns to it', asy
 
   await page.getByTestId('verse-11:58').evaluate(row => row.scrollIntoView());
   await page.getByTestId('verse-11:57').waitFor();
+  await page.waitForFunction(() => /"ayah":58/.test(localStorage['munis.setting.readingPosition']));
   await standsAtTop(page, '11:58');
   await page.goto('/quran');
   await button(page, 'Continue').click();

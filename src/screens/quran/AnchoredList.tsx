@@ -1,6 +1,8 @@
 import {
   memo,
+  startTransition,
   useCallback,
+  useEffect,
   useImperativeHandle,
   useLayoutEffect,
   useReducer,
@@ -35,6 +37,8 @@ const SLIVER = 48;
 
 /** Scrolling a point past a row's top keeps the row before it from counting as in view. */
 const NUDGE = 1;
+
+const REST_MS = 200;
 
 const IN_BROWSER = Platform.OS === 'web';
 
@@ -76,19 +80,36 @@ export function AnchoredList({ ref, guesses, initialRow, height, renderRow, onTo
   const scroller = useRef<ScrollView>(null);
   const [heights] = useState(() => rowHeights(guesses));
   const [contentOffset] = useState(() => ({ x: 0, y: heights.topOf(initialRow) + NUDGE }));
-  const place = useRef({ offset: contentOffset.y, top: initialRow, owed: 0 }).current;
-  const [top, setTop] = useState(initialRow);
-  const [first, setFirst] = useState(initialRow);
-  const [last, setLast] = useState(() => heights.rowAt(contentOffset.y + height));
+  const [span, setSpan] = useState(() => ({
+    first: initialRow,
+    top: initialRow,
+    last: heights.rowAt(contentOffset.y + height),
+  }));
+  const place = useRef({ ...span, offset: contentOffset.y, owed: 0 }).current;
+  const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [, resizeSlots] = useReducer((times: number) => times + 1, 0);
+  const { first, top, last } = span;
 
+  /** While the list moves, it renders only to draw a new row. The rest waits until it stops. */
   const fill = useCallback(() => {
-    place.top = heights.rowAt(place.offset + SLIVER);
-    setTop(place.top);
-    setFirst(heights.rowAt(place.offset - height * REACH.above));
-    setLast(heights.rowAt(place.offset + height * (1 + REACH.below)));
-    onTopRow(place.top);
+    const wanted = {
+      first: heights.rowAt(place.offset - height * REACH.above),
+      top: heights.rowAt(place.offset + SLIVER),
+      last: heights.rowAt(place.offset + height * (1 + REACH.below)),
+    };
+    function draw() {
+      Object.assign(place, wanted);
+      startTransition(() => setSpan(wanted));
+    }
+    if (wanted.first < place.first || wanted.last > place.last) draw();
+    clearTimeout(resting.current);
+    resting.current = setTimeout(() => {
+      draw();
+      onTopRow(wanted.top);
+    }, REST_MS);
   }, [heights, place, height, onTopRow]);
+
+  useEffect(() => () => clearTimeout(resting.current), []);
 
   const onMeasured = useCallback(
     (row: number, measured: number) => {

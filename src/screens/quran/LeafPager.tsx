@@ -1,5 +1,11 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { ScrollView, View, type NativeScrollEvent, type PointerEvent } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  View,
+  type NativeScrollEvent,
+  type PointerEvent,
+} from 'react-native';
 import { Directed } from '../../components/atoms/Directed';
 import { clamp, range } from '../../utils/numbers';
 
@@ -24,10 +30,16 @@ const DRAW_AHEAD_MS = 60;
 
 const LEAST_MOUSE_DRAG = 48;
 
+/** Without this, a browser lets a brisk swipe fly past several leaves. */
+const ONE_AT_A_TIME = Platform.select({
+  web: { scrollSnapAlign: 'start', scrollSnapStop: 'always' },
+});
+
 /** Leaves that turn from right to left in both languages. */
 export function LeafPager({ count, current, onTurn, width, height, children }: Props) {
   const scroller = useRef<ScrollView>(null);
   const swipedTo = useRef<number>(null);
+  const alignedTo = useRef(0);
   const grabbedAt = useRef<number>(null);
   const offset = (count - current) * width;
   const [contentOffset] = useState({ x: offset, y: 0 });
@@ -55,6 +67,13 @@ export function LeafPager({ count, current, onTurn, width, height, children }: P
     if (swipedTo.current !== offset) scroller.current?.scrollTo({ x: offset, animated: false });
     swipedTo.current = null;
   }, [offset]);
+
+  // Browsers report a size after every turn as well, and a scroll then would undo the next swipe.
+  function realign(contentWidth: number) {
+    if (contentWidth === alignedTo.current) return;
+    alignedTo.current = contentWidth;
+    scroller.current?.scrollTo({ x: offset, animated: false });
+  }
 
   function notice({ contentOffset: { x }, layoutMeasurement }: NativeScrollEvent) {
     const nearest = clamp(count - Math.round(x / width), 1, count);
@@ -93,7 +112,7 @@ export function LeafPager({ count, current, onTurn, width, height, children }: P
         scrollEventThrottle={16}
         contentOffset={contentOffset}
         contentContainerStyle={{ width: count * width, paddingLeft: (count - places[0]!) * width }}
-        onContentSizeChange={() => scroller.current?.scrollTo({ x: offset, animated: false })}
+        onContentSizeChange={realign}
         onScroll={event => notice(event.nativeEvent)}
       >
         {places.map(leaf => (
@@ -101,7 +120,7 @@ export function LeafPager({ count, current, onTurn, width, height, children }: P
             key={leaf}
             {...(leaf !== current && { 'aria-hidden': true, inert: true })}
             collapsable={false}
-            style={{ width, height }}
+            style={{ width, height, ...ONE_AT_A_TIME }}
           >
             {(leaf === current || drawn.includes(leaf)) && children(leaf)}
           </View>
