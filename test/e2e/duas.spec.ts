@@ -55,6 +55,8 @@ test('the deck opens on the du’a of the day, swipes, filters and searches', as
   await expect(page.getByText(/^١ من/)).toBeVisible();
   await swipe(page, 60, 320);
   await expect(page.getByText(/^٢ من/)).toBeVisible();
+  await press(page, 'إنشاء بطاقة');
+  await expect(page).toHaveURL(/\/cards\?text=/);
 });
 
 test('a personal du’a keeps its words and names through editing, until deleted', async ({

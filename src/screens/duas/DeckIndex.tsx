@@ -1,8 +1,8 @@
 import { FlatList } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { ListRow } from '../../components/molecules/ListRow';
-import { RecitedText } from '../../components/organisms/RecitedText';
 import { SCROLLER } from '../../components/organisms/scrolling';
+import { SourceNote } from '../../components/organisms/SourceNote';
 import type { Dua } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACE } from '../../theme/metrics';
@@ -29,7 +29,7 @@ export function DeckIndex({ deck, onChoose }: { deck: Deck; onChoose: (dua: Dua)
               {dua.english}
             </AppText>
           ) : (
-            <RecitedText text={dua} ink="muted" align="start" numberOfLines={1} />
+            <SourceNote sources={[dua.source]} />
           )}
         </ListRow>
       )}
