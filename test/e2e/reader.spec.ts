@@ -9,6 +9,8 @@ const showsPage = (page, number) =>
   expect(page.getByTestId(`mushaf-page-${number}`)).toBeInViewport({ ratio: 0.98 });
 const sheetLeaves = page => expect(page.getByRole('dialog')).toHaveCount(0);
 
+const pressKey = (page, key) => page.getByTestId('paper').locator('> :focus').press(key);
+
 async function inMenu(page, act) {
   await button(page, 'Reading options').click();
   await act(page.getByRole('dialog'));
@@ -99,7 +101,7 @@ test('pages turn by keys, mouse and number, and Continue survives a restart', as
 }) => {
   await app.launch('/quran/page/603');
   await showsPage(page, 603);
-  await page.keyboard.press('ArrowLeft');
+  await pressKey(page, 'ArrowLeft');
   await showsPage(page, 604);
   await expect(button(page, 'Next page')).toBeDisabled();
   await page.mouse.move(300, 400);
@@ -114,7 +116,7 @@ test('pages turn by keys, mouse and number, and Continue survives a restart', as
   await page.getByRole('textbox', { name: 'Page number' }).fill('٣٠٤');
   await button(page, 'Go').click();
   await sheetLeaves(page);
-  await page.keyboard.press('PageDown');
+  await pressKey(page, 'PageDown');
   await showsPage(page, 305);
 
   await app.open('/quran/page/20?aside=1');
