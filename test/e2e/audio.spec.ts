@@ -1,4 +1,3 @@
-import { serveAudio } from '../../dev/audioServer';
 import {
   exerciseFiles,
   exercisePlayer,
@@ -6,50 +5,8 @@ import {
   FILES_TRANSCRIPT,
   PLAYER_TRANSCRIPT,
 } from '../support/audioContracts';
-import { test as base, expect } from '../support/browser';
-
-/** The desktop player and downloads, with every catalogue address led to a loopback server. */
-const test = base.extend({
-  async audio({ app, page }, provide) {
-    const server = await serveAudio();
-    app.expectedErrors.push(/Failed to load resource/);
-    await page.addInitScript(url => {
-      sessionStorage.setItem('dev.Audio server', url);
-      sessionStorage.setItem('dev.Word timings', 'even');
-      Object.assign(globalThis, { elements: [], begun: [] });
-      globalThis.Audio = class extends Audio {
-        constructor(address) {
-          super(address);
-          elements.push(this);
-          this.addEventListener('playing', () => begun.push(address.split('/').at(-1)), {
-            once: true,
-          });
-        }
-      };
-    }, server.url);
-
-    await provide({
-      ...server,
-      async launch(path, options) {
-        await app.launch(path, options);
-        await app.steer('Audio', 'real');
-      },
-      begun: () => page.evaluate(() => begun),
-      sounding: () =>
-        page.evaluate(() =>
-          elements
-            .filter(audio => !audio.paused && audio.readyState > 2 && audio.played.length > 0)
-            .map(({ src, currentTime, playbackRate, preservesPitch }) => ({
-              src,
-              currentTime,
-              playbackRate,
-              preservesPitch,
-            })),
-        ),
-    });
-    await server.stop();
-  },
-});
+import { expect } from '../support/browser';
+import { test } from '../support/realAudio';
 
 const shown = (page, id) => page.getByTestId(id).filter({ visible: true });
 const press = (within, name) => within.getByRole('button', { name, exact: true }).click();
