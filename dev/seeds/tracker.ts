@@ -1,6 +1,6 @@
 import { PRAYERS } from '../../src/features/prayer/prayers';
 import { addDays } from '../../src/features/time';
-import type { Outcome } from '../../src/features/tracker';
+import type { Outcome } from '../../src/features/tracker/prayerLog';
 import { EXCUSED_DAYS, PRAYER_LOG } from '../../src/services/database/tables/tracker';
 import { range } from '../../src/utils/numbers';
 import type { Seeder } from './seeder';

@@ -1,5 +1,5 @@
 import { KHATMAS } from '../services/database/tables/study';
-import { readActiveKhatma } from '../services/study/khatmaRecords';
+import { readActiveKhatma } from '../services/records/khatmaRecords';
 import { useRecords } from './useRecords';
 
 export const useActiveKhatma = () => useRecords(['activeKhatma'], [KHATMAS], readActiveKhatma);

@@ -1,6 +1,6 @@
 import type { Settings } from '../features/settings';
 import { isPermitted } from '../services/scheduler';
-import { askForAlerts } from '../store/alertStatus';
+import { askForAlerts } from '../store/alertStatusStore';
 import { saveSettings } from '../store/settingsStore';
 import { showToast } from '../store/toastStore';
 import { useLocale } from './useLocale';

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { Day } from '../features/time';
 import type { Activity } from '../features/wird/wird';
-import { markActivity } from '../services/dhikr/wirdRecords';
+import { markActivity } from '../services/records/wirdRecords';
 import { useSettings } from '../store/settingsStore';
 import { useServices } from './useServices';
 import { useWriteToday } from './useWird';

@@ -1,4 +1,4 @@
-import { placeName } from '../i18n/placeName';
+import { placeName } from '../i18n/labels/placeName';
 import { useSetting } from '../store/settingsStore';
 import { useLocale } from './useLocale';
 

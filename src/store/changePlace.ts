@@ -2,7 +2,7 @@ import { settingsOnMoving } from '../features/place/moving';
 import type { Place } from '../features/place/settings';
 import { METHOD_NAMES } from '../features/prayer';
 import type { Zone } from '../features/time';
-import { placeName } from '../i18n/placeName';
+import { placeName } from '../i18n/labels/placeName';
 import { currentLocale, saveSettings, useSettings } from './settingsStore';
 import { showToast } from './toastStore';
 

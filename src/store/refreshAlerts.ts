@@ -1,13 +1,13 @@
 import type { Alert } from '../features/alerts/alert';
 import { planAlerts, type Reach } from '../features/alerts/planAlerts';
-import { alertWords } from '../i18n/alertWords';
-import { placeName } from '../i18n/placeName';
+import { alertWords } from '../i18n/labels/alertWords';
+import { placeName } from '../i18n/labels/placeName';
 import { readArmedAdhans, writeArmedAdhans } from '../services/armedAdhans';
 import { adhanFile } from '../services/content/sounds';
 import { isPermitted } from '../services/scheduler';
 import type { Services } from '../services/services';
 import { createQueue } from '../utils/async';
-import { useAlertStatus } from './alertStatus';
+import { useAlertStatus } from './alertStatusStore';
 import { currentLocale, useSettings } from './settingsStore';
 import { currentTimetable } from './timetable';
 

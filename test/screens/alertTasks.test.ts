@@ -4,7 +4,7 @@ import { boot } from '../../src/app/boot';
 import { registerAlertsBackground, startAlerts } from '../../src/app/tasks/alerts';
 import { startAudio } from '../../src/app/tasks/audio';
 import { writeSettings } from '../../src/services/settingsStorage';
-import { askForAlerts, useAlertStatus } from '../../src/store/alertStatus';
+import { askForAlerts, useAlertStatus } from '../../src/store/alertStatusStore';
 import { bindNavigator } from '../../src/store/navigator';
 import { loadSettings, saveSettings } from '../../src/store/settingsStore';
 import { recordingScheduler } from '../fakes/recordingScheduler';

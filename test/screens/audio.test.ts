@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { stopPlayback } from '../../src/store/playback';
+import { stopPlayback } from '../../src/store/audio/playback';
 import { renderApp } from '../support/renderApp';
 
 test('a screen reader can start a surah, open the player and move by verses', async () => {

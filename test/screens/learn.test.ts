@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { loadCourses } from '../../src/services/content/courses';
-import { finishLesson } from '../../src/services/lessonRecords';
+import { finishLesson } from '../../src/services/records/lessonRecords';
 import { renderApp } from '../support/renderApp';
 
 test('the last lesson ends the courses, but only once it has been saved', async () => {

@@ -1,5 +1,5 @@
 import type { Services } from '../../services/services';
-import { bindAudio } from '../../store/nowPlaying';
+import { bindAudio } from '../../store/audio/nowPlayingStore';
 import type { Unsubscribe } from '../../utils/signal';
 
 /** There is nothing to stop: audio plays on after Android has closed the app's screens. */

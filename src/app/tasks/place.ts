@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { hasTravelled } from '../../features/place/moving';
-import { placeName, zoneTitle } from '../../i18n/placeName';
+import { placeName, zoneTitle } from '../../i18n/labels/placeName';
 import { findPresentPlace } from '../../services/presentPlace';
 import type { Services } from '../../services/services';
 import { changePlace } from '../../store/changePlace';

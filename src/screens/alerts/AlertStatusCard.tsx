@@ -11,7 +11,7 @@ import { dayAt, type Instant } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { isPermitted } from '../../services/scheduler';
-import { useAlertStatus } from '../../store/alertStatus';
+import { useAlertStatus } from '../../store/alertStatusStore';
 import { refreshAlerts } from '../../store/refreshAlerts';
 import { useSettings } from '../../store/settingsStore';
 import { showToast } from '../../store/toastStore';

@@ -1,8 +1,8 @@
 import { AppText } from '../../components/atoms/AppText';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { Loaded } from '../../components/molecules/Loaded';
-import { RecitedText } from '../../components/organisms/RecitedText';
-import { SourceNote } from '../../components/organisms/SourceNote';
+import { RecitedText } from '../../components/organisms/dhikr/RecitedText';
+import { SourceNote } from '../../components/organisms/dhikr/SourceNote';
 import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
 import { loadRemembrance } from '../../services/content/texts';

@@ -10,7 +10,7 @@ import { Notice } from '../../components/molecules/Notice';
 import { NumberField } from '../../components/molecules/NumberField';
 import { RowGroup, Section } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
-import { AlertsNotice } from '../../components/organisms/AlertsNotice';
+import { AlertsNotice } from '../../components/organisms/alerts/AlertsNotice';
 import { Screen } from '../../components/organisms/Screen';
 import { TimeRow } from '../../components/organisms/TimeRow';
 import { MOST_SALAWAT, salawatFault, salawatMinutes } from '../../features/alerts/salawat';

@@ -8,7 +8,7 @@ import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { SOUND_FILES } from '../../services/content/sounds';
-import { playSoundFile, stopSoundTitled, useSoundTitle } from '../../store/adhan';
+import { playSoundFile, stopSoundTitled, useSoundTitle } from '../../store/audio/adhan';
 import { saveSettings, useSetting } from '../../store/settingsStore';
 
 function PreviewRow({ sound }: { sound: keyof typeof SOUND_FILES }) {

@@ -11,12 +11,12 @@ import { ListScreen } from '../../components/organisms/ListScreen';
 import { downloadableOf, inListOrder, type Downloadable } from '../../features/audio/downloads';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
-import { discardDownload, startDownloads, useDownloads } from '../../store/downloads';
+import { discardDownload, startDownloads, useDownloads } from '../../store/audio/downloadsStore';
 import { replacePath } from '../../store/navigator';
-import { confirmDelete, DownloadButtons, DownloadStatus } from './DownloadParts';
-import { RecitedSurahRow, TalkRow } from './ItemRows';
+import { confirmDelete, DownloadButtons, DownloadStatus } from './library/DownloadParts';
+import { RecitedSurahRow, TalkRow } from './library/ItemRows';
 import { sizeLabel } from './playingLabels';
-import { useLibrary } from './useLibrary';
+import { useLibrary } from './library/useLibrary';
 
 const useIdsIn = (...states: string[]) =>
   useDownloads(useShallow(all => Object.keys(all).filter(id => states.includes(all[id]!.state))));

@@ -9,8 +9,8 @@ import { Icon } from '../../components/atoms/Icon';
 import { ListRow, type ListRowProps } from '../../components/molecules/ListRow';
 import type { Playing } from '../../features/audio/playing';
 import { useLocale } from '../../hooks/useLocale';
-import { useNowPlaying } from '../../store/nowPlaying';
-import { togglePlayback } from '../../store/playback';
+import { useNowPlaying } from '../../store/audio/nowPlayingStore';
+import { togglePlayback } from '../../store/audio/playback';
 import { useTheme } from '../../theme/useTheme';
 
 export type PlayableProps = Pick<

@@ -1,5 +1,5 @@
-import { useNowPlaying } from '../../store/nowPlaying';
-import { PlayingBar } from './PlayingBar';
+import { useNowPlaying } from '../../store/audio/nowPlayingStore';
+import { PlayingBar } from './player/PlayingBar';
 
 /** It stands under every screen, so the rest of the audio code runs only once something plays. */
 export function PlayerBar() {

@@ -15,15 +15,15 @@ import { Notice } from '../../components/molecules/Notice';
 import { Screen } from '../../components/organisms/Screen';
 import type { Playing } from '../../features/audio/playing';
 import { useLocale } from '../../hooks/useLocale';
-import { playingTitles } from '../../i18n/playingTitles';
+import { playingTitles } from '../../i18n/labels/playingTitles';
 import { goBack, openPath, replacePath } from '../../store/navigator';
-import { useNowPlaying } from '../../store/nowPlaying';
-import { stopPlayback } from '../../store/playback';
-import { HeardVerse } from './HeardVerse';
-import { PlayerChoices } from './PlayerChoices';
+import { useNowPlaying } from '../../store/audio/nowPlayingStore';
+import { stopPlayback } from '../../store/audio/playback';
+import { HeardVerse } from './player/HeardVerse';
+import { PlayerChoices } from './player/PlayerChoices';
 import { KIND_ICONS } from './playingLabels';
-import { TalkPosition, VersePosition } from './Positions';
-import { Transport } from './Transport';
+import { TalkPosition, VersePosition } from './player/Positions';
+import { Transport } from './player/Transport';
 
 function Controls({ playing }: { playing: Playing }) {
   const locale = useLocale();

@@ -11,10 +11,10 @@ import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords, useWrite } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { pinnedStations, togglePin } from '../../services/audio/listeningRecords';
+import { pinnedStations, togglePin } from '../../services/records/listeningRecords';
 import { loadStations } from '../../services/content/audioCatalogues';
 import { RADIO_FAVOURITES } from '../../services/database/tables/audio';
-import { playStation } from '../../store/radio';
+import { playStation } from '../../store/audio/radio';
 import { PlayableRow } from './PlayableRow';
 
 function StationRow({ station, isPinned }: { station: Station; isPinned: boolean }) {

@@ -13,7 +13,7 @@ import { pinnedFirst, type Reciter } from '../../features/audio/catalogue';
 import { nameSearch } from '../../features/audio/search';
 import { useLocale } from '../../hooks/useLocale';
 import { useReciters } from '../../hooks/useReciters';
-import { reciterName } from '../../i18n/playingTitles';
+import { reciterName } from '../../i18n/labels/playingTitles';
 import { saveSettings, useSettings } from '../../store/settingsStore';
 
 function ReciterChoice({ reciter, isChosen }: { reciter: Reciter; isChosen: boolean }) {

@@ -10,7 +10,7 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { afterUnsaying, shownDhikr, timesSaid } from '../../features/dhikr/azkarSession';
 import { useLocale } from '../../hooks/useLocale';
 import { WIDTH } from '../../theme/metrics';
-import { CountOrb } from '../worship/CountOrb';
+import { CountOrb } from '../../components/organisms/dhikr/CountOrb';
 import type { SessionProps } from './useSessionControls';
 
 const BAR = { width: '100%', maxWidth: WIDTH.dialog, alignSelf: 'center' } as const;

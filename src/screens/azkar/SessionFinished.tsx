@@ -6,7 +6,7 @@ import { Row } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { Screen } from '../../components/organisms/Screen';
-import { WirdProgress } from '../../components/organisms/WirdProgress';
+import { WirdProgress } from '../../components/organisms/dhikr/WirdProgress';
 import { useLocale } from '../../hooks/useLocale';
 import { goBack } from '../../store/navigator';
 import type { SessionProps } from './useSessionControls';

@@ -16,10 +16,13 @@ import type { Dhikr } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme/useTheme';
-import { HapticsSwitch } from '../worship/HapticsSwitch';
-import { ReadingPanes } from '../worship/ReadingPanes';
-import { RemembranceNotes, RemembranceWords } from '../worship/RemembranceBody';
-import { shareableText, TextActions } from '../worship/TextActions';
+import { HapticsSwitch } from '../../components/organisms/dhikr/HapticsSwitch';
+import { ReadingPanes } from '../../components/organisms/ReadingPanes';
+import {
+  RemembranceNotes,
+  RemembranceWords,
+} from '../../components/organisms/dhikr/RemembranceBody';
+import { shareableText, TextActions } from '../../components/organisms/dhikr/TextActions';
 import { SessionCounter } from './SessionCounter';
 import { SessionOutline } from './SessionOutline';
 import type { SessionProps } from './useSessionControls';

@@ -10,7 +10,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { saveBackup } from '../../store/backupActions';
 import { showToast } from '../../store/toastStore';
-import { PassphraseField } from './PassphraseField';
+import { PassphraseField } from '../../components/organisms/backup/PassphraseField';
 
 export function BackupForm() {
   const services = useServices();

@@ -6,8 +6,8 @@ import { Card } from '../../components/atoms/Card';
 import { Screen } from '../../components/organisms/Screen';
 import { useLocale } from '../../hooks/useLocale';
 import { BackupForm } from './BackupForm';
-import { RestoreForm } from './RestoreForm';
-import { useLastBackup } from './useLastBackup';
+import { RestoreForm } from '../../components/organisms/backup/RestoreForm';
+import { useLastBackup } from '../../hooks/useLastBackup';
 
 export function BackupScreen() {
   const { t } = useLocale();

@@ -6,7 +6,7 @@ import { Chips } from '../../components/molecules/Choices';
 import { Loaded } from '../../components/molecules/Loaded';
 import { Section } from '../../components/molecules/Section';
 import { ChoiceRow } from '../../components/organisms/ChoiceRow';
-import { VersePicker } from '../../components/organisms/VersePicker';
+import { VersePicker } from '../../components/organisms/quran/VersePicker';
 import { FIRST_SUBJECTS, GREETINGS, type Subject } from '../../features/cards';
 import type { VerseRef } from '../../features/quran';
 import { useContent } from '../../hooks/useContent';

@@ -2,7 +2,7 @@ import { FlatList } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { ListRow } from '../../components/molecules/ListRow';
 import { SCROLLER } from '../../components/organisms/scrolling';
-import { SourceNote } from '../../components/organisms/SourceNote';
+import { SourceNote } from '../../components/organisms/dhikr/SourceNote';
 import type { Dua } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACE } from '../../theme/metrics';

@@ -6,8 +6,11 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import type { Dua, DuaTopic } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
-import { RemembranceNotes, RemembranceWords } from '../worship/RemembranceBody';
-import { shareableText, TextActions } from '../worship/TextActions';
+import {
+  RemembranceNotes,
+  RemembranceWords,
+} from '../../components/organisms/dhikr/RemembranceBody';
+import { shareableText, TextActions } from '../../components/organisms/dhikr/TextActions';
 
 type Props = {
   dua: Dua;

@@ -10,7 +10,7 @@ import type { Dua, DuaCollection } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { ReadingPanes } from '../worship/ReadingPanes';
+import { ReadingPanes } from '../../components/organisms/ReadingPanes';
 import { DeckFilters } from './DeckFilters';
 import { DeckIndex } from './DeckIndex';
 import { DuaCard } from './DuaCard';

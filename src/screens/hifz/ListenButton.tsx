@@ -6,8 +6,8 @@ import { Grid } from '../../components/molecules/Grid';
 import { Sheet } from '../../components/organisms/Sheet';
 import type { VerseRange } from '../../features/quran';
 import { useLocale } from '../../hooks/useLocale';
-import { versesLabel } from '../../i18n/rangeLabel';
-import { playRange } from '../../store/recitation';
+import { versesLabel } from '../../i18n/labels/rangeLabel';
+import { playRange } from '../../store/audio/recitationStore';
 
 const ROUNDS = [3, 5, 10, 20];
 

@@ -15,8 +15,8 @@ import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
 import { useReturnTo } from '../../hooks/useReturnTo';
-import { pagesLabel, versesLabel } from '../../i18n/rangeLabel';
-import { addPortions } from '../../services/study/hifzRecords';
+import { pagesLabel, versesLabel } from '../../i18n/labels/rangeLabel';
+import { addPortions } from '../../services/records/hifzRecords';
 import { showToast } from '../../store/toastStore';
 import { chosenVerses, FIRST_CHOICE, PortionFields } from './PortionFields';
 

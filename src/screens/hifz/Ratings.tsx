@@ -11,7 +11,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
 import { useReturnTo } from '../../hooks/useReturnTo';
 import { useServices } from '../../hooks/useServices';
-import { dayLabel } from '../../i18n/dayLabel';
+import { dayLabel } from '../../i18n/labels/dayLabel';
 import { HIFZ_PORTIONS } from '../../services/database/tables/study';
 import { showToast } from '../../store/toastStore';
 import { useSetting } from '../../store/settingsStore';

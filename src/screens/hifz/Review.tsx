@@ -15,7 +15,7 @@ import { versesOf, type Portion } from '../../features/hifz/portion';
 import { PAGES } from '../../features/quran';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
-import { versesLabel } from '../../i18n/rangeLabel';
+import { versesLabel } from '../../i18n/labels/rangeLabel';
 import { hideToast } from '../../store/toastStore';
 import { useTheme } from '../../theme/useTheme';
 import { HiddenPage } from './HiddenPage';

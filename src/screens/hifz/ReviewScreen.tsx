@@ -8,7 +8,7 @@ import { useParams } from '../../hooks/useParams';
 import { useRecords } from '../../hooks/useRecords';
 import { loadQuranText } from '../../services/content/quranText';
 import { HIFZ_PORTIONS } from '../../services/database/tables/study';
-import { readPortion } from '../../services/study/hifzRecords';
+import { readPortion } from '../../services/records/hifzRecords';
 import { Review } from './Review';
 
 export function ReviewScreen() {

@@ -10,7 +10,7 @@ import { useGrowingLimit } from '../../hooks/useGrowingLimit';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
 import { KHATMAS } from '../../services/database/tables/study';
-import { readActiveKhatma, readPastKhatmas } from '../../services/study/khatmaRecords';
+import { readActiveKhatma, readPastKhatmas } from '../../services/records/khatmaRecords';
 import { openPath } from '../../store/navigator';
 import { ActiveKhatma } from './ActiveKhatma';
 import { PastKhatmaRow } from './PastKhatmaRow';

@@ -7,7 +7,7 @@ import { Sheet } from '../../components/organisms/Sheet';
 import type { Khatma } from '../../features/khatma/khatma';
 import { PAGES } from '../../features/quran';
 import { useLocale } from '../../hooks/useLocale';
-import { versesLabel } from '../../i18n/rangeLabel';
+import { versesLabel } from '../../i18n/labels/rangeLabel';
 import { useKhatmaChanges } from './useKhatmaChanges';
 
 /** Marks part of the day's pages, or more than them, or corrects an earlier mark. */

@@ -10,7 +10,7 @@ import { useActiveKhatma } from '../../hooks/useActiveKhatma';
 import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
 import { useReturnTo } from '../../hooks/useReturnTo';
-import { storeKhatma } from '../../services/study/khatmaRecords';
+import { storeKhatma } from '../../services/records/khatmaRecords';
 import { showToast } from '../../store/toastStore';
 import { PlanForm } from './PlanForm';
 

@@ -7,7 +7,7 @@ import { pagesInPlan, type Khatma } from '../../features/khatma/khatma';
 import { endDateOf, fractionRead, type Share } from '../../features/khatma/progress';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
-import { dayLabel } from '../../i18n/dayLabel';
+import { dayLabel } from '../../i18n/labels/dayLabel';
 import { Figure } from './Figure';
 
 export function ProgressPanel({ khatma, share }: { khatma: Khatma; share: Share }) {

@@ -11,7 +11,7 @@ import type { Khatma } from '../../features/khatma/khatma';
 import type { Share } from '../../features/khatma/progress';
 import { PAGES } from '../../features/quran';
 import { useLocale } from '../../hooks/useLocale';
-import { pagesLabel, versesLabel } from '../../i18n/rangeLabel';
+import { pagesLabel, versesLabel } from '../../i18n/labels/rangeLabel';
 import { openPath } from '../../store/navigator';
 import { useKhatmaChanges } from './useKhatmaChanges';
 import { usePageReached } from './usePageReached';

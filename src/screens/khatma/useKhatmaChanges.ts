@@ -5,7 +5,7 @@ import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { storeKhatma } from '../../services/study/khatmaRecords';
+import { storeKhatma } from '../../services/records/khatmaRecords';
 import { showToast } from '../../store/toastStore';
 
 /** What can be done to the active khatma. Each change offers to undo itself. */

@@ -5,12 +5,12 @@ import { Card } from '../../components/atoms/Card';
 import { Column, Row } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
 import { Touch } from '../../components/atoms/Touch';
-import { SourceNote } from '../../components/organisms/SourceNote';
+import { SourceNote } from '../../components/organisms/dhikr/SourceNote';
 import type { Claim, Proof } from '../../features/learn';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACE } from '../../theme/metrics';
 import { useSurface } from '../../theme/useTheme';
-import { RemembranceWords } from '../worship/RemembranceBody';
+import { RemembranceWords } from '../../components/organisms/dhikr/RemembranceBody';
 import { proofLabel } from './proofLabel';
 
 function SourceLink({ proof, onPress }: { proof: Proof; onPress: () => void }) {

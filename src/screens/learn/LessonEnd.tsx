@@ -14,7 +14,7 @@ import {
 import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { finishLesson, reopenLesson } from '../../services/lessonRecords';
+import { finishLesson, reopenLesson } from '../../services/records/lessonRecords';
 import { replacePath } from '../../store/navigator';
 import { showToast } from '../../store/toastStore';
 import type { Studies } from './useStudies';

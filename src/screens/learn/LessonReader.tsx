@@ -9,7 +9,7 @@ import { lessonNumber, type Course, type Lesson, type Proof } from '../../featur
 import { useLocale } from '../../hooks/useLocale';
 import { useSetParams } from '../../hooks/useParams';
 import { SPACE } from '../../theme/metrics';
-import { ReadingPanes } from '../worship/ReadingPanes';
+import { ReadingPanes } from '../../components/organisms/ReadingPanes';
 import { ClaimCard } from './ClaimCard';
 import { CourseProgress } from './CourseProgress';
 import { LessonEnd } from './LessonEnd';

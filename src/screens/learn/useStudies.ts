@@ -4,7 +4,7 @@ import { useContent } from '../../hooks/useContent';
 import { useRecords } from '../../hooks/useRecords';
 import { loadCourses } from '../../services/content/courses';
 import { LESSON_PROGRESS } from '../../services/database/tables/learn';
-import { finishedLessons } from '../../services/lessonRecords';
+import { finishedLessons } from '../../services/records/lessonRecords';
 
 export type Studies = { courses: Course[]; finished: Finished };
 

@@ -6,13 +6,13 @@ import { Loaded } from '../../components/molecules/Loaded';
 import { NoMatches } from '../../components/molecules/NoMatches';
 import { SearchField } from '../../components/molecules/SearchField';
 import { ListScreen } from '../../components/organisms/ListScreen';
-import { SourceNote } from '../../components/organisms/SourceNote';
+import { SourceNote } from '../../components/organisms/dhikr/SourceNote';
 import { nameSearch } from '../../features/dhikr/textSearch';
 import type { DivineName } from '../../features/texts';
 import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
 import { loadDivineNames } from '../../services/content/texts';
-import { TextSheet } from '../worship/TextSheet';
+import { TextSheet } from '../../components/organisms/dhikr/TextSheet';
 import { NameFace } from './NameFace';
 
 const COLUMNS = { phone: 2, wide: 4 };

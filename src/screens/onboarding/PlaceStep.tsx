@@ -5,9 +5,9 @@ import { Column } from '../../components/atoms/Flex';
 import { Notice } from '../../components/molecules/Notice';
 import { useLocale } from '../../hooks/useLocale';
 import type { LocatorProblem } from '../../services/locator';
-import { LocateButton } from '../place/LocateButton';
-import { PlaceFinder } from '../place/PlaceFinder';
-import { useChoosePlace } from '../place/useChoosePlace';
+import { LocateButton } from '../../components/organisms/place/LocateButton';
+import { PlaceFinder } from '../../components/organisms/place/PlaceFinder';
+import { useChoosePlace } from '../../hooks/useChoosePlace';
 import { Assurance } from './Assurance';
 import { StepFrame } from './StepFrame';
 

@@ -10,14 +10,14 @@ import { Notice } from '../../components/molecules/Notice';
 import { Screen } from '../../components/organisms/Screen';
 import type { Place } from '../../features/place/settings';
 import { useLocale } from '../../hooks/useLocale';
-import { coordinatesLabel, placeName, zoneTitle } from '../../i18n/placeName';
+import { coordinatesLabel, placeName, zoneTitle } from '../../i18n/labels/placeName';
 import type { LocatorProblem } from '../../services/locator';
 import { goBack } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 import { useTheme } from '../../theme/useTheme';
-import { LocateButton } from './LocateButton';
-import { PlaceFinder } from './PlaceFinder';
-import { useChoosePlace } from './useChoosePlace';
+import { LocateButton } from '../../components/organisms/place/LocateButton';
+import { PlaceFinder } from '../../components/organisms/place/PlaceFinder';
+import { useChoosePlace } from '../../hooks/useChoosePlace';
 
 function PresentPlace({ place }: { place: Place }) {
   const locale = useLocale();

@@ -5,7 +5,7 @@ import { Column } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Grid } from '../../components/molecules/Grid';
 import { Pager } from '../../components/molecules/Pager';
-import { AlertsNotice } from '../../components/organisms/AlertsNotice';
+import { AlertsNotice } from '../../components/organisms/alerts/AlertsNotice';
 import { BadLink } from '../../components/organisms/BadLink';
 import { DaySheet } from '../../components/organisms/DaySheet';
 import { Screen } from '../../components/organisms/Screen';
@@ -17,13 +17,13 @@ import { useLocale } from '../../hooks/useLocale';
 import { useParams, useSetParams } from '../../hooks/useParams';
 import { usePlaceName } from '../../hooks/usePlaceName';
 import { useSetting } from '../../store/settingsStore';
-import { DayTimesList } from './DayTimesList';
+import { DayTimesList } from '../../components/organisms/prayer/DayTimesList';
 import { EstimateNotice } from './EstimateNotice';
-import { NextPrayerHero } from './NextPrayerHero';
-import { PrayerTiles } from './PrayerTiles';
-import { TimeOfDayRow } from './TimeOfDayRow';
+import { NextPrayerHero } from '../../components/organisms/prayer/NextPrayerHero';
+import { PrayerTiles } from '../../components/organisms/prayer/PrayerTiles';
+import { TimeOfDayRow } from '../../components/organisms/prayer/TimeOfDayRow';
 import { TimesSettings } from './TimesSettings';
-import { WithTimetable } from './WithTimetable';
+import { WithTimetable } from '../../components/organisms/prayer/WithTimetable';
 
 function DailyTimes({ timetable }: { timetable: Timetable }) {
   const { t, format } = useLocale();

@@ -14,7 +14,7 @@ import { MosqueDraft } from './MosqueDraft';
 import { MosquePreview } from './MosquePreview';
 import { MosqueSummary } from './MosqueSummary';
 import { useMosqueImport } from './useMosqueImport';
-import { WithTimetable, type Located } from './WithTimetable';
+import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 
 function Mosque({ timetable, place }: Located) {
   const { t } = useLocale();

@@ -12,11 +12,11 @@ import { usePlaceName } from '../../hooks/usePlaceName';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 import { inChunks } from '../../utils/lists';
-import { FastCountdown } from './FastCountdown';
+import { FastCountdown } from '../../components/organisms/prayer/FastCountdown';
 import { RamadanTable } from './RamadanTable';
-import { SourceTags } from './SourceTags';
-import { WithTimetable, type Located } from './WithTimetable';
-import { ZoneNote } from './ZoneNote';
+import { SourceTags } from '../../components/organisms/prayer/SourceTags';
+import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
+import { ZoneNote } from '../../components/organisms/prayer/ZoneNote';
 
 const HALF_MONTH = 15;
 

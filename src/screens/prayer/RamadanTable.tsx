@@ -7,7 +7,7 @@ import { weekdayOf, type Day } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { EVEN_DIGITS } from './Countdown';
+import { EVEN_DIGITS } from '../../components/organisms/prayer/Countdown';
 
 const COLUMNS = [
   { name: 'fajr', heading: 'prayer.ramadan.suhoor' },

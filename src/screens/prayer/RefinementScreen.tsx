@@ -12,7 +12,7 @@ import { useRefinement } from '../../store/refinementStore';
 import { useSettings } from '../../store/settingsStore';
 import { RefinementStatus } from './RefinementStatus';
 import { ServiceAddressForm } from './ServiceAddressForm';
-import { WithTimetable, type Located } from './WithTimetable';
+import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 
 function Refinement({ timetable: { zone } }: Located) {
   const { t, format } = useLocale();

@@ -17,12 +17,12 @@ import { SPACE, WIDTH } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { parseWhole } from '../../utils/digits';
 import { clamp } from '../../utils/numbers';
-import { GoToPage } from './GoToPage';
-import { isTooLow, Leaf } from './Leaf';
-import { LeafPager } from './LeafPager';
+import { GoToPage } from './pages/GoToPage';
+import { isTooLow, Leaf } from './pages/Leaf';
+import { LeafPager } from './pages/LeafPager';
 import { ReaderMenu } from './ReaderMenu';
 import { ReadingRoom } from './ReadingRoom';
-import { usePageKeys } from './usePageKeys';
+import { usePageKeys } from './pages/usePageKeys';
 import { useReading } from './useReading';
 import { useVerseSheet } from './useVerseSheet';
 

@@ -12,7 +12,7 @@ import { useGrowingLimit } from '../../hooks/useGrowingLimit';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
 import { BOOKMARKS } from '../../services/database/tables/reader';
-import { readLatestBookmarks } from '../../services/reader/bookmarkRecords';
+import { readLatestBookmarks } from '../../services/records/bookmarkRecords';
 import { range } from '../../utils/numbers';
 import { BookmarkEntry, JuzEntry, SurahEntry } from './IndexRows';
 import { ResumeHero } from './ResumeHero';

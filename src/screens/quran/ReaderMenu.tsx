@@ -5,14 +5,14 @@ import TextQuote from 'lucide-react-native/icons/text-quote';
 import { AppText } from '../../components/atoms/AppText';
 import { IconButton } from '../../components/atoms/IconButton';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
-import { ReciterRow } from '../../components/organisms/ReciterRow';
+import { ReciterRow } from '../../components/organisms/quran/ReciterRow';
 import { Sheet } from '../../components/organisms/Sheet';
 import { verseKey, type VerseRef } from '../../features/quran';
 import type { ReadingMode } from '../../features/reader/position';
 import { useLocale } from '../../hooks/useLocale';
-import { ReadingOptions } from './ReadingOptions';
+import { ReadingOptions } from '../../components/organisms/quran/ReadingOptions';
 import { useBookmarkedVerses, useSetBookmark } from './useBookmarks';
-import { useSheet } from './useSheet';
+import { useSheet } from '../../hooks/useSheet';
 
 type Props = { mode: ReadingMode; verse: VerseRef; onSwitchMode: () => void };
 

@@ -12,8 +12,8 @@ import { useScript } from '../../hooks/useScript';
 import { ReaderMenu } from './ReaderMenu';
 import { ReadingRoom } from './ReadingRoom';
 import { surahFacts } from './surahFacts';
-import { SurahVerses } from './SurahVerses';
-import { useIsMeaningLoading } from './useMeaning';
+import { SurahVerses } from './verses/SurahVerses';
+import { useIsMeaningLoading } from '../../hooks/useMeaning';
 import { useReading, type Following } from './useReading';
 import { useVerseSheet } from './useVerseSheet';
 

@@ -11,7 +11,7 @@ import {
   putBookmark,
   readBookmarkedVerses,
   takeBookmark,
-} from '../../services/reader/bookmarkRecords';
+} from '../../services/records/bookmarkRecords';
 import { showToast } from '../../store/toastStore';
 
 const NONE: string[] = [];

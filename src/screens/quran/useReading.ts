@@ -4,7 +4,7 @@ import type { VerseRef } from '../../features/quran';
 import { placeOf, versePath, type ReadingMode } from '../../features/reader/position';
 import { useParams } from '../../hooks/useParams';
 import { replacePath } from '../../store/navigator';
-import { useRecited } from '../../store/recitation';
+import { useRecited } from '../../store/audio/recitationStore';
 import { saveSettings } from '../../store/settingsStore';
 
 export type Following = {

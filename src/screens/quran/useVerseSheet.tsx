@@ -14,14 +14,14 @@ import { JUZ, PAGES, verseIndex, verseKey, type VerseRef } from '../../features/
 import { useContent } from '../../hooks/useContent';
 import { useCopy } from '../../hooks/useCopy';
 import { useLocale } from '../../hooks/useLocale';
-import { useReflectedVerses } from '../../hooks/useReflectedVerses';
+import { useReflectedVerses } from './useReflectedVerses';
 import { useServices } from '../../hooks/useServices';
 import { loadQuranText } from '../../services/content/quranText';
-import { playFromVerse } from '../../store/recitation';
+import { playFromVerse } from '../../store/audio/recitationStore';
 import { useSetting } from '../../store/settingsStore';
 import { useBookmarkedVerses, useSetBookmark } from './useBookmarks';
-import { useSheet } from './useSheet';
-import { VerseTafsir, VerseTranslation } from './VerseMeaning';
+import { useSheet } from '../../hooks/useSheet';
+import { VerseTafsir, VerseTranslation } from '../../components/organisms/quran/VerseMeaning';
 
 const GROW = { flexGrow: 1 };
 

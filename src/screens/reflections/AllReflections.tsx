@@ -12,7 +12,7 @@ import { ListScreen } from '../../components/organisms/ListScreen';
 import type { Reflection } from '../../features/reflections/reflection';
 import type { ThemeGroup } from '../../features/reflections/themes';
 import { useLocale } from '../../hooks/useLocale';
-import { readReflectionSearch, readThemeGroups } from '../../services/study/reflectionRecords';
+import { readReflectionSearch, readThemeGroups } from '../../services/records/reflectionRecords';
 import { openPath } from '../../store/navigator';
 import { ReflectionCard } from './ReflectionCard';
 import { ThemePreview } from './ThemeReflections';

@@ -6,7 +6,7 @@ import { ListScreen } from '../../components/organisms/ListScreen';
 import type { ThemeGroup } from '../../features/reflections/themes';
 import { useGrowingLimit } from '../../hooks/useGrowingLimit';
 import { useLocale } from '../../hooks/useLocale';
-import { readInGroup, readThemeGroups } from '../../services/study/reflectionRecords';
+import { readInGroup, readThemeGroups } from '../../services/records/reflectionRecords';
 import { SPACE, TARGET } from '../../theme/metrics';
 import { REFLECTION_ROWS, ReflectionCard } from './ReflectionCard';
 import { useReflections } from './useReflections';

@@ -4,7 +4,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { Row } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
-import { QuranText } from '../../components/organisms/QuranText';
+import { QuranText } from '../../components/organisms/script/QuranText';
 import { SCROLLER } from '../../components/organisms/scrolling';
 import { verseIndex, type VerseRef } from '../../features/quran';
 import { versePath } from '../../features/reader/position';

@@ -6,7 +6,7 @@ import { ListScreen } from '../../components/organisms/ListScreen';
 import { withQuery } from '../../features/links';
 import { verseKey, type VerseRef } from '../../features/quran';
 import { useLocale } from '../../hooks/useLocale';
-import { readOnVerse } from '../../services/study/reflectionRecords';
+import { readOnVerse } from '../../services/records/reflectionRecords';
 import { openPath } from '../../store/navigator';
 import { REFLECTION_ROWS } from './ReflectionCard';
 import { useReflections } from './useReflections';

@@ -4,13 +4,13 @@ import { Button } from '../../components/atoms/Button';
 import { Loaded } from '../../components/molecules/Loaded';
 import { BadLink } from '../../components/organisms/BadLink';
 import { Screen } from '../../components/organisms/Screen';
-import { VersePicker } from '../../components/organisms/VersePicker';
+import { VersePicker } from '../../components/organisms/quran/VersePicker';
 import type { VerseRef } from '../../features/quran';
 import { verseOfKey } from '../../features/reader/position';
 import { useLocale } from '../../hooks/useLocale';
 import { useParams, useSetParams } from '../../hooks/useParams';
 import { useRecords } from '../../hooks/useRecords';
-import { readReflection, readThemeGroups } from '../../services/study/reflectionRecords';
+import { readReflection, readThemeGroups } from '../../services/records/reflectionRecords';
 import { ReflectionEditor } from './ReflectionEditor';
 import { VersePanel } from './VersePanel';
 

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { Row } from '../../components/atoms/Flex';
-import { QuranText } from '../../components/organisms/QuranText';
+import { QuranText } from '../../components/organisms/script/QuranText';
 import { PAGES, verseAt, verseKey } from '../../features/quran';
 import { versePath } from '../../features/reader/position';
 import type { EnglishHits } from '../../features/search/englishSearch';

@@ -10,16 +10,16 @@ import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
 import { ListRow, type ListRowProps } from '../../components/molecules/ListRow';
 import { RowGroup } from '../../components/molecules/Section';
-import { HijriOffsetRow } from '../../components/organisms/HijriOffsetRow';
-import { MethodRows } from '../../components/organisms/MethodRows';
-import { ReciterRow } from '../../components/organisms/ReciterRow';
+import { HijriOffsetRow } from '../../components/organisms/prayer/HijriOffsetRow';
+import { MethodRows } from '../../components/organisms/prayer/MethodRows';
+import { ReciterRow } from '../../components/organisms/quran/ReciterRow';
 import { Sheet } from '../../components/organisms/Sheet';
 import type { AppPath } from '../../features/links';
 import { useLocale } from '../../hooks/useLocale';
 import { usePlaceName } from '../../hooks/usePlaceName';
 import { openPath } from '../../store/navigator';
-import { useLastBackup } from '../backup/useLastBackup';
-import { ReadingOptions } from '../quran/ReadingOptions';
+import { useLastBackup } from '../../hooks/useLastBackup';
+import { ReadingOptions } from '../../components/organisms/quran/ReadingOptions';
 
 function LinkRow({ to, ...row }: ListRowProps & { to: AppPath }) {
   return <ListRow {...row} onPress={() => openPath(to)} />;

@@ -1,6 +1,6 @@
 import { Column } from '../../components/atoms/Flex';
 import { Grid } from '../../components/molecules/Grid';
-import { AlertsNotice } from '../../components/organisms/AlertsNotice';
+import { AlertsNotice } from '../../components/organisms/alerts/AlertsNotice';
 import { Screen } from '../../components/organisms/Screen';
 import { useLocale } from '../../hooks/useLocale';
 import { DisplaySettings } from './DisplaySettings';

@@ -10,7 +10,7 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { beadAt, type Program } from '../../features/dhikr/tasbih';
 import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../theme/useTheme';
-import { CountOrb } from '../worship/CountOrb';
+import { CountOrb } from '../../components/organisms/dhikr/CountOrb';
 import { useTally } from './useTally';
 
 type Props = { program: Program; taps: number; size: number };

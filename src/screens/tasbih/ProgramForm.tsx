@@ -23,7 +23,7 @@ import { useServices } from '../../hooks/useServices';
 import { TASBIH_PROGRAMS } from '../../services/database/tables/dhikr';
 import { askToConfirm } from '../../store/dialogStore';
 import { shifted } from '../../utils/reorder';
-import { ReorderButtons } from '../worship/ReorderButtons';
+import { ReorderButtons } from '../../components/molecules/ReorderButtons';
 import { WordsField } from './WordsField';
 
 export function ProgramForm({ stored }: { stored?: OwnProgram }) {

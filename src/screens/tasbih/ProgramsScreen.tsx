@@ -17,7 +17,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { usePrograms } from '../../hooks/usePrograms';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
-import { programSummary } from './programSummary';
+import { programSummary } from '../../i18n/labels/programSummary';
 import { useDeleteProgram } from './useDeleteProgram';
 
 function ProgramRow({ programId, ...row }: ListRowProps & { programId: string }) {

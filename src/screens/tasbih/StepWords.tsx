@@ -8,9 +8,12 @@ import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useSettings } from '../../store/settingsStore';
 import { scriptOf } from '../../utils/text';
-import { RemembranceNotes, RemembranceWords } from '../worship/RemembranceBody';
-import { shareableText } from '../worship/TextActions';
-import { TextSheet } from '../worship/TextSheet';
+import {
+  RemembranceNotes,
+  RemembranceWords,
+} from '../../components/organisms/dhikr/RemembranceBody';
+import { shareableText } from '../../components/organisms/dhikr/TextActions';
+import { TextSheet } from '../../components/organisms/dhikr/TextSheet';
 
 /** What is being said now. It renders again when the step changes, and not at each tap. */
 export function StepWords({ program }: { program: Program }) {

@@ -16,7 +16,7 @@ import { saveSettings, useSetting } from '../../store/settingsStore';
 import { SPACE, TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { clamp } from '../../utils/numbers';
-import { HapticsSwitch } from '../worship/HapticsSwitch';
+import { HapticsSwitch } from '../../components/organisms/dhikr/HapticsSwitch';
 import { BeadCounter } from './BeadCounter';
 import { FreeGoal } from './FreeGoal';
 import { StepWords } from './StepWords';

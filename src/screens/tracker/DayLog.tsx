@@ -5,12 +5,12 @@ import { RowGroup } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { PRAYERS, type Timetable } from '../../features/prayer';
 import type { Day } from '../../features/time';
-import { hasBegun, outcomeOf, type Slot, type WeekLog } from '../../features/tracker';
+import { hasBegun, outcomeOf, type Slot, type WeekLog } from '../../features/tracker/prayerLog';
 import { useClock } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { setExcused, stepOutcome } from '../../services/database/prayerLog';
+import { setExcused, stepOutcome } from '../../services/records/prayerLogRecords';
 import { OutcomeMark } from './OutcomeMark';
 
 type Props = { date: Day; log: WeekLog; timetable: Timetable };

@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { Disc } from '../../components/atoms/Disc';
 import { Icon } from '../../components/atoms/Icon';
-import type { Outcome } from '../../features/tracker';
+import type { Outcome } from '../../features/tracker/prayerLog';
 import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 

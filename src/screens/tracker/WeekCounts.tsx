@@ -3,7 +3,7 @@ import { Card } from '../../components/atoms/Card';
 import { Row } from '../../components/atoms/Flex';
 import { Grid } from '../../components/molecules/Grid';
 import { HeroCard } from '../../components/molecules/HeroCard';
-import { countOutcomes, OUTCOMES, type WeekLog } from '../../features/tracker';
+import { countOutcomes, OUTCOMES, type WeekLog } from '../../features/tracker/prayerLog';
 import { useLocale } from '../../hooks/useLocale';
 
 export function WeekCounts({ log }: { log: WeekLog }) {

@@ -5,7 +5,7 @@ import { Card } from '../../components/atoms/Card';
 import { Column } from '../../components/atoms/Flex';
 import { PRAYERS } from '../../features/prayer';
 import { addDays, weekdayOf, type Day } from '../../features/time';
-import { outcomeOf, type WeekLog } from '../../features/tracker';
+import { outcomeOf, type WeekLog } from '../../features/tracker/prayerLog';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACE, TARGET } from '../../theme/metrics';
 import { range } from '../../utils/numbers';

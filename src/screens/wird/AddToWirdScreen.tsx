@@ -14,7 +14,7 @@ import { joinReads } from '../../hooks/joinReads';
 import { useLocale } from '../../hooks/useLocale';
 import { useDuas } from '../../hooks/useTexts';
 import { useWird, useWriteToday } from '../../hooks/useWird';
-import { addToWird, removeFromWird } from '../../services/dhikr/wirdRecords';
+import { addToWird, removeFromWird } from '../../services/records/wirdRecords';
 import { goBack } from '../../store/navigator';
 import { TickMark } from './TickMark';
 import { useActivities, type NamedActivity } from './useActivities';

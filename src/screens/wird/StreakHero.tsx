@@ -9,7 +9,7 @@ import { Tag } from '../../components/atoms/Tag';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { weekdayOf } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
-import type { Wird } from '../../services/dhikr/wirdRecords';
+import type { Wird } from '../../services/records/wirdRecords';
 
 export function StreakHero({ wird: { streak, best, week } }: { wird: Wird }) {
   const { t, format } = useLocale();

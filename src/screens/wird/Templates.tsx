@@ -7,7 +7,7 @@ import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
 import { useWriteToday } from '../../hooks/useWird';
 import { loadWirdTemplates } from '../../services/content/texts';
-import { addToWird } from '../../services/dhikr/wirdRecords';
+import { addToWird } from '../../services/records/wirdRecords';
 
 /** Choosing a template adds the items that the wird lacks, and removes none. */
 export function Templates({ onChosen }: { onChosen?: () => void }) {

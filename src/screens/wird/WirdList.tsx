@@ -9,19 +9,19 @@ import { Loaded } from '../../components/molecules/Loaded';
 import { activityKey } from '../../features/wird/wird';
 import { useLocale } from '../../hooks/useLocale';
 import { useWriteToday } from '../../hooks/useWird';
-import { wirdStatus } from '../../i18n/wirdStatus';
+import { wirdStatus } from '../../i18n/labels/wirdStatus';
 import {
   addToWird,
   markActivity,
   moveWirdItem,
   removeFromWird,
   type Wird,
-} from '../../services/dhikr/wirdRecords';
+} from '../../services/records/wirdRecords';
 import { openPath } from '../../store/navigator';
 import { showToast } from '../../store/toastStore';
 import { ACTIVITY_ICONS } from '../../theme/activityIcons';
 import { SPACE } from '../../theme/metrics';
-import { ReorderButtons } from '../worship/ReorderButtons';
+import { ReorderButtons } from '../../components/molecules/ReorderButtons';
 import { TickMark } from './TickMark';
 import { useActivities } from './useActivities';
 

@@ -8,7 +8,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { usePrograms } from '../../hooks/usePrograms';
 import { useAzkarSets, useDuas } from '../../hooks/useTexts';
 import { useSettings } from '../../store/settingsStore';
-import { programSummary } from '../tasbih/programSummary';
+import { programSummary } from '../../i18n/labels/programSummary';
 
 export type NamedActivity = Activity & {
   title: string;

@@ -10,7 +10,7 @@ import { verseIndex, type Translation, type VerseRef } from '../../features/qura
 import { citesQuran } from '../../features/texts';
 import type { Language } from '../../features/values';
 import type { Locale } from '../../i18n/locale';
-import { sourceLabel } from '../../i18n/sourceLabel';
+import { sourceLabel } from '../../i18n/labels/sourceLabel';
 import { packReader, type ContentSource } from './contentSource';
 import { loadTranslation } from './quranText';
 import { loadScript } from './script';

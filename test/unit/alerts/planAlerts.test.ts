@@ -12,7 +12,7 @@ import {
   MINUTE_MS,
   minutesAt,
 } from '../../../src/features/time';
-import { alertWords } from '../../../src/i18n/alertWords';
+import { alertWords } from '../../../src/i18n/labels/alertWords';
 import { localeFor } from '../../../src/i18n/locale';
 import { useSettings } from '../../../src/store/settingsStore';
 import { timetableOn } from '../../../src/store/timetable';

@@ -2,20 +2,24 @@ import { pretendAudioFiles } from '../../../dev/standIns/pretendAudioFiles';
 import { pinnedFirst } from '../../../src/features/audio/catalogue';
 import { nameSearch } from '../../../src/features/audio/search';
 import { readLibrary } from '../../../src/services/audio/audioLibrary';
-import { pinnedStations, togglePin } from '../../../src/services/audio/listeningRecords';
+import { pinnedStations, togglePin } from '../../../src/services/records/listeningRecords';
 import {
   loadReciters,
   loadStations,
   loadTalks,
 } from '../../../src/services/content/audioCatalogues';
 import { useDialogs } from '../../../src/store/dialogStore';
-import { discardDownload, startDownloads, useDownloads } from '../../../src/store/downloads';
-import { usePlayedTime } from '../../../src/store/nowPlaying';
-import { seekTo, skip, stopPlayback, togglePlayback } from '../../../src/store/playback';
-import { playStation } from '../../../src/store/radio';
-import { playFromVerse, useRecited } from '../../../src/store/recitation';
-import { setSleepTimer } from '../../../src/store/sleepTimer';
-import { playTalk } from '../../../src/store/talks';
+import {
+  discardDownload,
+  startDownloads,
+  useDownloads,
+} from '../../../src/store/audio/downloadsStore';
+import { usePlayedTime } from '../../../src/store/audio/nowPlayingStore';
+import { seekTo, skip, stopPlayback, togglePlayback } from '../../../src/store/audio/playback';
+import { playStation } from '../../../src/store/audio/radio';
+import { playFromVerse, useRecited } from '../../../src/store/audio/recitationStore';
+import { setSleepTimer } from '../../../src/store/audio/sleepTimer';
+import { playTalk } from '../../../src/store/audio/talks';
 import { listening, settled, status, verse } from './listening';
 
 let services, player, hear, files, outcome, talks, stations, reciters;

@@ -3,8 +3,8 @@ import { withEvenTimings } from '../../../dev/standIns/evenTimings';
 import { verseKey } from '../../../src/features/quran';
 import { loadReciters } from '../../../src/services/content/audioCatalogues';
 import { loadQuranText } from '../../../src/services/content/quranText';
-import { bindAudio, useNowPlaying } from '../../../src/store/nowPlaying';
-import { isSounding, stopPlayback } from '../../../src/store/playback';
+import { bindAudio, useNowPlaying } from '../../../src/store/audio/nowPlayingStore';
+import { isSounding, stopPlayback } from '../../../src/store/audio/playback';
 import { loadSettings, saveSettings } from '../../../src/store/settingsStore';
 import { testServices } from '../../support/testServices';
 

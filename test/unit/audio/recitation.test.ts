@@ -1,11 +1,16 @@
 import { WHOLE_QURAN } from '../../../src/features/audio/plan';
 import { surahRange } from '../../../src/features/quran';
 import { loadReciters } from '../../../src/services/content/audioCatalogues';
-import { useNowPlaying } from '../../../src/store/nowPlaying';
-import { playAdhan, skip, stopPlayback, togglePlayback } from '../../../src/store/playback';
-import { changePlan, playFromVerse, playRange, useRecited } from '../../../src/store/recitation';
+import { useNowPlaying } from '../../../src/store/audio/nowPlayingStore';
+import { playAdhan, skip, stopPlayback, togglePlayback } from '../../../src/store/audio/playback';
+import {
+  changePlan,
+  playFromVerse,
+  playRange,
+  useRecited,
+} from '../../../src/store/audio/recitationStore';
 import { saveSettings } from '../../../src/store/settingsStore';
-import { setSleepTimer } from '../../../src/store/sleepTimer';
+import { setSleepTimer } from '../../../src/store/audio/sleepTimer';
 import { testServices } from '../../support/testServices';
 import { between, listening, settled, status, verse } from './listening';
 

@@ -7,7 +7,7 @@ import { decodeTimings, wordAt } from '../../../src/features/audio/timings';
 import { opensWithBasmala, SURAHS } from '../../../src/features/quran';
 import { surahSources } from '../../../src/services/audio/surahSources';
 import { loadReciters } from '../../../src/services/content/audioCatalogues';
-import { playFromVerse } from '../../../src/store/recitation';
+import { playFromVerse } from '../../../src/store/audio/recitationStore';
 import { testServices } from '../../support/testServices';
 import { listening, verse } from './listening';
 

@@ -2,14 +2,14 @@ import fc from 'fast-check';
 import { seedDhikr } from '../../../dev/seeds/dhikr';
 import { addDays, bundledZone, dayAt } from '../../../src/features/time';
 import { TASBIH_PROGRAMS, WIRD_DAYS } from '../../../src/services/database/tables/dhikr';
-import { deleteOwnProgram } from '../../../src/services/dhikr/dhikrRecords';
+import { deleteOwnProgram } from '../../../src/services/records/dhikrRecords';
 import {
   addToWird,
   markActivity,
   moveWirdItem,
   readWird,
   removeFromWird,
-} from '../../../src/services/dhikr/wirdRecords';
+} from '../../../src/services/records/wirdRecords';
 import { testServices } from '../../support/testServices';
 
 const MORNING = { type: 'adhkar', refId: 'morning' };

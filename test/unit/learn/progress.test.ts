@@ -2,7 +2,11 @@ import fc from 'fast-check';
 import { seedLearn } from '../../../dev/seeds/learn';
 import { finishedIn, lessonPath, whereToContinue } from '../../../src/features/learn';
 import { loadCourses } from '../../../src/services/content/courses';
-import { finishedLessons, finishLesson, reopenLesson } from '../../../src/services/lessonRecords';
+import {
+  finishedLessons,
+  finishLesson,
+  reopenLesson,
+} from '../../../src/services/records/lessonRecords';
 import { testServices } from '../../support/testServices';
 
 let courses, ids;

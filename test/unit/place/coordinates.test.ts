@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { readCoordinates } from '../../../src/features/place/coordinates';
 import { localeFor } from '../../../src/i18n/locale';
-import { coordinatesLabel } from '../../../src/i18n/placeName';
+import { coordinatesLabel } from '../../../src/i18n/labels/placeName';
 
 const near = (lat, lng, digits = 3) => ({
   point: { lat: expect.closeTo(lat, digits), lng: expect.closeTo(lng, digits) },

@@ -16,7 +16,7 @@ import {
   readBookmarkedVerses,
   readLatestBookmarks,
   takeBookmark,
-} from '../../../src/services/reader/bookmarkRecords';
+} from '../../../src/services/records/bookmarkRecords';
 import { range } from '../../../src/utils/numbers';
 import { testServices } from '../../support/testServices';
 

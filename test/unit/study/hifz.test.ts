@@ -11,7 +11,7 @@ import { dueOn, newPortion, rated } from '../../../src/features/hifz/revision';
 import { JUZ, PAGES, surahRange, verseIndex } from '../../../src/features/quran';
 import { addDays } from '../../../src/features/time';
 import { loadQuranText } from '../../../src/services/content/quranText';
-import { addPortions, readSchedule } from '../../../src/services/study/hifzRecords';
+import { addPortions, readSchedule } from '../../../src/services/records/hifzRecords';
 import { range } from '../../../src/utils/numbers';
 import { testServices } from '../../support/testServices';
 

@@ -17,7 +17,7 @@ import {
   readActiveKhatma,
   readPastKhatmas,
   storeKhatma,
-} from '../../../src/services/study/khatmaRecords';
+} from '../../../src/services/records/khatmaRecords';
 import { range } from '../../../src/utils/numbers';
 import { testServices } from '../../support/testServices';
 

@@ -7,7 +7,7 @@ import {
   readReflectedVerses,
   readReflectionSearch,
   readThemeGroups,
-} from '../../../src/services/study/reflectionRecords';
+} from '../../../src/services/records/reflectionRecords';
 import { testServices } from '../../support/testServices';
 
 const reflection = (id, ayah, text, themes) => ({

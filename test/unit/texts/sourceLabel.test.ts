@@ -1,5 +1,5 @@
 import { localeFor } from '../../../src/i18n/locale';
-import { sourceLabel } from '../../../src/i18n/sourceLabel';
+import { sourceLabel } from '../../../src/i18n/labels/sourceLabel';
 
 const locale = language => localeFor({ language, digits: 'language', hourCycle: 12 });
 

@@ -4,8 +4,12 @@ import {
   latestPrayerDay,
   outcomeOf,
   weekStartOf,
-} from '../../../src/features/tracker';
-import { readWeekLog, setExcused, stepOutcome } from '../../../src/services/database/prayerLog';
+} from '../../../src/features/tracker/prayerLog';
+import {
+  readWeekLog,
+  setExcused,
+  stepOutcome,
+} from '../../../src/services/records/prayerLogRecords';
 import { loadSettings } from '../../../src/store/settingsStore';
 import { currentTimetable } from '../../../src/store/timetable';
 import { testServices } from '../../support/testServices';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { PRAYERS } from '../../../features/prayer/prayers';
-import { OUTCOMES } from '../../../features/tracker';
+import { OUTCOMES } from '../../../features/tracker/prayerLog';
 import { daySchema } from '../../../features/values';
 import { defineTable, type Table } from '../table';
 

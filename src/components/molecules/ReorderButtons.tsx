@@ -1,0 +1,42 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Trash from 'lucide-react-native/icons/trash';
+import { Row } from '../atoms/Flex';
+import { IconButton } from '../atoms/IconButton';
+import { useLocale } from '../../hooks/useLocale';
+
+type Props = {
+  /** Names the entry for screen readers. */
+  name: string;
+  index: number;
+  length: number;
+  onMove: (by: -1 | 1) => void;
+  onRemove?: () => void;
+};
+
+export function ReorderButtons({ name, index, length, onMove, onRemove }: Props) {
+  const { t } = useLocale();
+  return (
+    <Row gap="none">
+      <IconButton
+        icon={ArrowUp}
+        label={t('dhikr.moveUp', { name })}
+        disabled={index === 0}
+        onPress={() => onMove(-1)}
+      />
+      <IconButton
+        icon={ArrowDown}
+        label={t('dhikr.moveDown', { name })}
+        disabled={index === length - 1}
+        onPress={() => onMove(1)}
+      />
+      <IconButton
+        icon={Trash}
+        ink="error"
+        label={t('dhikr.remove', { name })}
+        disabled={!onRemove}
+        onPress={onRemove}
+      />
+    </Row>
+  );
+}

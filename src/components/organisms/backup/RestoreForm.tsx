@@ -1,0 +1,71 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useState } from 'react';
+import { AppText } from '../../atoms/AppText';
+import { Button } from '../../atoms/Button';
+import { Notice } from '../../molecules/Notice';
+import { MOST_BACKUP_MEGABYTES } from '../../../features/backup/envelope';
+import { useLocale } from '../../../hooks/useLocale';
+import { BackupContents } from './BackupContents';
+import { PassphraseField } from './PassphraseField';
+import { useMomentText } from '../../../hooks/useLastBackup';
+import { useRestore } from './useRestore';
+
+function UnlockForm({ onUnlock }: { onUnlock: (passphrase: string) => Promise<void> }) {
+  const { t } = useLocale();
+  const [passphrase, setPassphrase] = useState('');
+  const unlock = () => onUnlock(passphrase);
+  return (
+    <>
+      <PassphraseField
+        autoFocus
+        label={t('backup.itsPassphrase')}
+        value={passphrase}
+        onChangeText={setPassphrase}
+        onSubmitEditing={unlock}
+      />
+      <Button title={t('backup.unlock')} onPress={unlock} />
+    </>
+  );
+}
+
+export function RestoreForm() {
+  const { t } = useLocale();
+  const momentText = useMomentText();
+  const { file, snapshot, refusal, choose, unlock, restore, cancel } = useRestore();
+  const notice = refusal && (
+    <Notice
+      tone="danger"
+      title={t('backup.cannotOpen')}
+      message={t(`backup.refusals.${refusal}`, { limit: MOST_BACKUP_MEGABYTES })}
+    />
+  );
+
+  if (!file) {
+    return (
+      <>
+        <AppText variant="small" ink="muted">
+          {t('backup.restoreHint')}
+        </AppText>
+        {notice}
+        <Button kind="soft" icon={FolderOpen} title={t('backup.choose')} onPress={choose} />
+      </>
+    );
+  }
+  return (
+    <>
+      <AppText variant="subtitle" ink="heading">
+        {t('backup.madeOn', { when: momentText(file.createdAt) })}
+      </AppText>
+      {notice}
+      {snapshot ? (
+        <>
+          <BackupContents snapshot={snapshot} />
+          <Button title={t('backup.restoreThis')} onPress={() => restore(snapshot)} />
+        </>
+      ) : (
+        <UnlockForm onUnlock={unlock} />
+      )}
+      <Button kind="plain" title={t('backup.leave')} onPress={cancel} />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import Globe from 'lucide-react-native/icons/globe';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { ListRow } from '../../molecules/ListRow';
+import { NoMatches } from '../../molecules/NoMatches';
+import { SearchField } from '../../molecules/SearchField';
+import { ChoiceList } from '../ChoiceRow';
+import { Sheet } from '../Sheet';
+import type { CityTable } from '../../../features/place/cityTable';
+import { searchZones } from '../../../features/place/zoneSearch';
+import { bundledZone, clockOfMinutes, isZoneName, type Instant } from '../../../features/time';
+import { useLocale } from '../../../hooks/useLocale';
+import { useServices } from '../../../hooks/useServices';
+import { zoneTitle } from '../../../i18n/labels/placeName';
+
+type Props = { table: CityTable; value: string; onChange: (zone: string) => void };
+
+function offsetLabel(zone: string, now: Instant): string {
+  const offset = bundledZone(zone).offsetAt(now);
+  return `UTC${offset < 0 ? '−' : '+'}${clockOfMinutes(Math.abs(offset))}`;
+}
+
+function ZoneChoices({ table, value, onChange }: Props) {
+  const { t } = useLocale();
+  const { clock } = useServices();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const zones = useMemo(
+    () =>
+      query
+        ? searchZones(table, query)
+        : [...new Set([value, clock.zone().name])].filter(isZoneName),
+    [table, query, value, clock],
+  );
+  const options = zones.map(zone => ({
+    value: zone,
+    label: zoneTitle(zone),
+    hint: offsetLabel(zone, clock.now()),
+  }));
+  return (
+    <>
+      <SearchField label={t('place.zoneSearch')} value={typed} onChangeText={setTyped} />
+      {zones.length > 0 ? (
+        <ChoiceList label={t('place.zone')} options={options} value={value} onChange={onChange} />
+      ) : (
+        <NoMatches />
+      )}
+    </>
+  );
+}
+
+export function ZoneRow({ onChange, ...choices }: Props) {
+  const { t } = useLocale();
+  const [isChoosing, setChoosing] = useState(false);
+  const close = () => setChoosing(false);
+  return (
+    <>
+      <ListRow
+        icon={Globe}
+        title={t('place.zone')}
+        hint={zoneTitle(choices.value)}
+        onPress={() => setChoosing(true)}
+      />
+      <Sheet title={t('place.zone')} open={isChoosing} onClose={close}>
+        <ZoneChoices
+          {...choices}
+          onChange={zone => {
+            onChange(zone);
+            close();
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}

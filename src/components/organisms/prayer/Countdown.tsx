@@ -1,0 +1,19 @@
+import { AppText } from '../../atoms/AppText';
+import { twoDigits, type Instant } from '../../../features/time';
+import { useClock } from '../../../hooks/useClock';
+import { useLocale } from '../../../hooks/useLocale';
+
+export const EVEN_DIGITS = { fontVariant: ['tabular-nums' as const] };
+
+/** The only part that renders each second. It keeps its hours, or 12:08 would pass for a time. */
+export function Countdown({ until }: { until: Instant }) {
+  const { format } = useLocale();
+  const seconds = useClock(now => Math.max(0, Math.ceil((until - now) / 1000)));
+  const minutes = Math.floor(seconds / 60);
+  const parts = [Math.floor(minutes / 60), twoDigits(minutes % 60), twoDigits(seconds % 60)];
+  return (
+    <AppText variant="section" ink="accent" role="timer" style={EVEN_DIGITS}>
+      {format.digits(parts.join(':'))}
+    </AppText>
+  );
+}

@@ -1,0 +1,26 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import { Grid } from '../../molecules/Grid';
+import { Tile } from '../../molecules/Tile';
+import { useLocale } from '../../../hooks/useLocale';
+import { openPath } from '../../../store/navigator';
+
+export function PrayerTiles() {
+  const { t } = useLocale();
+  return (
+    <Grid phone={2}>
+      <Tile
+        icon={ListChecks}
+        title={t('tracker.title')}
+        hint={t('prayer.trackerHint')}
+        onPress={() => openPath('/prayer/tracker')}
+      />
+      <Tile
+        icon={MoonStar}
+        title={t('prayer.ramadan.title')}
+        hint={t('prayer.ramadan.hint')}
+        onPress={() => openPath('/prayer/ramadan')}
+      />
+    </Grid>
+  );
+}

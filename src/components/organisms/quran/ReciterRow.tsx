@@ -1,0 +1,23 @@
+import Mic from 'lucide-react-native/icons/mic';
+import { useLocale } from '../../../hooks/useLocale';
+import { useReciters } from '../../../hooks/useReciters';
+import { reciterName } from '../../../i18n/labels/playingTitles';
+import { openPath } from '../../../store/navigator';
+import { ListRow, type ListRowProps } from '../../molecules/ListRow';
+
+const openPicker = () => openPath('/audio/reciters');
+
+/** The present reciter. In a sheet, give an `onPress` that closes it and then opens the picker. */
+export function ReciterRow({ onPress = openPicker, tone }: Pick<ListRowProps, 'onPress' | 'tone'>) {
+  const locale = useLocale();
+  const { chosen } = useReciters();
+  return (
+    <ListRow
+      icon={Mic}
+      tone={tone}
+      title={locale.t('audio.reciter')}
+      value={chosen && reciterName(locale, chosen)}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { useRef } from 'react';
+import type { Place } from '../features/place/settings';
+import { useServices } from './useServices';
+import { changePlace } from '../store/changePlace';
+
+/** Gives a function that saves a place and then calls `onSaved`, once even for a double tap. */
+export function useChoosePlace(onSaved: () => void) {
+  const { clock } = useServices();
+  const isSaving = useRef(false);
+  return async (place: Place) => {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    if (await changePlace(place, clock.zone())) onSaved();
+    isSaving.current = false;
+  };
+}

@@ -1,0 +1,97 @@
+import Download from 'lucide-react-native/icons/download';
+import Play from 'lucide-react-native/icons/play';
+import { AppText } from '../../../components/atoms/AppText';
+import { Button } from '../../../components/atoms/Button';
+import { Column, Row } from '../../../components/atoms/Flex';
+import { HeroCard } from '../../../components/molecules/HeroCard';
+import type { Reciter, Talk } from '../../../features/audio/catalogue';
+import { isHeardThrough, type PlayedTime } from '../../../features/audio/playing';
+import { SURAHS } from '../../../features/quran/surahs';
+import { useLocale } from '../../../hooks/useLocale';
+import { useServices } from '../../../hooks/useServices';
+import { reciterName } from '../../../i18n/labels/playingTitles';
+import { askToConfirm } from '../../../store/dialogStore';
+import { startDownloads } from '../../../store/audio/downloadsStore';
+import { openPath } from '../../../store/navigator';
+import { playTalk } from '../../../store/audio/talks';
+import { talkTimeLabel } from './ItemRows';
+import { inOneLine } from '../playingLabels';
+
+type HeroProps = { overline: string; title: string; hint?: string; children: React.ReactNode };
+
+function ShelfHero({ overline, title, hint, children }: HeroProps) {
+  return (
+    <HeroCard gap="lg" testID="shelf-hero">
+      <Column gap="xs">
+        <AppText variant="overline" ink="accent">
+          {overline}
+        </AppText>
+        <AppText variant="section">{title}</AppText>
+        {!!hint && (
+          <AppText variant="small" ink="muted">
+            {hint}
+          </AppText>
+        )}
+      </Column>
+      <Row wrap gap="sm">
+        {children}
+      </Row>
+    </HeroCard>
+  );
+}
+
+export function ReciterHero({ reciter }: { reciter: Reciter }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const services = useServices();
+  const name = reciterName(locale, reciter);
+  const action = t('audio.downloadAll.action');
+
+  async function downloadAll() {
+    const message = t('audio.downloadAll.message', { name });
+    if (!(await askToConfirm({ title: t('audio.downloadAll.title'), message, action }))) return;
+    await startDownloads(
+      services,
+      SURAHS.map(({ number }) => ({ reciter, surah: number })),
+    );
+  }
+  return (
+    <ShelfHero overline={t('audio.reciter')} title={name}>
+      <Button
+        compact
+        kind="gold"
+        title={t('audio.changeReciter')}
+        onPress={() => openPath('/audio/reciters')}
+      />
+      <Button compact kind="soft" icon={Download} title={action} onPress={downloadAll} />
+    </ShelfHero>
+  );
+}
+
+type Props = { talks: readonly Talk[]; positions: (PlayedTime & { talkId: string })[] };
+
+/** The one of `talks` that was last left before its end, if any was. */
+export function UnfinishedTalk({ talks, positions }: Props) {
+  const locale = useLocale();
+  const { t, language } = locale;
+  const [last] = positions.flatMap(left => {
+    const talk = !isHeardThrough(left) && talks.find(({ id }) => id === left.talkId);
+    return talk ? [{ talk, left }] : [];
+  });
+  if (!last) return null;
+  const { talk, left } = last;
+
+  function goOn() {
+    playTalk(talk);
+    openPath('/audio/player');
+  }
+  return (
+    <ShelfHero
+      overline={t('audio.goOn')}
+      title={talk.title[language]}
+      hint={inOneLine(locale, [talk.speaker[language], talkTimeLabel(locale, talk, left)])}
+    >
+      <Button compact kind="gold" icon={Play} title={t('audio.resume')} onPress={goOn} />
+    </ShelfHero>
+  );
+}

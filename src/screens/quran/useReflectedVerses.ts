@@ -1,0 +1,10 @@
+import { useMemo } from 'react';
+import { REFLECTIONS } from '../../services/database/tables/study';
+import { readReflectedVerses } from '../../services/records/reflectionRecords';
+import { useRecords } from '../../hooks/useRecords';
+
+/** The `verseKey` of each verse that has a reflection. It is empty until they are read. */
+export function useReflectedVerses(): ReadonlySet<string> {
+  const { data } = useRecords(['reflectedVerses'], [REFLECTIONS], readReflectedVerses);
+  return useMemo(() => new Set(data), [data]);
+}

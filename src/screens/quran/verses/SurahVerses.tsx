@@ -1,0 +1,118 @@
+import { useCallback, useImperativeHandle, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { FLOW_PITCH, flowVerse, type Script } from '../../../features/mushaf';
+import {
+  opensWithBasmala,
+  surahOf,
+  verseIndex,
+  verseKey,
+  type VerseRef,
+} from '../../../features/quran';
+import { useReflectedVerses } from '../useReflectedVerses';
+import { useSetting } from '../../../store/settingsStore';
+import { SPACE, WIDTH } from '../../../theme/metrics';
+import { ThemeContext, useTheme } from '../../../theme/useTheme';
+import { range } from '../../../utils/numbers';
+import { AnchoredList, type AnchoredListHandle } from './AnchoredList';
+import { Basmala, BASMALA_HEIGHT, NextSurah } from './SurahEnds';
+import { useBookmarkedVerses } from '../useBookmarks';
+import type { Following } from '../useReading';
+import { ROW_INSET, VerseRow } from './VerseRow';
+
+type Props = VerseRef & {
+  ref: React.Ref<Following>;
+  script: Script;
+  width: number;
+  height: number;
+  onHold: (verse: VerseRef) => void;
+  onOpen: (verse: VerseRef) => void;
+  onReach: (ayah: number) => void;
+};
+
+const SCRIPT_SIZE = { phone: 27, wide: 30 };
+const MOST_TEXT_SCALE = 2;
+
+/** The script's share of a row where the translation stands beside it. */
+const SCRIPT_SHARE = 0.56;
+
+/** The room that a word takes with its translation, in square ems. */
+const WORD_AREA = 7;
+
+/** A surah verse by verse, opened at `ayah`, which is marked. */
+export function SurahVerses({
+  ref,
+  script,
+  surah,
+  ayah,
+  width: room,
+  height,
+  onHold,
+  onOpen,
+  onReach,
+}: Props) {
+  const around = useTheme();
+  const textScale = Math.min(MOST_TEXT_SCALE, (around.textScale * useSetting('verseSize')) / 100);
+  const theme = useMemo(() => ({ ...around, textScale }), [around, textScale]);
+  const bookmarked = useBookmarkedVerses(surah);
+  const reflected = useReflectedVerses();
+  const list = useRef<AnchoredListHandle>(null);
+
+  const isSideBySide = useSetting('translationShown') && around.isWide;
+  const column = Math.min(room, WIDTH.content) - 2 * (around.isWide ? SPACE.xl : SPACE.sm);
+  const width = (column - 2 * ROW_INSET.side) * (isSideBySide ? SCRIPT_SHARE : 1);
+  const size = SCRIPT_SIZE[around.isWide ? 'wide' : 'phone'] * textScale;
+  const { verses } = surahOf(surah);
+
+  const guesses = useMemo(
+    () =>
+      range(1, verses).map(at => {
+        const words = script.verses[verseIndex({ surah, ayah: at })]!.length;
+        return Math.round(2 * ROW_INSET.top + (words * WORD_AREA * size ** 2) / column);
+      }),
+    [script, surah, verses, size, column],
+  );
+
+  useImperativeHandle(ref, () => ({
+    isInView: verse => verse.surah === surah && !!list.current?.isInView(verse.ayah - 1),
+    bringIntoView(verse, word) {
+      if (verse.surah !== surah) return onOpen(verse);
+      const lines = flowVerse(script, verseIndex(verse), { width, size });
+      const line = lines.find(({ tokens }) => tokens.some(token => token.word === word));
+      const lead = ROW_INSET.top + (verse.ayah === 1 ? BASMALA_HEIGHT : 0);
+      list.current?.reveal(verse.ayah - 1, {
+        top: line?.top ?? 0,
+        height: lead + 2 * size * FLOW_PITCH,
+      });
+    },
+  }));
+
+  const renderRow = useCallback(
+    (row: number) => {
+      const verse = { surah, ayah: row + 1 };
+      return (
+        <View style={{ width: column, alignSelf: 'center', paddingTop: 2 }}>
+          {row === 0 && opensWithBasmala(surah) && <Basmala width={column} />}
+          <VerseRow
+            {...{ ...verse, width, size, isSideBySide, onHold }}
+            isMarked={verse.ayah === ayah}
+            isBookmarked={bookmarked.includes(verseKey(verse))}
+            hasReflections={reflected.has(verseKey(verse))}
+          />
+          {verse.ayah === verses && <NextSurah after={surah} onOpen={onOpen} />}
+        </View>
+      );
+    },
+    [surah, ayah, verses, column, width, size, isSideBySide, bookmarked, reflected, onHold, onOpen],
+  );
+  const onTopRow = useCallback((row: number) => onReach(row + 1), [onReach]);
+
+  return (
+    <ThemeContext value={theme}>
+      <AnchoredList
+        ref={list}
+        initialRow={ayah - 1}
+        {...{ guesses, height, renderRow, onTopRow }}
+      />
+    </ThemeContext>
+  );
+}

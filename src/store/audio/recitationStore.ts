@@ -1,0 +1,63 @@
+import { create } from 'zustand';
+import {
+  isPlanned,
+  isRepeating,
+  stepInto,
+  STRAIGHT_THROUGH,
+  type Plan,
+} from '../../features/audio/plan';
+import type { VerseRange, VerseRef } from '../../features/quran/surahs';
+import { useNowPlaying } from './nowPlayingStore';
+import { startProgramme } from './playback';
+import { recitationProgramme, type RecitationProgramme } from './recitationProgramme';
+
+/**
+ * The verse being recited, which is one object for as long as it lasts, and its word, counted from
+ * 1. The word is null during the basmala, and wherever the timings name none.
+ */
+export const useRecited = create<{ verse: VerseRef | null; word: number | null }>(() => ({
+  verse: null,
+  word: null,
+}));
+
+function mark(verse: VerseRef | null, word: number | null) {
+  const shown = useRecited.getState();
+  const isSameVerse = shown.verse?.surah === verse?.surah && shown.verse?.ayah === verse?.ayah;
+  if (!isSameVerse) useRecited.setState({ verse, word });
+  else if (shown.word !== word) useRecited.setState({ word });
+}
+
+let programme: RecitationProgramme;
+
+function recite(plan: Plan, { surah, ayah }: VerseRef) {
+  programme = recitationProgramme(plan, stepInto({ surah, ayah }), mark);
+  startProgramme(programme);
+}
+
+function presentRecitation() {
+  const { playing } = useNowPlaying.getState();
+  return playing?.kind === 'recitation' ? playing : null;
+}
+
+/** Moves to a verse of the plan that is playing. */
+export function moveToVerse({ surah, ayah }: VerseRef): void {
+  const present = presentRecitation();
+  if (present) programme.goTo(stepInto({ surah, ayah }, present.step.round));
+}
+
+/** Recites on to the end of the Quran. Within a range that is being repeated, the repeat stays. */
+export function playFromVerse(verse: VerseRef): void {
+  const plan = presentRecitation()?.plan;
+  const isInRepeat = plan && isRepeating(plan) && isPlanned(plan, verse);
+  if (isInRepeat || plan === STRAIGHT_THROUGH) moveToVerse(verse);
+  else recite(STRAIGHT_THROUGH, verse);
+}
+
+/** Recites a range `rounds` times, which may be Infinity, and then stops. */
+export function playRange(range: VerseRange, { rounds }: { rounds: number }): void {
+  recite({ range, rounds, takes: 1 }, range.from);
+}
+
+export function changePlan(plan: Plan): void {
+  if (presentRecitation()) programme.replan(plan);
+}
