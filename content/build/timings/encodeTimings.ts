@@ -1,4 +1,5 @@
 import {
+  OUT_OF_TURN,
   TICKS_A_SECOND,
   TIMINGS_HEADER_BYTES,
   type SurahTimings,
@@ -23,9 +24,15 @@ export function encodeTimings(surahs: (SurahTimings | null)[]): Uint8Array {
       write(ticks(start));
       write(ticks(end) - ticks(start));
       write(marks.times.length);
+      let lastWord = 0;
       marks.times.forEach((time, at) => {
+        const word = marks.words[at]!;
+        if (word !== lastWord + 1) {
+          body.push(OUT_OF_TURN);
+          write(word);
+        }
+        lastWord = word || lastWord;
         write(ticks(time) - ticks(marks.times[at - 1] ?? start));
-        write(marks.words[at]!);
       });
     }
     offsets.push(body.length);

@@ -12,6 +12,8 @@ export type SurahTimings = { fileBytes: number; verses: VerseTiming[] };
 
 export const TICKS_A_SECOND = 100;
 export const TIMINGS_HEADER_BYTES = (SURAHS.length + 1) * 4;
+/** Opens a mark that is not for the next word. No number starts with this byte. */
+export const OUT_OF_TURN = 128;
 
 export const timingsFile = (reciterId: string) => `timings_${reciterId.replace(/-/g, '_')}.pack`;
 
@@ -30,10 +32,16 @@ export function decodeTimings(pack: Uint8Array, surah: number): SurahTimings | n
     const start = readNumber();
     const end = start + readNumber();
     const marks: WordMarks = { times: [], words: [] };
-    for (let left = readNumber(), time = start; left > 0; left--) {
+    for (let left = readNumber(), time = start, lastWord = 0; left > 0; left--) {
+      let word = lastWord + 1;
+      if (pack[at] === OUT_OF_TURN) {
+        at++;
+        word = readNumber();
+      }
+      lastWord = word || lastWord;
       time += readNumber();
       marks.times.push(time / TICKS_A_SECOND);
-      marks.words.push(readNumber());
+      marks.words.push(word);
     }
     return { start: start / TICKS_A_SECOND, end: end / TICKS_A_SECOND, marks };
   }
