@@ -12,9 +12,14 @@ module.exports = function metroConfig(projectRoot) {
   config.resolver.blockList = [config.resolver.blockList]
     .flat()
     .concat(new RegExp(`^${escaped}[\\\\/](dist|\\.cache)[\\\\/]`));
-  // A module runs when it is first used, so a screen costs nothing until it is opened.
-  config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+  config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+    transform: {
+      // On phones Babel turns imports into CommonJS, as it does in plain React Native and in Jest.
+      // Expo's own transform gives most exports a getter, each one more function in the bytecode.
+      experimentalImportSupport: platform === 'web',
+      // A module runs when it is first used, so a screen costs nothing until it is opened.
+      inlineRequires: true,
+    },
   });
   return config;
 };
