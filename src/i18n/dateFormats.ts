@@ -10,7 +10,8 @@ import {
   type Zone,
 } from '../features/time';
 
-type NameList = 'weekdays' | 'shortWeekdays' | 'months' | 'shortMonths' | 'hijriMonths';
+type NameList =
+  'weekdays' | 'shortWeekdays' | 'months' | 'shortMonths' | 'hijriMonths' | 'hijriMonthsAfterDay';
 
 /** short: 7 Jan. medium: 7 January 2027. weekday: Thursday 7 January. full: with the year too. */
 type DayStyle = 'short' | 'medium' | 'weekday' | 'full' | 'monthYear';
@@ -19,14 +20,14 @@ export function dateFormats(t: TFunction, digits: (text: string) => string, hour
   const namesOf = (list: NameList) => t(`dates.${list}`).split('|');
   const weekdays = { long: namesOf('weekdays'), short: namesOf('shortWeekdays') };
   const months = { long: namesOf('months'), short: namesOf('shortMonths') };
-  const hijriMonths = namesOf('hijriMonths');
+  const hijriMonths = { alone: namesOf('hijriMonths'), afterDay: namesOf('hijriMonthsAfterDay') };
   const halves = [t('dates.am'), t('dates.pm')];
   const clockTexts: string[] = [];
 
   /** `index` is 0 for Sunday. */
   const weekday = (index: number, length: 'long' | 'short' = 'long') => weekdays[length][index]!;
   const month = (number: number, length: 'long' | 'short' = 'long') => months[length][number - 1]!;
-  const hijriMonth = (number: number) => hijriMonths[number - 1]!;
+  const hijriMonth = (number: number) => hijriMonths.alone[number - 1]!;
 
   function writeClock(minutes: number): string {
     if (hourCycle === 24) return clockOfMinutes(minutes);
@@ -50,7 +51,11 @@ export function dateFormats(t: TFunction, digits: (text: string) => string, hour
         year: +day.slice(0, 4),
       }),
     hijri: (date: HijriDate): string =>
-      t('dates.hijri', { ...date, month: hijriMonth(date.month) }),
+      t('dates.hijri', { ...date, month: hijriMonths.afterDay[date.month - 1] }),
+    utcOffset: (minutes: number): string =>
+      t('dates.utcOffset', {
+        offset: (minutes < 0 ? '−' : '+') + digits(clockOfMinutes(Math.abs(minutes))),
+      }),
     /** 1:02:03, or 2:03 under an hour. */
     duration(seconds: number) {
       const whole = Math.max(0, Math.floor(seconds));

@@ -22,7 +22,7 @@ test('alerts are refused, then allowed, chosen, delivered and opened', async ({ 
   await expect(button('Allow notifications')).toBeVisible();
   await page.getByRole('switch', { name: 'Prayer alerts' }).click();
   await expect(page.getByText('Notifications are turned off').last()).toBeVisible();
-  await expect(status).toContainText('Alerts cannot fire');
+  await expect(status).toContainText('Alerts cannot reach you');
   expect(await pending(page)).toEqual([]);
 
   await returnWith('inexact');

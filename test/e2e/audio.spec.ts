@@ -56,10 +56,10 @@ test('recitation crosses verses and surahs, and goes on from verse files after a
 
   await press(shown(page, 'player-bar'), 'Repeat: Off');
   await choose(page, 'A range');
-  await page.getByRole('textbox', { name: 'From: Ayah' }).fill('12');
-  await page.getByRole('textbox', { name: 'To: Ayah' }).fill('11');
+  await page.getByRole('textbox', { name: 'From: Verse' }).fill('12');
+  await page.getByRole('textbox', { name: 'To: Verse' }).fill('11');
   await expect(page.getByRole('alert')).toContainText('comes before the first');
-  await page.getByRole('textbox', { name: 'To: Ayah' }).fill('١٢');
+  await page.getByRole('textbox', { name: 'To: Verse' }).fill('١٢');
   await page.getByRole('switch', { name: 'Until I stop it' }).click();
   await press(page, 'Apply');
   await page.getByRole('button', { name: /An-Nisa 4:12.*Open the player/ }).click();

@@ -45,7 +45,7 @@ test('the Hijri offset moves the grid, the events and the reminders', async ({ a
   await expect.poll(firstAlert).toBe('2027-03-20T20:00:00.000Z');
 
   await page.getByRole('button', { name: 'Hijri offset' }).click();
-  await page.getByRole('radio', { name: '− 1 day' }).click();
+  await page.getByRole('radio', { name: '−1 day' }).click();
   await expect(chosen).toContainText('21 Sha’ban 1448');
   await expect(page.getByTestId('next-event')).toContainText(/In 10 days.*Ramadan.*9 February/);
   await expect.poll(firstAlert).toBe('2027-03-21T20:00:00.000Z');

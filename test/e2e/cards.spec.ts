@@ -93,7 +93,7 @@ test('any kind of words can be chosen and shared, and a bad link says so', async
   });
   await app.launch('/cards');
   const card = page.getByTestId('card');
-  const ayah = page.getByRole('textbox', { name: 'Ayah' });
+  const ayah = page.getByRole('textbox', { name: 'Verse' });
   await ayah.fill('255');
   await expect(card).toContainText('2:255');
   await ayah.fill('999');

@@ -24,5 +24,6 @@ export const areInOrder = ({ fajr, sunrise, dhuhr, asr, maghrib, isha }: SixTime
   fajr < sunrise && sunrise < dhuhr && dhuhr < asr && asr < maghrib && maghrib < isha;
 
 /** The days that the bundled zone rules cover. */
-export const FIRST_DAY = '2010-01-01';
-export const LAST_DAY = '2099-12-31';
+export const YEARS = { first: 2010, last: 2099 };
+export const FIRST_DAY = `${YEARS.first}-01-01`;
+export const LAST_DAY = `${YEARS.last}-12-31`;

@@ -2,8 +2,7 @@ import type { ArabicOf } from '../arabicOf';
 import type * as english from '../en/audio';
 
 export const audio: ArabicOf<typeof english.audio> = {
-  title: 'استمع',
-  surah: 'سورة {{name}}',
+  title: 'الاستماع',
   shelves: { label: 'ماذا تسمع', quran: 'القرآن', lecture: 'المحاضرات', ibtihal: 'الابتهالات' },
   findTalk: 'العنوان أو اسم الشيخ',
   language: 'اللغة',
@@ -107,8 +106,8 @@ export const audio: ArabicOf<typeof english.audio> = {
   sizes: { kB: '{{value}} كيلوبايت', MB: '{{value}} ميغابايت', GB: '{{value}} غيغابايت' },
   downloadAll: {
     action: 'تنزيل الكل',
-    title: 'تنزيل المصحف كاملًا؟',
-    message: 'قد تشغل السور كلها بصوت {{name}} بضعة غيغابايت. يُفضَّل التنزيل عبر الواي فاي.',
+    title: 'أتنزّل المصحف كاملًا؟',
+    message: 'قد تشغل السور كلها بصوت {{name}} عدة غيغابايتات. يُفضَّل التنزيل عبر الواي فاي.',
   },
   onDevice: 'على هذا الجهاز',
   savedCount_zero: 'لم يكتمل أي تنزيل بعد',
@@ -121,15 +120,15 @@ export const audio: ArabicOf<typeof english.audio> = {
   retryAll: 'إعادة ما تعذّر',
   deleteAll: 'حذف الكل',
   confirmDelete: {
-    one: 'حذف هذا التنزيل؟',
-    all: 'حذف التنزيلات كلها؟',
+    one: 'أتحذف هذا التنزيل؟',
+    all: 'أتحذف التنزيلات كلها؟',
     message: 'يوفّر ذلك {{size}}. ستحتاج إلى اتصال للاستماع مرة أخرى.',
   },
   noDownloads: { title: 'لا تنزيلات بعد', message: 'نزّل سورة أو محاضرة لتسمعها دون اتصال.' },
   retired: 'لم يعد في القائمة',
   diskFull: {
     title: 'المساحة لا تكفي',
-    message: 'امتلأ الجهاز فتوقف التنزيل. أفرغ بعض المساحة ثم أعد المحاولة.',
+    message: 'امتلأ الجهاز فتوقف التنزيل. وفّر مساحة ثم أعد المحاولة.',
   },
   deleteFailed: { title: 'لم يُحذف', message: 'تعذّر حذف التنزيل. أعد المحاولة.' },
 };

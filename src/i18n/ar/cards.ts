@@ -2,7 +2,7 @@ import type { ArabicOf } from '../arabicOf';
 import type * as english from '../en/cards';
 
 export const cards: ArabicOf<typeof english.cards> = {
-  title: 'صمّم بطاقة',
+  title: 'إنشاء بطاقة',
   parts: { label: 'ما تريد تغييره', words: 'المحتوى', background: 'الخلفية', layout: 'التنسيق' },
   kind: 'نوع البطاقة',
   kinds: { verse: 'آية', text: 'دعاء أو ذكر', name: 'أسماء الله', greeting: 'تهنئة' },
@@ -35,7 +35,7 @@ export const cards: ArabicOf<typeof english.cards> = {
   names: 'من أسماء الله الحسنى',
   nameNumber: 'الاسم رقم {{number}} في السرد المشهور',
   nameList: 'رواية السرد: {{source}}',
-  translatedBy: '{{source}} · ترجمة المعاني: {{translator}}',
+  translatedBy: '{{source}}، ترجمة المعاني: {{translator}}',
   save: { photos: 'حفظ في الصور', downloads: 'حفظ الصورة' },
   saved: { photos: 'حُفظت البطاقة في صورك', downloads: 'حُفظت البطاقة في التنزيلات' },
   refused: {
@@ -45,6 +45,6 @@ export const cards: ArabicOf<typeof english.cards> = {
   },
   failed: {
     title: 'تعذّر إنشاء الصورة',
-    message: 'تأكد من وجود مساحة فارغة في الجهاز، ثم أعد المحاولة.',
+    message: 'تأكد من وجود مساحة كافية على الجهاز ثم أعد المحاولة.',
   },
 };

@@ -26,8 +26,23 @@ export const common: ArabicOf<typeof english.common> = {
   increase: 'زيادة: {{label}}',
   decrease: 'إنقاص: {{label}}',
   outOfRange: 'أدخل عددًا صحيحًا من {{min}} إلى {{max}}.',
+  // Beside Arabic digits a middle dot reads as a zero.
+  separator: '، ',
+  times_zero: '{{count}} مرة',
+  times_one: 'مرة واحدة',
+  times_two: 'مرتان',
+  times_few: '{{count}} مرات',
+  times_many: '{{count}} مرة',
+  times_other: '{{count}} مرة',
   percent: '{{value}}٪',
   verse: '{{name}}: {{ayah}}',
+  verses_zero: 'لا آيات',
+  verses_one: 'آية واحدة',
+  verses_two: 'آيتان',
+  verses_few: '{{count}} آيات',
+  verses_many: '{{count}} آية',
+  verses_other: '{{count}} آية',
+  surah: 'سورة {{name}}',
   page: 'صفحة {{page}}',
   juz: 'الجزء {{juz}}',
   prayers: {
@@ -45,12 +60,11 @@ export const common: ArabicOf<typeof english.common> = {
     qibla: 'القبلة',
     settings: 'الإعدادات',
   },
-  noMatches: { title: 'لا نتائج', message: 'جرّب كلمات أقل أو كتابة أخرى.' },
-  loadFailed: { title: 'تعذّر الفتح', message: 'لم يُفقد شيء. حاول مرة أخرى.' },
+  noMatches: { title: 'لا نتائج', message: 'جرّب كلمات أقل أو تهجئة أخرى.' },
+  loadFailed: { title: 'تعذّر الفتح', message: 'لم يُفقد شيء. أعد المحاولة.' },
   saveFailed: {
     title: 'لم يُحفظ التغيير',
-    message:
-      'تعذّرت كتابة هذا التغيير، وما حفظته من قبل سليم. وفّر مساحة على الجهاز ثم أعد المحاولة.',
+    message: 'تعذّر حفظ هذا التغيير، وما حفظته من قبل سليم. وفّر مساحة على الجهاز ثم أعد المحاولة.',
   },
   badLink: {
     title: 'هذا الرابط لا يفتح شيئًا',
@@ -78,6 +92,6 @@ export const common: ArabicOf<typeof english.common> = {
   settingsDamaged: {
     title: 'تعذّرت قراءة بعض الإعدادات',
     message:
-      'استُعملت قيمها الافتراضية. راجع المكان وطريقة الحساب والتنبيهات في الإعدادات. سجلاتك لم تُمَس.',
+      'استُخدمت قيمها الافتراضية. راجع المكان وطريقة الحساب والتنبيهات في الإعدادات. سجلاتك لم تُمسّ.',
   },
 };

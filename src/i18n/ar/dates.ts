@@ -2,14 +2,16 @@ import type { ArabicOf } from '../arabicOf';
 import type * as english from '../en/dates';
 
 const months = 'يناير|فبراير|مارس|أبريل|مايو|يونيو|يوليو|أغسطس|سبتمبر|أكتوبر|نوفمبر|ديسمبر';
+const hijriMonths =
+  'محرم|صفر|ربيع الأول|ربيع الآخر|جمادى الأولى|جمادى الآخرة|رجب|شعبان|رمضان|شوال|ذو القعدة|ذو الحجة';
 
 export const dates: ArabicOf<typeof english.dates> = {
   weekdays: 'الأحد|الاثنين|الثلاثاء|الأربعاء|الخميس|الجمعة|السبت',
   shortWeekdays: 'أحد|اثنين|ثلاثاء|أربعاء|خميس|جمعة|سبت',
   months,
   shortMonths: months,
-  hijriMonths:
-    'محرم|صفر|ربيع الأول|ربيع الآخر|جمادى الأولى|جمادى الآخرة|رجب|شعبان|رمضان|شوال|ذو القعدة|ذو الحجة',
+  hijriMonths,
+  hijriMonthsAfterDay: hijriMonths.replaceAll('ذو', 'ذي'),
   am: 'ص',
   pm: 'م',
   short: '{{day}} {{month}}',
@@ -18,6 +20,7 @@ export const dates: ArabicOf<typeof english.dates> = {
   full: '{{weekday}} {{day}} {{month}} {{year}}',
   monthYear: '{{month}} {{year}}',
   hijri: '{{day}} {{month}} {{year}} هـ',
+  utcOffset: 'غرينتش{{offset}}',
   today: 'اليوم',
   tomorrow: 'غدًا',
   yesterday: 'أمس',

@@ -4,7 +4,6 @@ import { builder, tasbih } from './tasbih';
 import { wird } from './wird';
 
 export const dhikr: ArabicOf<typeof english.dhikr> = {
-  separator: '، ',
   timing: 'الوقت',
   virtue: 'الفضل',
   source: 'المصدر',
@@ -15,12 +14,6 @@ export const dhikr: ArabicOf<typeof english.dhikr> = {
   ofGoal: 'من {{goal}}',
   position: '{{at}} من {{total}}',
   doneOf: 'أتممت {{done}} من {{total}}',
-  times_zero: '{{count}} مرة',
-  times_one: 'مرة واحدة',
-  times_two: 'مرتان',
-  times_few: '{{count}} مرات',
-  times_many: '{{count}} مرة',
-  times_other: '{{count}} مرة',
   resetMessage: 'يعود العدد هنا إلى الصفر، ويبقى ما أتممته من وردك كما هو.',
   moveUp: 'تقديم: {{name}}',
   moveDown: 'تأخير: {{name}}',
@@ -43,7 +36,7 @@ export const dhikr: ArabicOf<typeof english.dhikr> = {
     restartTitle: 'أتبدأ هذه الأذكار من جديد؟',
     finished: 'تمّت الأذكار',
     accepted: 'تقبّل الله منك.',
-    reminders: 'التذكير',
+    reminders: 'التذكيرات',
     unknown:
       'الأذكار المتاحة: الصباح والمساء وبعد الصلاة والنوم والاستيقاظ والسفر، وهذا الرابط لا يشير إلى أيٍّ منها.',
   },

@@ -40,17 +40,11 @@ export const hifz: ArabicOf<typeof english.hifz> = {
   },
   ceiling: {
     title: 'أطول فاصل',
-    field: 'أكثر عدد من الأيام بين مراجعتين',
+    field: 'أقصى عدد من الأيام بين مراجعتين',
     hint: 'مهما أتقنت المقطع فسيعود إليك خلال هذه المدة.',
   },
   listen: {
     title: 'الاستماع مع التكرار',
-    times_zero: 'بلا تكرار',
-    times_one: 'مرة واحدة',
-    times_two: 'مرتان',
-    times_few: '{{count}} مرات',
-    times_many: '{{count}} مرة',
-    times_other: '{{count}} مرة',
     endless: 'حتى أوقفه',
   },
   form: {
@@ -67,7 +61,7 @@ export const hifz: ArabicOf<typeof english.hifz> = {
     splitHint: 'فتعود الصفحات الأضعف قبل غيرها',
     incomplete: 'أكمل الحقول ليظهر المقطع.',
     backwards: 'نهاية المقطع قبل بدايته. غيّر إحداهما.',
-    duplicate: 'هذا في قائمتك من قبل',
+    duplicate: 'سبق أن أضفت هذا المقطع',
     added_zero: 'لم يُضف شيء',
     added_one: 'أُضيف المقطع',
     added_two: 'أُضيف مقطعان',

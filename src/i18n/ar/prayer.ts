@@ -21,7 +21,7 @@ export const prayer: ArabicOf<typeof english.prayer> = {
     jordan: 'وزارة الأوقاف الأردنية',
     moonsighting: 'لجنة رؤية الهلال',
     tehran: 'معهد الجيوفيزياء بطهران',
-    france: 'اتحاد مسلمي فرنسا',
+    france: 'منظمة مسلمي فرنسا',
     russia: 'الإدارة الدينية لمسلمي روسيا',
     algeria: 'الجزائر',
     tunisia: 'تونس',
@@ -32,8 +32,8 @@ export const prayer: ArabicOf<typeof english.prayer> = {
   },
   byAngles: 'الفجر {{fajr}}°، والعشاء {{isha}}°',
   byInterval: 'الفجر {{fajr}}°، والعشاء بعد الغروب بـ{{minutes}} دقيقة',
-  suggested: 'المقترحة لموقعك · {{rule}}',
-  school: 'مذهب العصر',
+  suggested: 'المقترحة لمكانك: {{rule}}',
+  school: 'المذهب في وقت العصر',
   schools: { shafi: 'الشافعي', hanafi: 'الحنفي' },
   schoolHints: {
     shafi: 'حين يصير ظل الشيء مثله، وبه قال المالكية والحنابلة.',
@@ -56,13 +56,13 @@ export const prayer: ArabicOf<typeof english.prayer> = {
   beforeMidnight: 'مساء اليوم السابق',
   source: 'المصدر',
   sources: { device: 'الجهاز', online: 'مدقَّقة عبر الإنترنت', mosque: 'مسجدي' },
-  inZone: 'المواقيت بتوقيت {{zone}} {{offset}}',
+  inZone: 'المواقيت بتوقيت {{place}} ({{offset}})',
   span: 'من {{first}} إلى {{last}}',
   chooseDay: 'اختر يومًا',
   previousDay: 'اليوم السابق',
   nextDay: 'اليوم التالي',
   backToToday: 'العودة إلى اليوم',
-  badDay: 'المواقيت متاحة من سنة 2010 إلى 2099، ويُكتب التاريخ بالسنة ثم الشهر ثم اليوم.',
+  badDay: 'المواقيت متاحة من سنة {{first}} إلى {{last}}، ويُكتب التاريخ بالسنة ثم الشهر ثم اليوم.',
   trackerHint: 'سجّل كل صلاة',
   alerts: 'التنبيهات',
   sounds: 'الأذان والأصوات',
@@ -85,8 +85,8 @@ export const prayer: ArabicOf<typeof english.prayer> = {
   night: {
     title: 'قاعدة خطوط العرض العليا',
     needed:
-      'لا يغيب شفق هذه الطريقة في موقعك بعض ليالي الصيف، فتحدد القاعدة أبكر وقت للفجر وآخر وقت لدخول العشاء.',
-    notNeeded: 'لا حاجة إليها؛ فشفق هذه الطريقة يغيب في موقعك كل ليلة، والأوقات حقيقية دائمًا.',
+      'لا يغيب شفق هذه الطريقة في مكانك بعض ليالي الصيف، فتحدد القاعدة أبكر وقت للفجر وآخر وقت لدخول العشاء.',
+    notNeeded: 'لا حاجة إليها؛ فشفق هذه الطريقة يغيب في مكانك كل ليلة، والأوقات حقيقية دائمًا.',
     ownRule: 'للجنة رؤية الهلال قاعدة موسمية خاصة بها.',
     rules: { angle: 'قاعدة الزاوية', seventh: 'سُبع الليل', middle: 'منتصف الليل' },
     hints: {
@@ -117,7 +117,7 @@ export const prayer: ArabicOf<typeof english.prayer> = {
     begins_few: 'يبدأ بعد {{count}} أيام',
     begins_many: 'يبدأ بعد {{count}} يومًا',
     begins_other: 'يبدأ بعد {{count}} يوم',
-    over: 'تقبّل الله صيامكم',
+    over: 'تقبّل الله صيامك',
     estimated:
       '* وقت مقدَّر بقاعدة خطوط العرض العليا. افتح اليوم في مواقيت الصلاة لمعرفة السبب والوقت الحقيقي.',
     sighting:

@@ -4,17 +4,10 @@ import type * as english from '../en/search';
 export const search: ArabicOf<typeof english.search> = {
   title: 'البحث في القرآن',
   placeholder: 'كلمة أو سورة أو رقم آية',
-  count_zero: 'لا آيات',
-  count_one: 'آية واحدة',
-  count_two: 'آيتان',
-  count_few: '{{count}} آيات',
-  count_many: '{{count}} آية',
-  count_other: '{{count}} آية',
   approximate: '، بأقرب رسم لما كتبت',
   matching: 'المطابقة',
   asPhrase: 'العبارة كما هي',
   anyOrder: 'بأي ترتيب',
-  surah: 'سورة {{name}}',
   tooLong: 'لا يزيد نص البحث على {{most}} حرف.',
   miss: {
     verse: 'آيات سورة {{name}} من {{first}} إلى {{last}}.',

@@ -16,6 +16,6 @@ export const settings: ArabicOf<typeof english.settings> = {
   place: 'المكان',
   notifications: 'الإشعارات',
   reading: 'القراءة',
-  readingHint: 'التشكيل الأحمر والورق والترجمة والتفسير',
+  readingHint: 'التشكيل بالأحمر والورق والترجمة والتفسير',
   data: 'بياناتك',
 };

@@ -24,7 +24,6 @@ export const sources: ArabicOf<typeof english.sources> = {
   hadith: '{{book}} {{number}}',
   page: '{{book}}، ج{{volume}} ص{{number}}',
   graded: '{{hadith}}، قال الألباني: {{grade}}',
-  surah: 'سورة {{name}}',
   verses: '{{first}}–{{last}}',
   partOf: 'من {{verses}}',
   separator: '؛ ',

@@ -4,5 +4,5 @@ import type * as english from '../en/today';
 export const today: ArabicOf<typeof english.today> = {
   peace: 'السلام',
   uponYou: 'عليكم',
-  changePlace: '{{place}}: تغيير الموقع',
+  changePlace: '{{place}}: تغيير المكان',
 };

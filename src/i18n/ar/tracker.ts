@@ -8,7 +8,7 @@ export const tracker: ArabicOf<typeof english.tracker> = {
   notYet: 'لم يحن وقتها',
   excused: 'بعذر',
   state: '{{name}}: {{state}}',
-  howTo: 'اضغط على الصلاة لتسجيلها في وقتها، وكرّر الضغط لتصير متأخرة، ثم فائتة، ثم لمسحها.',
+  howTo: 'المس الصلاة لتسجّلها في وقتها، وكرّر اللمس لتصير متأخرة، ثم فائتة، ثم غير مسجّلة.',
   excuse: { title: 'يوم عذر', hint: 'لا يدخل هذا اليوم في الإحصاء' },
   thisWeek: 'هذا الأسبوع',
   span: '{{first}} – {{last}}',

@@ -35,11 +35,4 @@ export const wird: ArabicOf<typeof english.wird> = {
   items_other: '{{count}} عمل',
   kind: 'النوع',
   kinds: { adhkar: 'أذكار', surah: 'سورة', tasbih: 'تسبيح', dua: 'دعاء' },
-  surah: 'سورة {{name}}',
-  verses_zero: 'لا آيات',
-  verses_one: 'آية واحدة',
-  verses_two: 'آيتان',
-  verses_few: '{{count}} آيات',
-  verses_many: '{{count}} آية',
-  verses_other: '{{count}} آية',
 };

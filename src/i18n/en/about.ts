@@ -10,11 +10,11 @@ export const about = {
     },
     times: {
       title: 'If you name a prayer-times service',
-      text: 'It is sent your coordinates rounded to about a kilometre, your time zone and your calculation settings. With no address entered, nothing is sent.',
+      text: 'It receives your coordinates rounded to about a kilometre, your time zone and your calculation settings. With no address entered, nothing is sent.',
     },
     location: {
       title: 'When you use your location',
-      text: 'Your phone or browser finds it with its own location service. Munis names the city from a table that it carries.',
+      text: 'Your phone or browser finds it with its own location service. Munis names the city from its own list.',
     },
     sharing: {
       title: 'When you share, copy or back up',

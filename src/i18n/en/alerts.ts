@@ -34,15 +34,15 @@ export const alerts = {
     inFull: 'Whole adhan while Munis is open',
     inFullHint: 'Plays at media volume, even in silent mode',
     note: 'When Munis is closed, the notification plays the opening of the adhan.',
-    missing: 'This build has no adhan recording, so the tone is played in its place.',
+    missing: 'This version has no adhan recording, so the tone is played in its place.',
   },
   status: {
     ready: 'Alerts are set',
     limited: 'Alerts need attention',
     busy: 'Setting alerts…',
-    blocked: 'Alerts cannot fire',
+    blocked: 'Alerts cannot reach you',
     none: 'No alerts are on',
-    noneHint: 'Choose below what to be alerted for.',
+    noneHint: 'Choose your alerts below.',
     nothing: 'Nothing is scheduled.',
     until: 'Scheduled until {{day}}, {{time}}',
     renews: 'Opening Munis renews them.',
@@ -56,7 +56,7 @@ export const alerts = {
   allow: 'Allow notifications',
   openSettings: 'Open system settings',
   checkAgain: 'Check again',
-  cannotFire: 'Saved, but it cannot fire until notifications are allowed',
+  cannotFire: 'Saved, but it cannot reach you until notifications are allowed',
   obstacles: {
     unasked: {
       title: 'Notifications are not allowed yet',
@@ -64,7 +64,8 @@ export const alerts = {
     },
     refused: {
       title: 'Notifications are turned off',
-      message: 'No alert can fire until you allow notifications for Munis in the system settings.',
+      message:
+        'No alert can reach you until you allow notifications for Munis in the system settings.',
     },
     blockedInBrowser: {
       title: 'Notifications are turned off',
@@ -80,12 +81,12 @@ export const alerts = {
     },
     inexact: {
       title: 'Alerts may come late',
-      message: 'Allow “Alarms and reminders” for Munis, so that the adhan comes on the minute.',
+      message: 'Allow “Alarms & reminders” for Munis, so that the adhan comes on the minute.',
     },
   },
   failed: {
     title: 'Alerts could not be scheduled',
-    message: 'Your choices are saved, but some alerts may not fire.',
+    message: 'Your choices are saved, but some alerts may not reach you.',
   },
   salawat: {
     title: 'Salawat',

@@ -1,7 +1,11 @@
 export const audio = {
   title: 'Listen',
-  surah: 'Surah {{name}}',
-  shelves: { label: 'What to hear', quran: 'Quran', lecture: 'Lectures', ibtihal: 'Ibtihalat' },
+  shelves: {
+    label: 'What to listen to',
+    quran: 'Quran',
+    lecture: 'Lectures',
+    ibtihal: 'Ibtihalat',
+  },
   findTalk: 'Title or speaker',
   language: 'Language',
   languages: { all: 'All', ar: 'Arabic', en: 'English' },
@@ -38,7 +42,7 @@ export const audio = {
   openPlayer: 'Open the player',
   idle: {
     title: 'Nothing is playing',
-    message: 'Choose a surah, a talk or a station, or tap a word in the Quran.',
+    message: 'Choose a surah, a lecture or a station, or tap a word in the Quran.',
     action: 'Find something to hear',
   },
   play: 'Play',
@@ -108,7 +112,7 @@ export const audio = {
   savedCount_one: '{{count}} download plays with no connection',
   savedCount_other: '{{count}} downloads play with no connection',
   cancelAll: 'Cancel the rest',
-  retryAll: 'Retry the failed',
+  retryAll: 'Retry failed',
   deleteAll: 'Delete all',
   confirmDelete: {
     one: 'Delete this download?',
@@ -117,7 +121,7 @@ export const audio = {
   },
   noDownloads: {
     title: 'Nothing is downloaded',
-    message: 'Download a surah or a talk to hear it with no connection.',
+    message: 'Download a surah or a lecture to listen to it with no connection.',
   },
   retired: 'No longer in the catalogue',
   diskFull: {

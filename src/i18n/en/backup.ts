@@ -7,7 +7,7 @@ export const backup = {
     'Your data is kept on this device alone. A backup file is the only way to move it to a new phone.',
   make: 'Make a backup',
   protect: 'Protect with a passphrase',
-  readable: 'Without one, anyone who has the file can read your notes and du’as.',
+  readable: 'Without one, anyone who has the file can read your reflections and du’as.',
   noRecovery: 'Keep it somewhere safe. Nobody can open the file without it.',
   passphrase: 'Passphrase',
   again: 'Type it again',

@@ -38,7 +38,7 @@ export const calendar = {
   offset: {
     section: 'The Hijri year',
     title: 'Hijri offset',
-    none: 'None',
+    days: '−2 days|−1 day|None|+1 day|+2 days',
     today: 'Today is {{date}}',
     note: 'Dates follow the Umm al-Qura calendar. If the moon is sighted on another day where you live, the offset moves every Hijri date and reminder in Munis.',
   },
@@ -49,7 +49,7 @@ export const calendar = {
     whiteDays: 'White days',
     whiteDaysHint: 'The {{first}}th to the {{last}}th of each Hijri month',
     time: 'Time, the day before',
-    note: 'They come the evening before, and never for Ramadan, the two Eids or the days of Tashriq.',
+    note: 'They come the day before, and never for Ramadan, the two Eids or the days of Tashriq.',
   },
   ramadanTimetable: 'Ramadan timetable',
 };

@@ -23,8 +23,14 @@ export const common = {
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',
   outOfRange: 'Enter a whole number from {{min}} to {{max}}.',
+  separator: ' · ',
+  times_one: 'Once',
+  times_other: '{{count}} times',
   percent: '{{value}}%',
   verse: '{{name}} {{surah}}:{{ayah}}',
+  verses_one: '{{count}} verse',
+  verses_other: '{{count}} verses',
+  surah: 'Surah {{name}}',
   page: 'Page {{page}}',
   juz: 'Juz {{juz}}',
   prayers: {
@@ -47,7 +53,7 @@ export const common = {
   saveFailed: {
     title: 'Not saved',
     message:
-      'This change could not be written. What you saved before is safe. Free some space on the device, then try again.',
+      'This change could not be saved. What you saved before is safe. Free some space on the device, then try again.',
   },
   badLink: {
     title: 'This link leads nowhere',

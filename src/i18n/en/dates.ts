@@ -1,10 +1,13 @@
+const hijriMonths =
+  'Muharram|Safar|Rabi al-Awwal|Rabi al-Akhir|Jumada al-Ula|Jumada al-Akhirah|Rajab|Sha’ban|Ramadan|Shawwal|Dhul Qa’dah|Dhul Hijjah';
+
 export const dates = {
   weekdays: 'Sunday|Monday|Tuesday|Wednesday|Thursday|Friday|Saturday',
   shortWeekdays: 'Sun|Mon|Tue|Wed|Thu|Fri|Sat',
   months: 'January|February|March|April|May|June|July|August|September|October|November|December',
   shortMonths: 'Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec',
-  hijriMonths:
-    'Muharram|Safar|Rabi al-Awwal|Rabi al-Akhir|Jumada al-Ula|Jumada al-Akhirah|Rajab|Sha’ban|Ramadan|Shawwal|Dhul Qa’dah|Dhul Hijjah',
+  hijriMonths,
+  hijriMonthsAfterDay: hijriMonths,
   am: 'AM',
   pm: 'PM',
   short: '{{day}} {{month}}',
@@ -13,6 +16,7 @@ export const dates = {
   full: '{{weekday}} {{day}} {{month}} {{year}}',
   monthYear: '{{month}} {{year}}',
   hijri: '{{day}} {{month}} {{year}} AH',
+  utcOffset: 'UTC{{offset}}',
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',

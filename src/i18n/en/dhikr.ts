@@ -2,7 +2,6 @@ import { builder, tasbih } from './tasbih';
 import { wird } from './wird';
 
 export const dhikr = {
-  separator: ' · ',
   timing: 'When',
   virtue: 'Virtue',
   source: 'Source',
@@ -13,8 +12,6 @@ export const dhikr = {
   ofGoal: 'of {{goal}}',
   position: '{{at}} of {{total}}',
   doneOf: '{{done}} of {{total}} done',
-  times_one: 'Once',
-  times_other: '{{count}} times',
   resetMessage: 'What you have counted here goes back to zero. Your wird keeps its ticks.',
   moveUp: 'Move up: {{name}}',
   moveDown: 'Move down: {{name}}',

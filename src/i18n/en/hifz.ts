@@ -31,8 +31,6 @@ export const hifz = {
   },
   listen: {
     title: 'Listen on repeat',
-    times_one: 'Once',
-    times_other: '{{count}} times',
     endless: 'Until I stop it',
   },
   form: {

@@ -81,7 +81,7 @@ export const khatma = {
     usualLengths: 'Usual lengths',
     week: 'Week',
     month: 'Month',
-    twoMonths: '2 months',
+    twoMonths: 'Two months',
     year: 'Year',
     startPage: 'Start page',
     startDate: 'Start date',

@@ -60,7 +60,7 @@ export const prayer = {
   previousDay: 'Previous day',
   nextDay: 'Next day',
   backToToday: 'Back to today',
-  badDay: 'Prayer times cover the years 2010 to 2099. A day is written like 2027-01-31.',
+  badDay: 'Prayer times cover the years {{first}} to {{last}}. A day is written like 2027-01-31.',
   trackerHint: 'Log each prayer',
   alerts: 'Alerts',
   sounds: 'Adhan and sounds',
@@ -100,7 +100,7 @@ export const prayer = {
   offsets: {
     title: 'Personal offsets, in minutes',
     label: '{{prayer}}, today at {{time}}',
-    note: 'Up to 60 minutes earlier or later, but never past the time before or after. A mosque’s timetable is not moved.',
+    note: 'Up to an hour earlier or later, but never past the time before or after. A mosque’s timetable is not moved.',
     reset: 'Clear the offsets',
   },
   ramadan: {

@@ -1,13 +1,10 @@
 export const search = {
   title: 'Search the Quran',
   placeholder: 'A word, a surah or a verse',
-  count_one: '{{count}} verse',
-  count_other: '{{count}} verses',
   approximate: ', by the nearest spelling',
   matching: 'Match',
   asPhrase: 'As a phrase',
   anyOrder: 'In any order',
-  surah: 'Surah {{name}}',
   tooLong: 'Search for {{most}} characters or fewer.',
   miss: {
     verse: '{{name}} has verses {{first}} to {{last}}.',

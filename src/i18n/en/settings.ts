@@ -13,6 +13,6 @@ export const settings = {
   place: 'Place',
   notifications: 'Notifications',
   reading: 'Reading',
-  readingHint: 'Red marks, paper, translation and tafsir',
+  readingHint: 'Red vowel marks, paper, translation and tafsir',
   data: 'Your data',
 };

@@ -21,7 +21,6 @@ export const sources = {
   hadith: '{{book}} {{number}}',
   page: '{{book}}, vol. {{volume}}, p. {{number}}',
   graded: '{{hadith}}, graded {{grade}} by al-Albani',
-  surah: 'Surah {{name}}',
   verses: '{{first}}–{{last}}',
   partOf: 'From {{verses}}',
   separator: '; ',

@@ -9,7 +9,7 @@ export const mosque = {
   removed: 'Timetable removed',
   formatTitle: 'What the file needs',
   format:
-    'A row for each day, with columns for the date, Fajr, Dhuhr, Asr, Maghrib and Isha. Sunrise is optional, and jama’ah columns are passed over. Save a spreadsheet as CSV UTF-8, of 1 MB at most.',
+    'A row for each day, with columns for the date, Fajr, Dhuhr, Asr, Maghrib and Isha. Sunrise is optional, and jama’ah columns are ignored. Save a spreadsheet as CSV UTF-8, of 1 MB at most.',
   preview: 'Check the timetable',
   previewHint: 'Nothing has changed yet',
   accept: 'Use these times',
@@ -33,7 +33,7 @@ export const mosque = {
     noDates: 'No column holds Gregorian dates. Add one headed Date.',
     noRows: 'There are no days under the heading row.',
     openQuote: 'Row {{row}}: a quotation mark is opened and not closed.',
-    badDate: 'Row {{row}}: “{{value}}” is not a date from 2010 to 2099.',
+    badDate: 'Row {{row}}: “{{value}}” is not a date from {{first}} to {{last}}.',
     noMonth: 'Row {{row}}: “{{value}}” has no month. Name it in a title row, such as June 2027.',
     ambiguousDate:
       'Row {{row}}: “{{value}}” could have the day or the month first. Write dates like 2027-01-31.',
@@ -53,14 +53,14 @@ export const online = {
     answered: 'The service has answered',
     offline: 'Offline',
   },
-  rule: 'Times are calculated on this device. A service of your choosing can refine them, by 5 minutes at most.',
+  rule: 'Times are calculated on this device. A service of your choosing can refine them, by five minutes at most.',
   failed:
-    'The service gave no usable answer within 8 seconds, so your times are unchanged. Check the address and your connection.',
+    'The service gave no usable answer within eight seconds, so your times are unchanged. Check the address and your connection.',
   keptUntil: 'Kept for offline use until {{day}}',
   askAgain: 'Ask again',
   address: 'Service address',
   addressHint:
-    'An HTTPS service with a /v1/calendar API. It is sent your coordinates to about a kilometre, your time zone and your calculation settings.',
+    'An HTTPS service with a /v1/calendar API. It receives your coordinates to about a kilometre, your time zone and your calculation settings.',
   malformed:
     'This is not a service’s address. It starts with https:// and has no spaces or password.',
   insecure: 'Use https://, so that your place is not sent in the open.',

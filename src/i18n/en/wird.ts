@@ -24,7 +24,4 @@ export const wird = {
   items_other: '{{count}} items',
   kind: 'Kind of item',
   kinds: { adhkar: 'Azkar', surah: 'Surah', tasbih: 'Tasbih', dua: 'Du’a' },
-  surah: 'Surah {{name}}',
-  verses_one: '{{count}} verse',
-  verses_other: '{{count}} verses',
 };

@@ -14,7 +14,7 @@ export const worship = {
     salawat: { title: 'Salawat', hint: 'Reminders through the day' },
     tracker: { title: 'Prayer tracker', hint: 'Log the five prayers' },
     ramadan: { title: 'Ramadan', hint: 'Suhoor and iftar times' },
-    audio: { title: 'Audio', hint: 'Lectures and ibtihalat' },
+    audio: { title: 'Listen', hint: 'Lectures and ibtihalat' },
     radio: { title: 'Radio', hint: 'Live Quran stations' },
     learn: { title: 'Learn', hint: 'Short courses with sources' },
     cards: { title: 'Cards', hint: 'A verse or greeting to send' },

@@ -14,7 +14,7 @@ export function playingTitles(locale: Locale, playing: Playing): { title: string
   switch (playing.kind) {
     case 'recitation':
       return {
-        title: t('audio.surah', { name: format.surah(playing.step.verse.surah) }),
+        title: t('common.surah', { name: format.surah(playing.step.verse.surah) }),
         artist: playing.reciter ? reciterName(locale, playing.reciter) : '',
       };
     case 'talk':

@@ -2,7 +2,7 @@ import { roundLength, type Program } from '../../features/dhikr/tasbih';
 import type { Locale } from '../locale';
 
 export function programSummary(t: Locale['t'], program: Program): string {
-  const times = t('dhikr.times', { count: roundLength(program) });
+  const times = t('common.times', { count: roundLength(program) });
   const count = program.steps.length;
-  return count > 1 ? t('dhikr.tasbih.steps', { count }) + t('dhikr.separator') + times : times;
+  return count > 1 ? t('dhikr.tasbih.steps', { count }) + t('common.separator') + times : times;
 }

@@ -10,7 +10,7 @@ type Wording = Pick<Locale, 't' | 'format'>;
 
 function quranLabel({ t, format }: Wording, citation: QuranCitation): string {
   const { surah, ayah, toAyah, fromWord, toWord } = citation;
-  const first = t('sources.surah', { name: format.verse({ surah, ayah }) });
+  const first = t('common.surah', { name: format.verse({ surah, ayah }) });
   const verses = toAyah ? t('sources.verses', { first, last: toAyah }) : first;
   return fromWord || toWord ? t('sources.partOf', { verses }) : verses;
 }

@@ -45,7 +45,11 @@ export function AlertsScreen() {
               icon={Heart}
               title={t('alerts.salawat.switch')}
               value={
-                salawat.on ? t('alerts.salawat.perDay', { times: salawat.count }) : t('alerts.off')
+                salawat.on
+                  ? t('alerts.salawat.perDay', {
+                      times: t('common.times', { count: salawat.count }),
+                    })
+                  : t('alerts.off')
               }
               onPress={() => openPath('/salawat')}
             />

@@ -8,9 +8,8 @@ import type { Locale } from '../../i18n/locale';
 
 export const KIND_ICONS = { recitation: BookOpen, talk: Mic, radio: Radio, adhan: BellRing };
 
-/** Beside Arabic digits a middle dot reads as a zero. */
-export const inOneLine = ({ isRtl }: Locale, parts: (string | false | undefined)[]) =>
-  parts.filter(Boolean).join(isRtl ? '، ' : ' · ');
+export const inOneLine = ({ t }: Locale, parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(t('common.separator'));
 
 export function planSummary(locale: Locale, { plan, step }: Recitation): string {
   const { t, format } = locale;

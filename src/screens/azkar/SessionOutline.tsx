@@ -23,7 +23,7 @@ export function SessionOutline({ set, session, onChoose }: Props) {
           tone={dhikr === shown ? 'emerald' : 'card'}
           title={dhikr.title[language]}
           value={
-            isSaid(session, dhikr) ? t('common.done') : t('dhikr.times', { count: dhikr.count })
+            isSaid(session, dhikr) ? t('common.done') : t('common.times', { count: dhikr.count })
           }
           trailing={isSaid(session, dhikr) && <Icon icon={Check} ink="accent" size={18} />}
           onPress={() => onChoose(dhikr)}

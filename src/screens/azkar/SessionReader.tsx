@@ -35,7 +35,7 @@ const DhikrCard = memo(function DhikrCard({ dhikr }: { dhikr: Dhikr }) {
         <AppText variant="subtitle" ink="heading" role="heading" aria-level={2}>
           {dhikr.title[locale.language]}
         </AppText>
-        <Tag tone="gold" text={locale.t('dhikr.times', { count: dhikr.count })} />
+        <Tag tone="gold" text={locale.t('common.times', { count: dhikr.count })} />
       </Row>
       <RemembranceWords text={dhikr} />
       <RemembranceNotes text={dhikr} />

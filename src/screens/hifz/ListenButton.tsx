@@ -39,7 +39,7 @@ export function ListenButton({ verses }: { verses: VerseRange }) {
             <Button
               key={count}
               kind="soft"
-              title={t('hifz.listen.times', { count })}
+              title={t('common.times', { count })}
               onPress={() => play(count)}
             />
           ))}

@@ -68,7 +68,7 @@ export function NewPortionScreen() {
             {verses && (
               <AppText variant="small" ink="muted">
                 {t('hifz.form.size', {
-                  verses: t('reader.verses', {
+                  verses: t('common.verses', {
                     count: verseIndex(verses.to) - verseIndex(verses.from) + 1,
                   }),
                   pages: pagesLabel(locale, PAGES.of(verses.from), PAGES.of(verses.to)),

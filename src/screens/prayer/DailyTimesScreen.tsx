@@ -10,7 +10,7 @@ import { BadLink } from '../../components/organisms/BadLink';
 import { DaySheet } from '../../components/organisms/DaySheet';
 import { Screen } from '../../components/organisms/Screen';
 import { hijriOf } from '../../features/calendar';
-import { FIRST_DAY, LAST_DAY, lastThirdAfter, type Timetable } from '../../features/prayer';
+import { FIRST_DAY, LAST_DAY, lastThirdAfter, YEARS, type Timetable } from '../../features/prayer';
 import { addDays, isDay, type Day } from '../../features/time';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
@@ -34,7 +34,7 @@ function DailyTimes({ timetable }: { timetable: Timetable }) {
   const setParams = useSetParams();
   const [isPicking, setPicking] = useState(false);
   if (!isDay(day) || day < FIRST_DAY || day > LAST_DAY)
-    return <BadLink reason={t('prayer.badDay')} />;
+    return <BadLink reason={t('prayer.badDay', YEARS)} />;
 
   const show = (chosen: Day) => setParams({ day: chosen === today ? undefined : chosen });
   const step = (label: string, by: number, limit: Day) => ({

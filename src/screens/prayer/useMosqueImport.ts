@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { YEARS } from '../../features/prayer';
 import { FileFault } from '../../features/prayer/mosque/fileFault';
 import { LARGEST_CSV_BYTES, readMosqueCsv } from '../../features/prayer/mosque/readMosqueCsv';
 import type { Day } from '../../features/time';
@@ -35,6 +36,7 @@ export function useMosqueImport(today: Day) {
 
   const sentenceOf = ({ reason, where: { row, value, name } }: FileFault) =>
     t(`prayer.mosque.faults.${reason}`, {
+      ...YEARS,
       row,
       value: quoted(value),
       prayer: name && t(`common.prayers.${name}`),

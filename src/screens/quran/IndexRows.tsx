@@ -94,7 +94,7 @@ export function BookmarkEntry({ bookmark }: { bookmark: StoredBookmark }) {
       tone="card"
       icon={Bookmark}
       title={verse}
-      hint={t('common.page', { page: PAGES.of(bookmark) }) + t('reader.separator') + day}
+      hint={t('common.page', { page: PAGES.of(bookmark) }) + t('common.separator') + day}
       onPress={() => openPath(pathOf(bookmark))}
       actions={
         <IconButton

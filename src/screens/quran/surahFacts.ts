@@ -5,5 +5,5 @@ import type { Locale } from '../../i18n/locale';
 export function surahFacts(surah: number, { t, language }: Locale): string {
   const { meaning, meccan, verses } = surahOf(surah);
   const lead = language === 'en' ? meaning : t(meccan ? 'reader.meccan' : 'reader.medinan');
-  return lead + t('reader.separator') + t('reader.verses', { count: verses });
+  return lead + t('common.separator') + t('common.verses', { count: verses });
 }

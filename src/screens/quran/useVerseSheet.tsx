@@ -111,7 +111,7 @@ export function useVerseSheet() {
       caption={[
         t('common.page', { page: PAGES.of(verse) }),
         t('common.juz', { juz: JUZ.of(verse) }),
-      ].join(t('reader.separator'))}
+      ].join(t('common.separator'))}
     >
       <VerseActions verse={verse} close={close} />
       <Section title={t(`reader.translations.${edition}`)}>

@@ -24,7 +24,7 @@ function describe({ t, format }: Locale, place: Place) {
         ? { title: t(`search.passages.${place.passage}`), hint: verse }
         : { title: verse, hint: page };
     case 'surah':
-      return { title: t('search.surah', { name: format.surah(place.number) }), hint: page };
+      return { title: t('common.surah', { name: format.surah(place.number) }), hint: page };
     case 'page':
       return { title: page, hint: verse };
     case 'juz':

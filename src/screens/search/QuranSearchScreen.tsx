@@ -86,7 +86,7 @@ export function QuranSearchScreen() {
       )}
       {verses.length > 0 && (
         <AppText variant="label" ink="accent" aria-live="polite" testID="search-count">
-          {t('search.count', { count: verses.length })}
+          {t('common.verses', { count: verses.length })}
           {hits?.isApproximate && t('search.approximate')}
         </AppText>
       )}

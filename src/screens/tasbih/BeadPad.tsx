@@ -35,7 +35,7 @@ export const BeadPad = memo(function BeadPad({ program, taps, size }: Props) {
         ink={reached ? 'accent' : 'muted'}
         numberOfLines={1}
       >
-        {status.filter(Boolean).join(t('dhikr.separator')) || t('dhikr.tapToCount')}
+        {status.filter(Boolean).join(t('common.separator')) || t('dhikr.tapToCount')}
       </AppText>
       <Row gap="none" align="flex-end">
         <IconButton

@@ -37,8 +37,8 @@ export function useActivities() {
       ...SURAHS.map<NamedActivity>(({ number, name, verses }) => ({
         type: 'surah',
         refId: String(number),
-        title: t('dhikr.wird.surah', { name: name[language] }),
-        hint: t('dhikr.wird.verses', { count: verses }),
+        title: t('common.surah', { name: name[language] }),
+        hint: t('common.verses', { count: verses }),
         path: versePath(mode, { surah: number, ayah: 1 }, true),
       })),
       ...programs.data.map<NamedActivity>(program => ({

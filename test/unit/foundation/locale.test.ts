@@ -35,6 +35,20 @@ test('numbers take the plural form and the digits of the language', () => {
   expect(english.format.day('2027-01-07', 'full')).toBe('Thursday 7 January 2027');
 });
 
+test('Arabic strings hold no Western digit, and no middle dot to be read as a zero', () => {
+  const textOf = key => key.split('.').reduce((table, name) => table[name], ARABIC);
+  const marred = keysOf(ARABIC).filter(key => /[\d·]/.test(textOf(key).replace(/UTF-8|v1/g, '')));
+  // The examples are put into the user's digits when shown.
+  expect(marred).toEqual(['search.examples.numbers', 'settings.digitStyles.western']);
+});
+
+test('an Arabic month takes the genitive after its day, and an offset the user’s digits', () => {
+  expect(arabic.format.hijri({ year: 1448, month: 12, day: 10 })).toBe('١٠ ذي الحجة ١٤٤٨ هـ');
+  expect(arabic.format.hijriMonth(12)).toBe('ذو الحجة');
+  expect(arabic.format.utcOffset(270)).toBe('غرينتش+٠٤:٣٠');
+  expect(english.format.utcOffset(-210)).toBe('UTC−03:30');
+});
+
 test('what users wrote stays text inside a string', () => {
   const label = '<b>$t(common.ok) {{label}} $& 12';
   expect(arabic.t('common.increase', { label })).toBe(`زيادة: ${label}`);

@@ -7,20 +7,15 @@ import { ChoiceList } from '../ChoiceRow';
 import { Sheet } from '../Sheet';
 import type { CityTable } from '../../../features/place/cityTable';
 import { searchZones } from '../../../features/place/zoneSearch';
-import { bundledZone, clockOfMinutes, isZoneName, type Instant } from '../../../features/time';
+import { bundledZone, isZoneName } from '../../../features/time';
 import { useLocale } from '../../../hooks/useLocale';
 import { useServices } from '../../../hooks/useServices';
 import { zoneTitle } from '../../../i18n/labels/placeName';
 
 type Props = { table: CityTable; value: string; onChange: (zone: string) => void };
 
-function offsetLabel(zone: string, now: Instant): string {
-  const offset = bundledZone(zone).offsetAt(now);
-  return `UTC${offset < 0 ? '−' : '+'}${clockOfMinutes(Math.abs(offset))}`;
-}
-
 function ZoneChoices({ table, value, onChange }: Props) {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { clock } = useServices();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
@@ -34,7 +29,7 @@ function ZoneChoices({ table, value, onChange }: Props) {
   const options = zones.map(zone => ({
     value: zone,
     label: zoneTitle(zone),
-    hint: offsetLabel(zone, clock.now()),
+    hint: format.utcOffset(bundledZone(zone).offsetAt(clock.now())),
   }));
   return (
     <>

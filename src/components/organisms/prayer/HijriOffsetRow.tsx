@@ -9,11 +9,10 @@ import { ChoiceRow } from '../ChoiceRow';
 export function HijriOffsetRow() {
   const { t, format } = useLocale();
   const today = useToday(usePlaceZone());
-  const offsets = range(-2, 2).map(value => ({
+  const labels = format.digits(t('calendar.offset.days')).split('|');
+  const offsets = range(-2, 2).map((value, at) => ({
     value,
-    label: value
-      ? `${value < 0 ? '−' : '+'} ${t('dates.days', { count: Math.abs(value) })}`
-      : t('calendar.offset.none'),
+    label: labels[at]!,
     hint: t('calendar.offset.today', { date: format.hijri(hijriOf(today, value)) }),
   }));
   return (

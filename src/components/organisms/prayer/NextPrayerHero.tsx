@@ -49,7 +49,7 @@ export function NextPrayerHero({ timetable, ...card }: Props) {
         </Row>
       </Card>
       <AppText variant="caption" ink="muted" align="center">
-        {smallPrint.filter(Boolean).join(' · ')}
+        {smallPrint.filter(Boolean).join(t('common.separator'))}
       </AppText>
     </HeroCard>
   );

@@ -57,7 +57,7 @@ export function TimeOfDayRow({ name, time, notes = [], isCurrent, onPress, testI
         {isPrayer && isCurrent && <Tag tone="bright" text={t('prayer.now')} />}
         {notes.length > 0 && (
           <AppText variant="caption" ink="muted" style={styles.notes}>
-            {notes.join(' · ')}
+            {notes.join(t('common.separator'))}
           </AppText>
         )}
       </Row>

@@ -42,7 +42,7 @@ export function RecitedSurahRow({ reciter, surah, namesReciter }: SurahProps) {
       hint={
         namesReciter
           ? reciterName(locale, reciter)
-          : t('reader.verses', { count: surahOf(surah).verses })
+          : t('common.verses', { count: surahOf(surah).verses })
       }
       isHeld={playing =>
         playing.kind === 'recitation' &&

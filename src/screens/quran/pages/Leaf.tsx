@@ -48,10 +48,10 @@ export const Leaf = memo(function Leaf({ page, marked, onHold, ...box }: Props) 
     <View style={{ width }}>
       <Row justify="space-between" style={styles.head}>
         <AppText variant="cell" ink="heading" numberOfLines={1} role="heading">
-          {range(from.surah, to.surah).map(format.surah).join(t('reader.separator'))}
+          {range(from.surah, to.surah).map(format.surah).join(t('common.separator'))}
         </AppText>
         <AppText variant="cell" ink="accent" numberOfLines={1} style={styles.whole}>
-          {division.join(t('reader.separator'))}
+          {division.join(t('common.separator'))}
         </AppText>
       </Row>
       <MushafPage
