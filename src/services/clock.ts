@@ -1,4 +1,4 @@
-import type { Instant, Zone } from '../features/time';
+import { bundledZone, isZoneName, type Instant, type Zone } from '../features/time';
 
 export interface Clock {
   now(): Instant;
@@ -10,6 +10,10 @@ const ZONE_CHECK_MS = 1000;
 
 const offsetAt = (instant: Instant) => 0 - new Date(instant).getTimezoneOffset();
 
+/** Hermes keeps the offsets of the zone that it started in, so after a journey `Date` is wrong. */
+const zoneEntered = (name: string): Zone =>
+  isZoneName(name) ? bundledZone(name) : { name, offsetAt };
+
 export function systemClock(readZoneName: () => string): Clock {
   let zone: Zone = { name: '', offsetAt };
   let checkedAt = -Infinity;
@@ -19,7 +23,7 @@ export function systemClock(readZoneName: () => string): Clock {
       if (Math.abs(Date.now() - checkedAt) >= ZONE_CHECK_MS) {
         checkedAt = Date.now();
         const name = readZoneName();
-        if (name !== zone.name) zone = { name, offsetAt };
+        if (name !== zone.name) zone = zone.name ? zoneEntered(name) : { name, offsetAt };
       }
       return zone;
     },
