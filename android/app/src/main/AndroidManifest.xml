@@ -20,7 +20,8 @@
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE"
     android:maxSdkVersion="32" tools:replace="android:maxSdkVersion" />
 
-  <!-- Libraries merge these in. Munis never reads the user's photos. -->
+  <!-- Libraries merge these in. Munis neither reads photos nor changes Do Not Disturb. -->
+  <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.READ_MEDIA_VISUAL_USER_SELECTED" tools:node="remove" />
 
