@@ -1,4 +1,4 @@
-import { plainWave } from '../content/build/plainWave';
+import { plainWave } from '../content/build/sounds/plainWave';
 import { hafsText } from '../content/build/quranSources';
 import { listen } from '../scripts/serve';
 import { evenTimings } from './standIns/evenTimings';

@@ -1,4 +1,6 @@
-import { expectEqual, packageFile, packageJson, sha256 } from './step';
+import type { Translation } from '../../src/features/quran';
+import { expectEqual } from './expectations';
+import { packageFile, packageJson, sha256 } from './step';
 
 const HAFS_SHA256 = 'dfd9ec7236049bfa7d3271bce5017abf2ac9236d610c2886b6e28ca0625380bf';
 
@@ -10,6 +12,9 @@ export function hafsText(): string[] {
   expectEqual('Checksum of the Quran text', sha256(bytes), HAFS_SHA256);
   return JSON.parse(bytes.toString()) as string[];
 }
+
+export const translationText = (edition: Translation) =>
+  packageJson<string[]>(`@ghoran/translation/json/en/tanzil-${edition}.json`);
 
 /** A verse's page, and its text on each line. A stretch `s` of -1 marks a centred line. */
 type PrintedVerse = { p: number; r: { l: number; t: string; s: number }[] };

@@ -24,7 +24,3 @@ export const packageFile = (path: string) => readFileSync(inProject('node_module
 export const packageJson = <T>(path: string) => JSON.parse(packageFile(path).toString()) as T;
 
 export const sha256 = (data: Uint8Array) => createHash('sha256').update(data).digest('hex');
-
-export function expectEqual<T>(what: string, found: T, expected: T): void {
-  if (found !== expected) throw new Error(`${what}: expected ${expected}, found ${found}`);
-}

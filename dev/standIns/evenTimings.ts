@@ -1,7 +1,7 @@
 import reciters from '../../content/audio/reciters.json';
 import { encodeTimings } from '../../content/build/timings/encodeTimings';
 import { timingsFile, type SurahTimings } from '../../src/features/audio/timings';
-import { opensWithBasmala, SURAHS, verseIndex, wordsOf } from '../../src/features/quran';
+import { opensWithBasmala, surahOf, SURAHS, verseIndex, wordsOf } from '../../src/features/quran';
 import type { ContentSource } from '../../src/services/content/contentSource';
 import { loadQuranText } from '../../src/services/content/quranText';
 import { range } from '../../src/utils/numbers';
@@ -11,7 +11,7 @@ const BASMALA_SECONDS = 2;
 
 export function evenTimings(text: string[], surah: number, inOneFile: boolean): SurahTimings {
   let end = opensWithBasmala(surah) ? BASMALA_SECONDS : 0;
-  const verses = range(1, SURAHS[surah - 1]!.verses).map(ayah => {
+  const verses = range(1, surahOf(surah).verses).map(ayah => {
     const words = range(1, wordsOf(text[verseIndex({ surah, ayah })]!).length);
     const start = inOneFile ? end : 0;
     end = start + words.length * WORD_SECONDS;

@@ -2,7 +2,7 @@ import type { Claim, Course, Proof, WordsToSay } from '../../../src/features/lea
 import { textsIn, type Authored } from '../texts/authored';
 import { resolver } from '../texts/compileTexts';
 import { quranQuotation } from '../texts/quranQuotation';
-import { expectDistinct, idsOf, refuse } from '../texts/refusals';
+import { expectDistinct, idsOf, refuse } from '../expectations';
 import type { AuthoredClaim, AuthoredCourses } from './authoredCourses';
 
 /** The courses with each source written in. Throws on a claim that has none, or an unknown one. */

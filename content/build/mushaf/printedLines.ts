@@ -7,8 +7,8 @@ import {
   wordsOf,
 } from '../../../src/features/quran';
 import { arabicDigits } from '../../../src/utils/digits';
+import { expectEqual } from '../expectations';
 import { printedSurahs } from '../quranSources';
-import { expectEqual } from '../step';
 
 export type PrintedLine = { kind: LineKind; spellings: string[] };
 

@@ -1,5 +1,6 @@
 import zoneAt from '@photostructure/tz-lookup';
-import { expectEqual, packageFile } from '../step';
+import { expectEqual } from '../expectations';
+import { packageFile } from '../step';
 
 const LEAST_POPULATION = 5000;
 const CAPITALS = ['PPLC', 'PPLA'];

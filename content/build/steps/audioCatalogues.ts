@@ -13,15 +13,16 @@ import { SILENCE_FILE } from '../../../src/services/content/audioCatalogues';
 import reciters from '../../audio/reciters.json';
 import stations from '../../audio/stations.json';
 import talks from '../../audio/talks.json';
-import { plainWave } from '../plainWave';
-import { expectEqual, type ContentStep } from '../step';
+import { expectDistinct, idsOf } from '../expectations';
+import { plainWave } from '../sounds/plainWave';
+import type { ContentStep } from '../step';
+import { bilingual } from '../texts/fields';
 
 const matching = (pattern: RegExp) => v.pipe(v.string(), v.regex(pattern));
 
 /** Ids name folders of downloads, in which a full stop parts the fields. */
 const id = matching(/^[a-z0-9_-]+$/);
 const address = matching(/^https:\/\/\S+$/);
-const bilingual = v.strictObject({ en: matching(/[A-Za-z]/), ar: matching(/^[^A-Za-z]+$/) });
 
 const reciterSchema: v.GenericSchema<Reciter> = v.strictObject({
   id,
@@ -60,11 +61,7 @@ export const step: ContentStep = {
       entries: unknown[],
     ) {
       const checked = v.parse(v.array(schema), entries);
-      expectEqual(
-        `Distinct ids of ${name}`,
-        new Set(checked.map(entry => entry.id)).size,
-        entries.length,
-      );
+      expectDistinct(`An id of ${name}`, idsOf(checked));
       out.pack(name, checked);
       return `${checked.length} ${name}`;
     }

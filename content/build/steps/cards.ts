@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { PER_EM, spacedWords, type Measures } from '../../../src/features/cards/measures';
 import type { Greetings } from '../../../src/features/cards/subject';
 import { citesQuran } from '../../../src/features/texts';
@@ -10,7 +9,7 @@ import { hafsText } from '../quranSources';
 import type { ContentStep } from '../step';
 import { readAuthored } from '../texts/authored';
 import { compileTexts } from '../texts/compileTexts';
-import { step as fontsStep } from './fonts';
+import { fontFiles } from './fonts';
 
 /** Printable Latin-1, Arabic, and dashes and quotation marks. */
 const LETTERS = [range(0x20, 0x7e), range(0xa0, 0xff), range(0x60c, 0x671), range(0x2013, 0x2026)]
@@ -49,11 +48,7 @@ export const step: ContentStep = {
     const fonts = [...new Set(FACES.flatMap(face => Object.values(face)))];
     const widths: Measures['widths'] = {};
     const buffer = new Buffer();
-    const files = new Map<string, Uint8Array>();
-    await fontsStep.build({
-      ...out,
-      file: (file, data) => files.set(path.parse(file).name, data as Uint8Array),
-    });
+    const files = fontFiles();
 
     for (const name of fonts) {
       const font = new Font(new Face(new Blob(files.get(name)!)));

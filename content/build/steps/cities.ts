@@ -2,9 +2,10 @@ import type { CityRow, CityTable } from '../../../src/features/place/cityTable';
 import { isZoneName } from '../../../src/features/time';
 import arabicCities from '../../places/arabicCities.json';
 import arabicRegions from '../../places/arabicRegions.json';
+import { expectEqual } from '../expectations';
 import { namesOf } from '../places/cityNames';
 import { readGeoNames, type GeoName } from '../places/geoNames';
-import { expectEqual, packageJson, type ContentStep } from '../step';
+import { packageJson, type ContentStep } from '../step';
 
 /** Each name belongs to the largest place that is so called in its country. */
 function writtenArabicNames(cities: GeoName[]): Map<GeoName, string> {

@@ -3,7 +3,7 @@ import { compileCourses } from '../courses/compileCourses';
 import { hafsText } from '../quranSources';
 import type { ContentStep } from '../step';
 import { readAuthored, TEXTS_FOLDER } from '../texts/authored';
-import { expectAtLeast } from '../texts/refusals';
+import { expectAtLeast } from '../expectations';
 
 export const step: ContentStep = {
   inputs: [COURSES_FOLDER, TEXTS_FOLDER],

@@ -1,5 +1,6 @@
+import { expectEqual } from '../expectations';
 import { hafsText, printedSurahs } from '../quranSources';
-import { expectEqual, type ContentStep } from '../step';
+import type { ContentStep } from '../step';
 
 /** Where surahs, pages, juz and quarters start, as verse indices counted from 0. */
 export const step: ContentStep = {

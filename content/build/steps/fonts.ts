@@ -18,13 +18,20 @@ const FILES: Record<keyof typeof FONTS, string> = {
   hafs: HAFS_FONT_FILE,
 };
 
-/** Copies each font, untouched, under its PostScript name: both phone systems find it by that. */
+/** Each font's bytes, by its PostScript name. */
+export const fontFiles = () =>
+  new Map<string, Buffer>(
+    (Object.keys(FILES) as (keyof typeof FONTS)[]).map(role => [
+      FONTS[role],
+      packageFile(FILES[role]),
+    ]),
+  );
+
+/** Copies each font, untouched, under that name: both phone systems find it by that. */
 export const step: ContentStep = {
   build(out) {
-    const roles = Object.keys(FILES) as (keyof typeof FONTS)[];
-    for (const role of roles) {
-      out.file(`native/assets/fonts/${FONTS[role]}.ttf`, packageFile(FILES[role]));
-    }
-    return `${roles.length} fonts`;
+    const files = fontFiles();
+    for (const [name, bytes] of files) out.file(`native/assets/fonts/${name}.ttf`, bytes);
+    return `${files.size} fonts`;
   },
 };

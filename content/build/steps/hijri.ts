@@ -1,4 +1,5 @@
-import { expectEqual, type ContentStep } from '../step';
+import { expectEqual } from '../expectations';
+import type { ContentStep } from '../step';
 
 const FIRST_YEAR = 1318;
 const LAST_YEAR = 1599;

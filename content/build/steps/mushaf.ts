@@ -1,11 +1,12 @@
 import { MOST_PACKED, packed, type MushafPack } from '../../../src/features/mushaf';
 import { verseAt } from '../../../src/features/quran';
+import { expectEqual } from '../expectations';
 import { glyphLayers } from '../mushaf/glyphLayers';
 import { justify } from '../mushaf/justify';
 import { printedLines, spellingsOf } from '../mushaf/printedLines';
 import { createShapeTable } from '../mushaf/shapeTable';
 import { HAFS_FONT_FILE, hafsText } from '../quranSources';
-import { expectEqual, packageFile, sha256, type ContentStep } from '../step';
+import { packageFile, sha256, type ContentStep } from '../step';
 
 /** The tables of glyph and contour numbers hold for this file only. */
 const FONT_SHA256 = 'aa68bffce289b4c0ebac68e90502eb69e42356abcd1603cb2b8e99c2c723f145';

@@ -1,6 +1,7 @@
 import { TRANSLATIONS, VERSE_COUNT, wordsOf } from '../../../src/features/quran';
-import { hafsText } from '../quranSources';
-import { expectEqual, packageJson, type ContentStep } from '../step';
+import { expectEqual } from '../expectations';
+import { hafsText, translationText } from '../quranSources';
+import type { ContentStep } from '../step';
 
 /** Hilali's file holds Windows-1252 punctuation read as control characters, and soft hyphens. */
 const repaired = (verse: string) =>
@@ -14,7 +15,7 @@ export const step: ContentStep = {
     out.pack('quran', text);
 
     for (const edition of TRANSLATIONS) {
-      const verses = packageJson<string[]>(`@ghoran/translation/json/en/tanzil-${edition}.json`);
+      const verses = translationText(edition);
       expectEqual(`Verses of ${edition}`, verses.filter(Boolean).length, VERSE_COUNT);
       out.pack(`translation_${edition}`, verses.map(repaired));
     }

@@ -1,8 +1,9 @@
 import { wordsOf } from '../../../src/features/quran/words';
 import type { ArabicIndex } from '../../../src/features/search/arabicSearch';
 import { JOINER, plainArabic, skeletonOf } from '../../../src/features/search/arabicSpelling';
+import { expectEqual } from '../expectations';
 import { hafsText } from '../quranSources';
-import { expectEqual, packageJson, type ContentStep } from '../step';
+import { packageJson, type ContentStep } from '../step';
 
 /** Tanzil keeps the mushaf's open ت in these nouns, which people write with ة. */
 const OPEN_TA =

@@ -1,7 +1,8 @@
 import { TRANSLATIONS, VERSE_COUNT } from '../../../src/features/quran';
 import { POSTING_BASE, type EnglishIndex } from '../../../src/features/search/englishSearch';
 import { englishWordsOf } from '../../../src/features/search/englishWords';
-import { packageJson, type ContentStep } from '../step';
+import { translationText } from '../quranSources';
+import type { ContentStep } from '../step';
 
 function postingOf(editionsByVerse: Map<number, number>): string {
   let posting = '';
@@ -15,9 +16,7 @@ function postingOf(editionsByVerse: Map<number, number>): string {
 
 export const step: ContentStep = {
   build(out) {
-    const texts = TRANSLATIONS.map(edition =>
-      packageJson<string[]>(`@ghoran/translation/json/en/tanzil-${edition}.json`),
-    );
+    const texts = TRANSLATIONS.map(edition => translationText(edition));
     const places = new Map<string, Map<number, number>>();
     for (let verse = 0; verse < VERSE_COUNT; verse++) {
       texts.forEach((text, edition) => {

@@ -1,6 +1,6 @@
 import { SOUND_FILES } from '../../../src/services/content/sounds';
 import { downloaded } from '../../fetch/pins';
-import { adhanOpening, toneWav } from '../sounds';
+import { adhanOpening, toneWav } from '../sounds/alertSounds';
 import type { ContentStep } from '../step';
 
 /** The sounds of notifications, as native resources, and those that the app itself plays. */

@@ -2,7 +2,8 @@ import { VERSE_COUNT, verseAt, verseKey } from '../../../src/features/quran';
 import { substituteFor, TAFSIRS, type Tafsir } from '../../../src/features/reader/tafsir';
 import type { TafsirPack } from '../../../src/services/content/tafsir';
 import { downloaded } from '../../fetch/pins';
-import { expectEqual, packageJson, type ContentStep } from '../step';
+import { expectEqual } from '../expectations';
+import { packageJson, type ContentStep } from '../step';
 
 /** Where the source's comment is cut short (Muyassar) or belongs to another verse. */
 const FAULTY: Record<Tafsir, string[]> = {

@@ -1,9 +1,9 @@
 import { AZKAR_SET_IDS, citesQuran, type AzkarSetId } from '../../../src/features/texts';
 import { hafsText } from '../quranSources';
-import { expectEqual, type ContentStep } from '../step';
+import type { ContentStep } from '../step';
 import { readAuthored, TEXTS_FOLDER, textsIn } from '../texts/authored';
 import { compileTexts } from '../texts/compileTexts';
-import { expectAtLeast } from '../texts/refusals';
+import { expectAtLeast, expectEqual } from '../expectations';
 
 const LEAST_AZKAR: Record<AzkarSetId, number> = {
   morning: 14,

@@ -11,7 +11,7 @@ import type {
 } from '../../../src/features/texts';
 import { textsIn, type Authored, type AuthoredText, type TextUse } from './authored';
 import { quranQuotation } from './quranQuotation';
-import { expectDistinct, idsOf, refuse } from './refusals';
+import { expectDistinct, idsOf, refuse } from '../expectations';
 
 type CompiledTexts = {
   sets: AzkarSet[];

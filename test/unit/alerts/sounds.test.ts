@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { generatedPath } from '../../../content/build/generated';
-import { adhanOpening, toneWav } from '../../../content/build/sounds';
+import { adhanOpening, toneWav } from '../../../content/build/sounds/alertSounds';
 import { adhanFile } from '../../../src/services/content/sounds';
 
 const peakOf = wav =>

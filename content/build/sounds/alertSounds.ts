@@ -1,8 +1,8 @@
-import { expectEqual } from './step';
+import { expectEqual } from '../expectations';
+import { HEADER_BYTES, waveHeader } from './waveHeader';
 
 /** Mono 16-bit PCM, which both phone systems accept as a notification's sound. */
-const RATE = 22_050;
-const HEADER_BYTES = 44;
+const FORMAT = { rate: 22_050, sampleBytes: 2 } as const;
 const FULL_SCALE = 32_767;
 
 /** The recording pauses here, between two phrases. iOS refuses a sound of 30 seconds or more. */
@@ -15,32 +15,15 @@ const CHIMES = [
   { hertz: 880, startsAt: 0.22 },
 ];
 
-function headerFor(dataBytes: number): Buffer {
-  const header = Buffer.alloc(HEADER_BYTES);
-  header.write('RIFF');
-  header.writeUInt32LE(HEADER_BYTES - 8 + dataBytes, 4);
-  header.write('WAVEfmt ', 8);
-  header.writeUInt32LE(16, 16);
-  header.writeUInt16LE(1, 20);
-  header.writeUInt16LE(1, 22);
-  header.writeUInt32LE(RATE, 24);
-  header.writeUInt32LE(RATE * 2, 28);
-  header.writeUInt16LE(2, 32);
-  header.writeUInt16LE(16, 34);
-  header.write('data', 36);
-  header.writeUInt32LE(dataBytes, 40);
-  return header;
-}
-
 /** A WAV file that fades out, so that it ends with no click. */
 function wavOf(seconds: number, sampleAt: (index: number) => number): Buffer {
-  const count = Math.round(seconds * RATE);
+  const count = Math.round(seconds * FORMAT.rate);
   const data = Buffer.alloc(count * 2);
   for (let index = 0; index < count; index++) {
-    const fade = Math.min(1, (count - 1 - index) / (FADE_SECONDS * RATE));
+    const fade = Math.min(1, (count - 1 - index) / (FADE_SECONDS * FORMAT.rate));
     data.writeInt16LE(Math.round(sampleAt(index) * fade), index * 2);
   }
-  return Buffer.concat([headerFor(data.length), data]);
+  return Buffer.concat([waveHeader(FORMAT, data.length), data]);
 }
 
 function chime(hertz: number, age: number): number {
@@ -54,13 +37,14 @@ function chime(hertz: number, age: number): number {
 export const toneWav = (): Buffer =>
   wavOf(TONE_SECONDS, index =>
     CHIMES.reduce(
-      (sum, { hertz, startsAt }) => sum + 0.5 * FULL_SCALE * chime(hertz, index / RATE - startsAt),
+      (sum, { hertz, startsAt }) =>
+        sum + 0.5 * FULL_SCALE * chime(hertz, index / FORMAT.rate - startsAt),
       0,
     ),
   );
 
 export function adhanOpening(recording: Buffer): Buffer {
   const formatOf = (wav: Buffer) => wav.toString('hex', 8, 40);
-  expectEqual('The adhan excerpt’s format', formatOf(recording), formatOf(headerFor(0)));
+  expectEqual('The adhan excerpt’s format', formatOf(recording), formatOf(waveHeader(FORMAT, 0)));
   return wavOf(OPENING_SECONDS, index => recording.readInt16LE(HEADER_BYTES + index * 2));
 }
