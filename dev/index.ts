@@ -8,13 +8,12 @@ import { saveSettings } from '../src/store/settingsStore';
 import { takeLaunchOptions } from './launchOptions';
 import { createPanel } from './panel';
 import { plantSeed } from './seeds';
-import { alertsStandIns } from './standIns/alertsServices';
-import { audioStandIns } from './standIns/audioServices';
-import { cardsStandIns } from './standIns/cardsServices';
 import { movableClock } from './standIns/clock';
 import { recordingHaptics } from './standIns/haptics';
-import { placeStandIns } from './standIns/placeServices';
-import { prayerStandIns } from './standIns/prayerServices';
+import { loggingScheduler } from './standIns/scheduler';
+import { steeredAudio } from './standIns/steeredAudio';
+import { steeredSensors } from './standIns/steeredSensors';
+import { steeredTimes } from './standIns/steeredTimes';
 
 async function start(): Promise<void> {
   const { seed, now, lang, theme, settings } = takeLaunchOptions();
@@ -30,11 +29,10 @@ async function start(): Promise<void> {
     ...real,
     clock,
     haptics,
-    ...placeStandIns(panel, real),
-    ...prayerStandIns(panel, real),
-    ...alertsStandIns(panel, { ...real, clock }),
-    ...audioStandIns(panel, real),
-    ...cardsStandIns(panel, real),
+    ...steeredSensors(panel),
+    prayerTimes: steeredTimes(panel, real.prayerTimes),
+    scheduler: loggingScheduler(panel, clock),
+    ...steeredAudio(panel, real),
   };
   panel.expose('haptics', haptics);
   panel.expose('app', { services, openPath, saveSettings });

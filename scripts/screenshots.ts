@@ -51,7 +51,7 @@ runScript(async () => {
 
     for (const [index, path] of (positionals.length ? positionals : SAMPLE_PATHS).entries()) {
       await page.goto(index ? path : launchPath(path, { seed, now: values.now, ...look.options }));
-      await page.getByTestId('app').locator('[role]').first().waitFor();
+      await page.getByTestId('app').locator('[role=heading], [role=button]').first().waitFor();
       await page.getByTestId('loading').first().waitFor({ state: 'hidden' });
       await page.waitForLoadState('networkidle');
       await page.evaluate(() => document.fonts.ready);

@@ -1,15 +1,14 @@
+import * as crypto from 'node:crypto';
 import { builtContent } from '../../content/build/generated';
 import { recordingHaptics } from '../../dev/standIns/haptics';
+import { fixedTimesSource } from '../../dev/standIns/prayerTimes';
+import { pretendAudioFiles } from '../../dev/standIns/pretendAudioFiles';
+import { likelyLength, silentPlayer } from '../../dev/standIns/silentPlayer';
 import { createUserDatabase } from '../../src/services/database/userDatabase';
+import { phoneCipher } from '../../src/services/phone/phoneCipher';
 import { fixedClock } from '../fakes/fixedClock';
 import { memoryKeyValue } from '../fakes/memoryKeyValue';
-import { alertsServices } from '../fakes/alertsServices';
-import { audioServices } from '../fakes/audioServices';
-import { backupServices } from '../fakes/backupServices';
-import { cardsServices } from '../fakes/cardsServices';
-import { placeServices } from '../fakes/placeServices';
-import { prayerServices } from '../fakes/prayerServices';
-import { shellServices } from '../fakes/shellServices';
+import { recordingScheduler } from '../fakes/recordingScheduler';
 import { nodeSqlite } from './nodeSqlite';
 
 const content = builtContent();
@@ -30,12 +29,18 @@ export const testServices = (given = {}) => ({
     hideSplash: jest.fn(),
     restart: jest.fn(),
   },
-  ...alertsServices(),
-  ...audioServices(),
-  ...backupServices(),
-  ...cardsServices(),
-  ...placeServices(),
-  ...prayerServices(),
-  ...shellServices(),
+  scheduler: recordingScheduler(),
+  player: silentPlayer(likelyLength),
+  audioFiles: pretendAudioFiles(),
+  cipher: phoneCipher({ ...crypto, Buffer }),
+  pictures: { savesTo: 'photos', save: jest.fn(async () => true), share: jest.fn(async () => {}) },
+  locator: { locate: jest.fn(async () => 'denied') },
+  compass: {
+    watch(listener) {
+      listener('missing');
+      return () => {};
+    },
+  },
+  prayerTimes: fixedTimesSource(() => 'fixed times'),
   ...given,
 });

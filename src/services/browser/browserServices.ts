@@ -3,18 +3,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { enableScreens } from 'react-native-screens';
 import { systemClock } from '../clock';
 import { createUserDatabase } from '../database/userDatabase';
+import { httpTimesSource } from '../prayerTimes/httpTimesSource';
 import type { Services } from '../services';
+import { browserAudioFiles } from './browserAudioFiles';
+import { browserCipher } from './browserCipher';
+import { browserCompass } from './browserCompass';
 import { browserContent, declareFonts } from './browserContent';
 import { connectInBrowser } from './browserDatabase';
 import { browserDevice, browserHaptics } from './browserDevice';
 import { browserFiles } from './browserFiles';
-import { alertsServices } from './alertsServices';
-import { audioServices } from './audioServices';
-import { backupServices } from './backupServices';
-import { cardsServices } from './cardsServices';
-import { placeServices } from './placeServices';
-import { prayerServices } from './prayerServices';
-import { shellServices } from './shellServices';
+import { browserLocator } from './browserLocator';
+import { browserPictures } from './browserPictures';
+import { browserPlayer } from './browserPlayer';
+import { browserScheduler } from './browserScheduler';
 
 export function browserServices(): Services {
   declareFonts();
@@ -31,12 +32,14 @@ export function browserServices(): Services {
     get NativeSheet() {
       return TrueSheet;
     },
-    ...alertsServices(),
-    ...audioServices(),
-    ...backupServices(),
-    ...cardsServices(),
-    ...placeServices(),
-    ...prayerServices(),
-    ...shellServices(),
+    scheduler: browserScheduler(window, browserContent),
+    player: browserPlayer(),
+    audioFiles: browserAudioFiles(),
+    cipher: browserCipher,
+    pictures: browserPictures(),
+    locator: browserLocator(navigator.geolocation),
+    compass: browserCompass(window),
+    prayerTimes: httpTimesSource(),
+    shortcuts: null,
   };
 }

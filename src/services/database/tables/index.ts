@@ -2,7 +2,6 @@ import type { Table } from '../table';
 import { AUDIO_TABLES } from './audio';
 import { DHIKR_TABLES } from './dhikr';
 import { LEARN_TABLES } from './learn';
-import { PRAYER_TABLES } from './prayer';
 import { READER_TABLES } from './reader';
 import { STUDY_TABLES } from './study';
 import { TRACKER_TABLES } from './tracker';
@@ -12,7 +11,6 @@ export const USER_TABLES: Table[] = [
   ...AUDIO_TABLES,
   ...DHIKR_TABLES,
   ...LEARN_TABLES,
-  ...PRAYER_TABLES,
   ...READER_TABLES,
   ...STUDY_TABLES,
   ...TRACKER_TABLES,

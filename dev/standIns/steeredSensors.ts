@@ -1,9 +1,9 @@
-import type { Services } from '../../src/services/services';
 import type { Panel } from '../panel';
 import { COMPASS_STATES, steeredCompass } from './compass';
 import { steeredLocator } from './locator';
 
-export const placeStandIns = (panel: Panel, _real: Services): Partial<Services> => ({
+/** A position and a heading, as the panel says. */
+export const steeredSensors = (panel: Panel) => ({
   locator: steeredLocator(
     panel.choice('Location', ['denied', 'granted', 'unavailable']),
     panel.text('Position', '51.5074, -0.1278'),

@@ -1,1 +1,0 @@
-export { steeredAudio as audioStandIns } from './steeredAudio';

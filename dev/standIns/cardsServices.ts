@@ -1,4 +1,0 @@
-import type { Services } from '../../src/services/services';
-import type { Panel } from '../panel';
-
-export const cardsStandIns = (_panel: Panel, _real: Services): Partial<Services> => ({});

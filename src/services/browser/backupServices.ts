@@ -1,4 +1,0 @@
-import type { BackupServices } from '../groups/backup';
-import { browserCipher } from './browserCipher';
-
-export const backupServices = (): BackupServices => ({ cipher: browserCipher });

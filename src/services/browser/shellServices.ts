@@ -1,3 +1,0 @@
-import type { ShellServices } from '../groups/shell';
-
-export const shellServices = (): ShellServices => ({ shortcuts: null });

@@ -1,1 +1,0 @@
-export const PRAYER_SQL = ``;

@@ -1,3 +1,0 @@
-import type { Scheduler } from '../scheduler';
-
-export type AlertsServices = { scheduler: Scheduler };

@@ -1,4 +1,0 @@
-import type { AudioFiles } from '../audio/audioFiles';
-import type { AudioPlayer } from '../audio/audioPlayer';
-
-export type AudioServices = { player: AudioPlayer; audioFiles: AudioFiles };

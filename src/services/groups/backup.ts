@@ -1,3 +1,0 @@
-import type { Cipher } from '../cipher';
-
-export type BackupServices = { cipher: Cipher };

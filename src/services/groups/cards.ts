@@ -1,3 +1,0 @@
-import type { Pictures } from '../pictures';
-
-export type CardsServices = { pictures: Pictures };

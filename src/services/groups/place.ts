@@ -1,4 +1,0 @@
-import type { Compass } from '../compass';
-import type { Locator } from '../locator';
-
-export type PlaceServices = { locator: Locator; compass: Compass };

@@ -1,3 +1,0 @@
-import type { PrayerTimesSource } from '../prayerTimes/prayerTimesSource';
-
-export type PrayerServices = { prayerTimes: PrayerTimesSource };

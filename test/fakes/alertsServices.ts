@@ -1,3 +1,0 @@
-import { recordingScheduler } from './recordingScheduler';
-
-export const alertsServices = () => ({ scheduler: recordingScheduler() });

@@ -1,7 +1,0 @@
-import { pretendAudioFiles } from '../../dev/standIns/pretendAudioFiles';
-import { likelyLength, silentPlayer } from '../../dev/standIns/silentPlayer';
-
-export const audioServices = () => ({
-  player: silentPlayer(likelyLength),
-  audioFiles: pretendAudioFiles(),
-});

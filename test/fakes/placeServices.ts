@@ -1,9 +1,0 @@
-export const placeServices = () => ({
-  locator: { locate: jest.fn(async () => 'denied') },
-  compass: {
-    watch(listener) {
-      listener('missing');
-      return () => {};
-    },
-  },
-});

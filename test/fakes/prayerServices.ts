@@ -1,3 +1,0 @@
-import { fixedTimesSource } from '../../dev/standIns/prayerTimes';
-
-export const prayerServices = () => ({ prayerTimes: fixedTimesSource(() => 'fixed times') });
