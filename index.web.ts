@@ -2,6 +2,12 @@ import { startApp } from './src/app/startApp';
 import { browserServices } from './src/services/browser/browserServices';
 import { keepOffline } from './src/services/browser/keepOffline';
 
-startApp(browserServices());
-// Only a build has a service worker.
-if (!__DEV__) keepOffline();
+/** Half of the code belongs to other screens. In a file of its own, it does not hold Today back. */
+async function loadScreens() {
+  const { LATER_SCREENS } = await import('./src/navigation/laterScreens');
+  // Last, since it fetches all of the content. Only a build has a service worker.
+  if (!__DEV__) keepOffline();
+  return LATER_SCREENS;
+}
+
+startApp({ services: browserServices(), loadScreens, todayFirst: location.pathname === '/' });

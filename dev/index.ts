@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { startApp } from '../src/app/startApp';
+import { LATER_SCREENS } from '../src/navigation/laterScreens';
 import { browserServices } from '../src/services/browser/browserServices';
 import type { Services } from '../src/services/services';
 import { writeSettings } from '../src/services/settingsStorage';
@@ -46,7 +47,7 @@ async function start(): Promise<void> {
     ...(theme && { theme }),
     ...settings,
   });
-  startApp(services);
+  startApp({ services, loadScreens: async () => LATER_SCREENS });
 }
 
 void start();

@@ -33,5 +33,10 @@
   <body>
     <div id="root"></div>
     <div id="splash"></div>
+    <script>
+      // The first one loads the browser's locale data, which is slow. Start-up needs it for the
+      // zone and the clock style, and here it is done while the app's script is still on its way.
+      new Intl.DateTimeFormat();
+    </script>
   </body>
 </html>

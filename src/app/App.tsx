@@ -1,65 +1,73 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useCallback, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { DialogHost } from '../components/organisms/DialogHost';
 import { ErrorBoundary } from '../components/organisms/ErrorBoundary';
 import { Fault, type FaultKind } from '../components/organisms/Fault';
 import { ServicesContext } from '../hooks/useServices';
-import { AppNavigation } from '../navigation/AppNavigation';
+import { LaterScreensContext, type LaterScreens } from '../navigation/RouteScreen';
 import type { Services } from '../services/services';
 import { StorageError } from '../services/storageError';
+import { useSettings } from '../store/settingsStore';
+import { loadedOnce } from '../utils/async';
 import { Appearance } from './Appearance';
 import { boot } from './boot';
-import { queryClientFor } from './queryClient';
-import { startTasks } from './tasks';
+import { Running } from './Running';
 
-type Props = { services: Services };
+/** What an entry starts the app with. */
+export type Launch = {
+  services: Services;
+  loadScreens: () => Promise<LaterScreens>;
+  /** The app opens on Today, which is to be drawn before the other screens are loaded. */
+  todayFirst?: boolean;
+};
 
-function Running({ services }: Props) {
-  const [queries] = useState(() => queryClientFor(services.database));
-  useEffect(() => () => void setTimeout(() => queries.clear()), [queries]);
-  useEffect(() => startTasks(services), [services]);
-  return (
-    <QueryClientProvider client={queries}>
-      <AppNavigation />
-      <DialogHost />
-    </QueryClientProvider>
-  );
-}
+const screensFrom = loadedOnce((load: Launch['loadScreens']) => load());
 
 /** Shows the screens as soon as the settings are read. The database opens behind them. */
-export function App({ services }: Props) {
-  const [state, setState] = useState<'starting' | 'running' | FaultKind>('starting');
+export function App({ services, loadScreens, todayFirst }: Launch) {
+  const [isBooted, setBooted] = useState(false);
+  const [screens, setScreens] = useState<LaterScreens | null>(null);
+  const [fault, setFault] = useState<FaultKind | null>(null);
+
+  const fetchScreens = useCallback(
+    () => screensFrom(loadScreens).then(setScreens, () => setFault('crashed')),
+    [loadScreens],
+  );
 
   useEffect(() => {
-    boot(services)
-      .then(() => setState('running'))
-      .catch(error => setState(faultOf(error)));
-  }, [services]);
+    async function start() {
+      await boot(services);
+      if (!todayFirst || !useSettings.getState().onboarded) await fetchScreens();
+      setBooted(true);
+    }
+    start().catch(error => setFault(faultOf(error)));
+  }, [services, todayFirst, fetchScreens]);
 
+  const finishStarting = useCallback(() => {
+    void fetchScreens();
+    services.database.open().catch(error => setFault(faultOf(error)));
+  }, [services, fetchScreens]);
+
+  const isShown = isBooted || !!fault;
   useEffect(() => {
-    if (state === 'starting') return;
-    services.device.hideSplash();
-    if (state === 'running') services.database.open().catch(error => setState(faultOf(error)));
-  }, [services, state]);
+    if (isShown) services.device.hideSplash();
+  }, [services, isShown]);
 
-  if (state === 'starting') return null;
+  if (!isShown) return null;
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
+      <LaterScreensContext value={screens}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <Appearance>
             <ErrorBoundary>
-              {state === 'running' ? (
-                <Running services={services} />
+              {fault ? (
+                <Fault kind={fault} onRetry={services.device.restart} />
               ) : (
-                <Fault kind={state} onRetry={services.device.restart} />
+                <Running onPainted={finishStarting} />
               )}
             </ErrorBoundary>
           </Appearance>
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </LaterScreensContext>
     </ServicesContext>
   );
 }

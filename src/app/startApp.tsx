@@ -1,7 +1,6 @@
 import { registerRootComponent } from 'expo';
-import type { Services } from '../services/services';
-import { App } from './App';
+import { App, type Launch } from './App';
 
-export function startApp(services: Services): void {
-  registerRootComponent(() => <App services={services} />);
+export function startApp(launch: Launch): void {
+  registerRootComponent(() => <App {...launch} />);
 }

@@ -6,14 +6,14 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo } from 'react';
+import { use, useCallback, useEffect, useMemo } from 'react';
 import { useLocale } from '../hooks/useLocale';
-import { OnboardingFlow } from '../screens/onboarding/OnboardingFlow';
 import { bindNavigator } from '../store/navigator';
 import { useSetting } from '../store/settingsStore';
 import { useSurface, useTheme } from '../theme/useTheme';
 import { createNavigator } from './createNavigator';
 import { LINKING } from './linking';
+import { LaterScreensContext, RouteScreen } from './RouteScreen';
 import { TabShell } from './TabShell';
 
 const Root = createNativeStackNavigator();
@@ -30,6 +30,12 @@ export function AppNavigation() {
     return { ...base, colors: { ...base.colors, background } };
   }, [scheme, background]);
 
+  // Paths wait until their screens can be drawn.
+  const hasScreens = !!use(LaterScreensContext);
+  const bindIfReady = useCallback(() => {
+    if (hasScreens && container.isReady()) bindNavigator(createNavigator(container));
+  }, [hasScreens, container]);
+  useEffect(bindIfReady, [bindIfReady]);
   useEffect(() => () => bindNavigator(null), []);
 
   return (
@@ -39,14 +45,14 @@ export function AppNavigation() {
       theme={theme}
       direction={isRtl ? 'rtl' : 'ltr'}
       documentTitle={{ formatter: () => t('common.appName') }}
-      onReady={() => bindNavigator(createNavigator(container))}
+      onReady={bindIfReady}
     >
       <Root.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
         {isOnboarded && <Root.Screen name="tabs" component={TabShell} />}
         <Root.Screen
           name="/onboarding"
           navigationKey={String(isOnboarded)}
-          getComponent={() => OnboardingFlow}
+          component={RouteScreen}
         />
       </Root.Navigator>
     </NavigationContainer>

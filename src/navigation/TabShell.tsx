@@ -1,16 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { findFocusedRoute, type NavigationState } from '@react-navigation/native';
+import { use } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Dock } from '../components/organisms/Dock';
 import { ToastHost } from '../components/organisms/ToastHost';
-import type { RoutePattern } from '../features/links';
 import { useLocale } from '../hooks/useLocale';
 import { usePaper } from '../hooks/usePaper';
 import { PlayerBar } from '../screens/audio/PlayerBar';
 import { openPath } from '../store/navigator';
 import { useTheme } from '../theme/useTheme';
-import { SCREENS } from './screens';
+import { ROUTES } from './routes';
+import { LaterScreensContext } from './RouteScreen';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
 
@@ -26,14 +27,15 @@ function ShellFrame({ state, navigation, children }: FrameProps) {
   const { t } = useLocale();
   const { isWide } = useTheme();
   const insets = useSafeAreaInsets();
-  const route = findFocusedRoute(state)?.name as RoutePattern;
-  const hasDock = !SCREENS[route]?.fullScreen;
-
+  const route = findFocusedRoute(state)?.name ?? '';
+  const hasDock = !ROUTES[route]?.fullScreen;
+  // Until they are there, a tab opens by its path, which waits for them.
+  const hasScreens = !!use(LaterScreensContext);
   const paper = usePaper().surfaces.page.background;
 
   const slots = TABS.map(({ name, root, icon }, index) => {
     const isActive = index === state.index;
-    const onPress = () => (isActive ? openPath(root) : navigation.navigate(name));
+    const onPress = () => (isActive || !hasScreens ? openPath(root) : navigation.navigate(name));
     return { key: name, label: t(`common.tabs.${name}`), icon, isActive, onPress };
   });
 
@@ -49,7 +51,7 @@ function ShellFrame({ state, navigation, children }: FrameProps) {
         style={[
           styles.fill,
           (isWide || !hasDock) && { paddingBottom: insets.bottom },
-          SCREENS[route]?.onPaper && { backgroundColor: paper },
+          ROUTES[route]?.onPaper && { backgroundColor: paper },
         ]}
       >
         <View role="main" style={styles.fill}>

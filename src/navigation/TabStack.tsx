@@ -2,7 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { BadLink } from '../components/organisms/BadLink';
 import { ErrorBoundary } from '../components/organisms/ErrorBoundary';
 import { UNKNOWN_ROUTE } from './linking';
-import { SCREENS } from './screens';
+import { ROUTES } from './routes';
+import { RouteScreen } from './RouteScreen';
 import { rootOfTab } from './tabs';
 
 const Stack = createNativeStackNavigator();
@@ -12,11 +13,12 @@ export function TabStack({ route }: { route: { name: string } }) {
   return (
     <Stack.Navigator
       initialRouteName={rootOfTab(route.name)}
-      screenOptions={{ headerShown: false }}
+      // iOS 26 would go back at a swipe anywhere, also on a page, a card or the seek bar.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
-      {Object.entries(SCREENS).map(([name, { screen }]) => (
-        <Stack.Screen key={name} name={name} getComponent={screen} />
+      {Object.keys(ROUTES).map(name => (
+        <Stack.Screen key={name} name={name} component={RouteScreen} />
       ))}
       <Stack.Screen name={UNKNOWN_ROUTE} getComponent={() => BadLink} />
     </Stack.Navigator>

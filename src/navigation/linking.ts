@@ -5,8 +5,7 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import type { RoutePattern } from '../features/links';
-import { SCREENS } from './screens';
+import { ROUTES } from './routes';
 import { rootOfTab } from './tabs';
 
 export const UNKNOWN_ROUTE = 'unknown';
@@ -14,7 +13,7 @@ export const UNKNOWN_ROUTE = 'unknown';
 /** A route is named by its path's pattern, so the two cannot drift apart. */
 const FLAT = {
   screens: Object.fromEntries(
-    [...Object.keys(SCREENS), '/onboarding'].map(name => [name, name.slice(1)]),
+    [...Object.keys(ROUTES), '/onboarding'].map(name => [name, name.slice(1)]),
   ),
 };
 
@@ -36,7 +35,7 @@ const asText = (params: object) =>
 export function stateOfPath(path: string) {
   const route = routeOfPath(path);
   if (route.name === '/onboarding') return { routes: [route] };
-  const tab = SCREENS[route.name as RoutePattern]?.tab ?? 'today';
+  const tab = ROUTES[route.name]?.tab ?? 'today';
   const routes = route.name === rootOfTab(tab) ? [route] : [{ name: rootOfTab(tab) }, route];
   const stack = { routes, index: routes.length - 1 };
   return { routes: [{ name: 'tabs', state: { routes: [{ name: tab, state: stack }] } }] };
@@ -45,6 +44,8 @@ export function stateOfPath(path: string) {
 export const LINKING: LinkingOptions<ParamListBase> = {
   // A tap on Android's playback notification arrives as trackplayer://notification.click.
   prefixes: ['munis://', 'trackplayer://'],
+  // `expo run` launches the app with a link of its own, which names no screen.
+  filter: url => !url.includes('://expo-development-client'),
   getStateFromPath: path => stateOfPath(path === 'notification.click' ? '/audio/player' : path),
   getPathFromState(state) {
     const route = findFocusedRoute(state);

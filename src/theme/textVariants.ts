@@ -11,6 +11,10 @@ const FACES = {
   naskhBold: { en: FONTS.naskhBold, ar: FONTS.naskhBold },
 };
 
+/** The fonts that nearly every screen uses. */
+export const everydayFonts = (language: Language): string[] =>
+  [FACES.display, FACES.heading, FACES.strong, FACES.body].map(face => face[language]);
+
 type Variant = { face: keyof typeof FACES; size: number; leading: number; mostScale?: number };
 
 /** Big text is enlarged less than small text, so that a word still fits a narrow phone. */

@@ -3,6 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { plantSeed } from '../../dev/seeds';
 import { App } from '../../src/app/App';
+import { LATER_SCREENS } from '../../src/navigation/laterScreens';
 import { writeSettings } from '../../src/services/settingsStorage';
 import { openPath } from '../../src/store/navigator';
 import { testServices } from './testServices';
@@ -22,7 +23,7 @@ export async function renderApp(
   await writeSettings(services.keyValue, settings);
   render(
     <SafeAreaProvider initialMetrics={PHONE}>
-      <App services={services} />
+      <App services={services} loadScreens={async () => LATER_SCREENS} />
     </SafeAreaProvider>,
   );
   await screen.findAllByRole('heading', {}, { timeout: 60_000 });

@@ -6,10 +6,12 @@ import { startPlace } from './place';
 import { startPrayer } from './prayer';
 import { startShell } from './shell';
 
-/** Starts the work that goes on behind every screen. */
-export function startTasks(services: Services): Unsubscribe {
-  const stops = [startAudio, startAlerts, startPrayer, startPlace, startShell].map(start =>
-    start(services),
-  );
-  return () => stops.forEach(stop => stop());
-}
+const together = (stops: Unsubscribe[]) => () => stops.forEach(stop => stop());
+
+/** What the first screen depends on. */
+export const startFirstTasks = (services: Services): Unsubscribe =>
+  together([startAudio(services), startShell(services)]);
+
+/** The work that goes on behind every screen, and can wait for the first one to be drawn. */
+export const startLaterTasks = (services: Services): Unsubscribe =>
+  together([startAlerts(services), startPrayer(services), startPlace(services)]);

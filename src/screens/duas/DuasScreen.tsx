@@ -4,6 +4,7 @@ import List from 'lucide-react-native/icons/list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Loaded } from '../../components/molecules/Loaded';
 import { RowGroup } from '../../components/molecules/Section';
@@ -56,7 +57,10 @@ export function DuasScreen() {
   return (
     <ScreenFrame title={t('worship.tools.duas.title')} actions={actions}>
       {duas.data && favourites.data ? (
-        <DuaDeck collection={duas.data} favourites={favourites.data} />
+        // Here and not around the app, whose start would then load Gesture Handler and Reanimated.
+        <GestureHandlerRootView>
+          <DuaDeck collection={duas.data} favourites={favourites.data} />
+        </GestureHandlerRootView>
       ) : (
         <View style={column}>
           <Loaded query={joinReads([duas, favourites], undefined)}>{() => null}</Loaded>

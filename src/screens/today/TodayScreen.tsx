@@ -6,6 +6,7 @@ import { DuaOfTheDay } from './DuaOfTheDay';
 import { KhatmaProgress } from './KhatmaProgress';
 import { WirdProgress } from '../../components/organisms/dhikr/WirdProgress';
 import { Screen } from '../../components/organisms/Screen';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useLocale } from '../../hooks/useLocale';
 import { useTimetable } from '../../hooks/useTimetable';
 import { PrayerTiles } from '../../components/organisms/prayer/PrayerTiles';
@@ -16,18 +17,21 @@ import { PrayersToday } from './PrayersToday';
 export function TodayScreen() {
   const { t } = useLocale();
   const timetable = useTimetable();
+  const hasPainted = useHasPainted();
   return (
     <Screen isTabRoot masthead={<Masthead />} title={t('today.peace')} accent={t('today.uponYou')}>
       <BothDates />
       <Grid gap="xl">
         {timetable ? <PrayersToday timetable={timetable} /> : <PlaceNeeded />}
-        <Column gap="lg">
-          <AzkarSuggestion />
-          <WirdProgress />
-          <KhatmaProgress />
-          <DuaOfTheDay />
-          <PrayerTiles />
-        </Column>
+        {hasPainted && (
+          <Column gap="lg">
+            <AzkarSuggestion />
+            <WirdProgress />
+            <KhatmaProgress />
+            <DuaOfTheDay />
+            <PrayerTiles />
+          </Column>
+        )}
       </Grid>
     </Screen>
   );

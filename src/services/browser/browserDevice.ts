@@ -1,3 +1,4 @@
+import { everydayFonts } from '../../theme/textVariants';
 import type { Device, Haptics } from '../device';
 
 function keepAwake(): () => void {
@@ -22,6 +23,10 @@ export const browserDevice: Device = {
   follow({ language, theme }) {
     document.documentElement.lang = language;
     document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    // Left alone, the browser asks for a font only after it has laid the screen out without it.
+    void Promise.allSettled(
+      everydayFonts(language).map(font => document.fonts.load(`1em "${font}"`)),
+    );
   },
   copy: text => navigator.clipboard.writeText(text),
   keepAwake,

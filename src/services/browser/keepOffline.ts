@@ -3,10 +3,8 @@
  * data. A browser may refuse either, as in a private window; the app then runs as a plain page.
  */
 export function keepOffline(): void {
-  window.addEventListener('load', () => {
-    void Promise.allSettled([
-      navigator.serviceWorker?.register('/service-worker.js'),
-      navigator.storage?.persist(),
-    ]);
-  });
+  void Promise.allSettled([
+    navigator.serviceWorker?.register('/service-worker.js'),
+    navigator.storage?.persist(),
+  ]);
 }

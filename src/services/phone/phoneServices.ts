@@ -10,7 +10,13 @@ import * as keepAwake from 'expo-keep-awake';
 import * as localization from 'expo-localization';
 import * as mediaLibrary from 'expo-media-library/legacy';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { Appearance, DeviceEventEmitter, Linking, PermissionsAndroid, Platform } from 'react-native';
+import {
+  Appearance,
+  DeviceEventEmitter,
+  Linking,
+  PermissionsAndroid,
+  Platform,
+} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import * as fs from 'react-native-fs';
 import geolocation from 'react-native-geolocation-service';
