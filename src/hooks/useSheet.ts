@@ -1,20 +1,36 @@
 import { useCallback, useRef, useState } from 'react';
-import type { AppPath } from '../features/links';
-import { openPath } from '../store/navigator';
 
-/** A sheet's state. A path given to `close` is opened once the sheet has left the screen. */
+/** A sheet's state. Spread `props` on the sheet. */
 export function useSheet() {
   const [open, setOpen] = useState(false);
-  const next = useRef<AppPath>(undefined);
+  const afterwards = useRef<() => unknown>(null);
   const show = useCallback(() => setOpen(true), []);
-  function close(path?: AppPath) {
-    next.current = path;
-    setOpen(false);
+  const close = () => setOpen(false);
+
+  function onClosed() {
+    afterwards.current?.();
+    afterwards.current = null;
   }
-  const props = {
-    open,
-    onClose: () => close(),
-    onClosed: () => next.current && openPath(next.current),
+
+  return {
+    props: { open, onClose: close, onClosed },
+    show,
+    close,
+    /** Gives a handler that closes the sheet and acts at once. A second tap as it leaves does nothing. */
+    closing:
+      <Given extends unknown[]>(act: (...given: Given) => unknown) =>
+      (...given: Given) => {
+        close();
+        return open && act(...given);
+      },
+    /** Acts once the sheet has left the screen, as opening another screen must. */
+    closeThen(act: () => unknown) {
+      afterwards.current = act;
+      close();
+    },
   };
-  return { show, close, props };
 }
+
+export type SheetControls = ReturnType<typeof useSheet>;
+
+export type SheetState = SheetControls['props'];

@@ -1,9 +1,9 @@
 import type { VerseRef } from '../features/quran';
-import { versePath } from '../features/reader/position';
+import { lastReadingMode, versePath } from '../features/reader/position';
 import { useSettings } from '../store/settingsStore';
 
 /** Gives the path that opens a verse, marked, in the mode that the user last read in. */
 export function useVersePath() {
-  const mode = useSettings(settings => settings.readingPosition?.mode ?? 'mushaf');
+  const mode = useSettings(lastReadingMode);
   return (verse: VerseRef) => versePath(mode, verse);
 }

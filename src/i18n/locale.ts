@@ -23,6 +23,9 @@ function createLocale({ language, digits: digitStyle, hourCycle }: LocaleSetting
       digits(String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, inArabicDigits ? '٬' : ',')),
     percent: (fraction: number): string =>
       t('common.percent', { value: Math.round(fraction * 100) }),
+    /** Those of the facts that are given, on one line. */
+    facts: (...facts: (string | false | null | undefined)[]): string =>
+      facts.filter(Boolean).join(t('common.separator')),
     surah,
     verse: (verse: VerseRef): string => t('common.verse', { ...verse, name: surah(verse.surah) }),
   };

@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
+import type { Read } from '../../hooks/joinReads';
 import { useLocale } from '../../hooks/useLocale';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { useSurface } from '../../theme/useTheme';
@@ -35,8 +36,7 @@ export function LoadingBars() {
 }
 
 type Props<T> = {
-  /** What `useRecords` or `useContent` gave. */
-  query: { data: T | undefined; isError: boolean; refetch: () => unknown };
+  query: Read<T>;
   children: (data: T) => React.ReactNode;
 };
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { clockOfMinutes, minutesOfClock, type ClockTime } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
+import { useSheet } from '../../hooks/useSheet';
 import { useSetting } from '../../store/settingsStore';
 import { Button } from '../atoms/Button';
 import { Segmented } from '../molecules/Choices';
@@ -56,21 +57,18 @@ type Props = FormProps & { label: string } & Pick<ListRowProps, 'icon' | 'hint' 
 /** A row that shows a time of day and opens a sheet to change it. */
 export function TimeRow({ label, value, onChange, ...row }: Props) {
   const { format } = useLocale();
-  const [open, setOpen] = useState(false);
-  function finish(time: ClockTime) {
-    onChange(time);
-    setOpen(false);
-  }
+  const sheet = useSheet();
+
   return (
     <>
       <ListRow
         {...row}
         title={label}
         value={format.clock(minutesOfClock(value))}
-        onPress={() => setOpen(true)}
+        onPress={sheet.show}
       />
-      <Sheet open={open} onClose={() => setOpen(false)} title={label}>
-        <TimeForm value={value} onChange={finish} />
+      <Sheet {...sheet.props} title={label}>
+        <TimeForm value={value} onChange={sheet.closing(onChange)} />
       </Sheet>
     </>
   );

@@ -26,6 +26,9 @@ export const readingPositionSchema = v.pipe(
   v.check(position => isVerse(position)),
 );
 
+export const lastReadingMode = (settings: { readingPosition: { mode: ReadingMode } | null }) =>
+  settings.readingPosition?.mode ?? 'mushaf';
+
 /** The verse that a link names, such as `2:282`, or null. */
 export function verseOfKey(key = ''): VerseRef | null {
   const [surah, ayah, ...rest] = key.split(':').map(parseWhole);

@@ -7,6 +7,7 @@ import { SearchField } from '../../components/molecules/SearchField';
 import { ListScreen } from '../../components/organisms/ListScreen';
 import { pinnedFirst, stationsInOrder, type Station } from '../../features/audio/catalogue';
 import { nameSearch } from '../../features/audio/search';
+import { joinReads } from '../../hooks/joinReads';
 import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords, useWrite } from '../../hooks/useRecords';
@@ -63,7 +64,9 @@ export function RadioScreen() {
         <StationRow station={station} isPinned={!!pins.data?.includes(station.id)} />
       )}
       empty={
-        <Loaded<unknown> query={stations.data ? pins : stations}>{() => <NoMatches />}</Loaded>
+        <Loaded query={joinReads([stations, pins], stations.data && pins.data)}>
+          {() => <NoMatches />}
+        </Loaded>
       }
     >
       <SearchField label={t('audio.findStation')} value={query} onChangeText={setQuery} />

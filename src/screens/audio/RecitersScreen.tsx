@@ -1,12 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
 import Underline from 'lucide-react-native/icons/underline';
 import { useMemo, useState } from 'react';
 import { AppText } from '../../components/atoms/AppText';
 import { Row } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
-import { ListRow } from '../../components/molecules/ListRow';
 import { Loaded } from '../../components/molecules/Loaded';
 import { NoMatches } from '../../components/molecules/NoMatches';
+import { RadioRow } from '../../components/molecules/RadioRow';
 import { SearchField } from '../../components/molecules/SearchField';
 import { ListScreen } from '../../components/organisms/ListScreen';
 import { pinnedFirst, type Reciter } from '../../features/audio/catalogue';
@@ -19,12 +18,10 @@ import { saveSettings, useSettings } from '../../store/settingsStore';
 function ReciterChoice({ reciter, isChosen }: { reciter: Reciter; isChosen: boolean }) {
   const locale = useLocale();
   return (
-    <ListRow
-      role="radio"
-      aria-checked={isChosen}
-      tone={isChosen ? 'emerald' : 'card'}
+    <RadioRow
+      isChosen={isChosen}
       title={reciterName(locale, reciter)}
-      trailing={isChosen && <Icon icon={Check} ink="accent" />}
+
       onPress={() => saveSettings({ reciterId: reciter.id })}
     >
       {!!reciter.timings && (
@@ -35,7 +32,7 @@ function ReciterChoice({ reciter, isChosen }: { reciter: Reciter; isChosen: bool
           </AppText>
         </Row>
       )}
-    </ListRow>
+    </RadioRow>
   );
 }
 

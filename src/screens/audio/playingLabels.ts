@@ -8,19 +8,15 @@ import type { Locale } from '../../i18n/locale';
 
 export const KIND_ICONS = { recitation: BookOpen, talk: Mic, radio: Radio, adhan: BellRing };
 
-export const inOneLine = ({ t }: Locale, parts: (string | false | undefined)[]) =>
-  parts.filter(Boolean).join(t('common.separator'));
-
-export function planSummary(locale: Locale, { plan, step }: Recitation): string {
-  const { t, format } = locale;
+export function planSummary({ t, format }: Locale, { plan, step }: Recitation): string {
   const { rounds, takes, range } = plan;
   const { round, take } = step;
-  const counts = inOneLine(locale, [
+  const counts = format.facts(
     takes > 1 && t('audio.repeat.take', { take, takes }),
     rounds === Infinity
       ? t('audio.repeat.endlessRound', { round })
       : rounds > 1 && t('audio.repeat.round', { round, rounds }),
-  ]);
+  );
   if (counts) return counts;
   return range === WHOLE_QURAN
     ? t('audio.repeat.off')

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { Column } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
-import { ListRow } from '../../components/molecules/ListRow';
+import { RadioRow } from '../../components/molecules/RadioRow';
 import { isSaid, shownDhikr } from '../../features/dhikr/azkarSession';
 import type { Dhikr } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
@@ -16,11 +16,9 @@ export function SessionOutline({ set, session, onChoose }: Props) {
   return (
     <Column gap="sm" role="radiogroup" aria-label={t('dhikr.azkar.outline')}>
       {set.items.map(dhikr => (
-        <ListRow
+        <RadioRow
           key={dhikr.id}
-          role="radio"
-          aria-checked={dhikr === shown}
-          tone={dhikr === shown ? 'emerald' : 'card'}
+          isChosen={dhikr === shown}
           title={dhikr.title[language]}
           value={
             isSaid(session, dhikr) ? t('common.done') : t('common.times', { count: dhikr.count })

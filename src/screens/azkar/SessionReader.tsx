@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
-import { memo, useCallback, useState } from 'react';
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
@@ -13,8 +12,9 @@ import { SCROLLER } from '../../components/organisms/scrolling';
 import { Sheet } from '../../components/organisms/Sheet';
 import { shownDhikr, textsSaid } from '../../features/dhikr/azkarSession';
 import type { Dhikr } from '../../features/texts';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLocale } from '../../hooks/useLocale';
-import { useServices } from '../../hooks/useServices';
+import { useSheet } from '../../hooks/useSheet';
 import { useTheme } from '../../theme/useTheme';
 import { HapticsSwitch } from '../../components/organisms/dhikr/HapticsSwitch';
 import { ReadingPanes } from '../../components/organisms/ReadingPanes';
@@ -48,15 +48,14 @@ export function SessionReader(props: SessionProps) {
   const { set, session, controls } = props;
   const { t, language } = useLocale();
   const { isWide } = useTheme();
-  const { device } = useServices();
-  const [isOutlined, setOutlined] = useState(false);
+  const sheet = useSheet();
   const dhikr = shownDhikr(set, session);
   const total = set.items.length;
   const done = textsSaid(set, session);
-  useFocusEffect(useCallback(() => device.keepAwake(), [device]));
+  useKeepAwake();
 
   function choose(chosen: Dhikr) {
-    setOutlined(false);
+    sheet.close();
     void controls.show(chosen);
   }
   const outline = <SessionOutline set={set} session={session} onChoose={choose} />;
@@ -69,11 +68,7 @@ export function SessionReader(props: SessionProps) {
         <>
           <HapticsSwitch />
           {!isWide && (
-            <IconButton
-              icon={List}
-              label={t('dhikr.azkar.outline')}
-              onPress={() => setOutlined(true)}
-            />
+            <IconButton icon={List} label={t('dhikr.azkar.outline')} onPress={sheet.show} />
           )}
         </>
       }
@@ -92,12 +87,7 @@ export function SessionReader(props: SessionProps) {
       >
         <DhikrCard dhikr={dhikr} />
       </ReadingPanes>
-      <Sheet
-        open={isOutlined}
-        onClose={() => setOutlined(false)}
-        title={set.title[language]}
-        caption={set.timing[language]}
-      >
+      <Sheet {...sheet.props} title={set.title[language]} caption={set.timing[language]}>
         {outline}
       </Sheet>
     </ScreenFrame>

@@ -1,6 +1,5 @@
-import { Loaded } from '../../components/molecules/Loaded';
 import { BadLink } from '../../components/organisms/BadLink';
-import { Screen } from '../../components/organisms/Screen';
+import { WaitingScreen } from '../../components/organisms/WaitingScreen';
 import { isFinished } from '../../features/dhikr/azkarSession';
 import type { AzkarSet } from '../../features/texts';
 import { useAzkarSession } from '../../hooks/useAzkarSession';
@@ -25,9 +24,5 @@ export function SessionScreen() {
 
   if (set) return <OpenSession key={set.id} set={set} />;
   if (sets.data) return <BadLink reason={t('dhikr.azkar.unknown')} />;
-  return (
-    <Screen title={t('worship.tools.azkar.title')}>
-      <Loaded query={sets}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <WaitingScreen title={t('worship.tools.azkar.title')} reads={[sets]} />;
 }

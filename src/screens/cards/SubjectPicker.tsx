@@ -11,8 +11,8 @@ import { FIRST_SUBJECTS, GREETINGS, type Subject } from '../../features/cards';
 import type { VerseRef } from '../../features/quran';
 import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
+import { useDivineNames } from '../../hooks/useTexts';
 import { loadTextGroups } from '../../services/content/cards';
-import { loadDivineNames } from '../../services/content/texts';
 
 type Choice<T> = { value: T; onChange: (value: T) => void };
 
@@ -68,7 +68,7 @@ function Text({ value, onChange }: Choice<string>) {
 function Name(choice: Choice<number>) {
   const { t, language, isRtl } = useLocale();
   return (
-    <Loaded query={useContent(['names'], loadDivineNames)}>
+    <Loaded query={useDivineNames()}>
       {({ names }) => (
         <ChoiceRow
           {...choice}

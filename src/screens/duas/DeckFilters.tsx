@@ -1,33 +1,28 @@
 import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
 import Tags from 'lucide-react-native/icons/tags';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Row } from '../../components/atoms/Flex';
 import { Grid } from '../../components/molecules/Grid';
 import { SearchField } from '../../components/molecules/SearchField';
-import { ChoiceList } from '../../components/organisms/ChoiceRow';
+import { ChoiceSheet } from '../../components/organisms/ChoiceSheet';
 import { usePageColumn } from '../../components/organisms/ScreenFrame';
-import { Sheet } from '../../components/organisms/Sheet';
 import type { DuaTopic } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
+import { useSheet } from '../../hooks/useSheet';
 import type { Deck } from './useDeck';
 
 type Props = { deck: Deck; topics: DuaTopic[] };
 
 export function DeckFilters({ deck: { filter, narrow }, topics }: Props) {
   const { t, language } = useLocale();
-  const [isChoosing, setChoosing] = useState(false);
+  const sheet = useSheet();
   const options = [
     { value: '', label: t('dhikr.duas.allTopics') },
     ...topics.map(({ id, title }) => ({ value: id, label: title[language] })),
   ];
 
-  function choose(topic: string) {
-    setChoosing(false);
-    narrow({ topic });
-  }
   return (
     <View style={usePageColumn()}>
       <Grid gap="sm">
@@ -42,7 +37,7 @@ export function DeckFilters({ deck: { filter, narrow }, topics }: Props) {
             kind={filter.topic ? 'primary' : 'soft'}
             icon={Tags}
             title={options.find(({ value }) => value === filter.topic)!.label}
-            onPress={() => setChoosing(true)}
+            onPress={sheet.show}
           />
           <Button
             compact
@@ -55,14 +50,13 @@ export function DeckFilters({ deck: { filter, narrow }, topics }: Props) {
           />
         </Row>
       </Grid>
-      <Sheet open={isChoosing} onClose={() => setChoosing(false)} title={t('dhikr.duas.topics')}>
-        <ChoiceList
-          label={t('dhikr.duas.topics')}
-          options={options}
-          value={filter.topic}
-          onChange={choose}
-        />
-      </Sheet>
+      <ChoiceSheet
+        sheet={sheet}
+        label={t('dhikr.duas.topics')}
+        options={options}
+        value={filter.topic}
+        onChange={topic => narrow({ topic })}
+      />
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { Loaded, LoadingBars } from '../../components/molecules/Loaded';
 import { BadLink } from '../../components/organisms/BadLink';
-import { Screen } from '../../components/organisms/Screen';
+import { WaitingScreen } from '../../components/organisms/WaitingScreen';
 import type { PersonalDua } from '../../features/dhikr/personalDua';
 import { useLocale } from '../../hooks/useLocale';
 import { useParams } from '../../hooks/useParams';
@@ -21,11 +20,7 @@ function StoredDua({ id }: { id: string }) {
 
   if (opened) return <DuaEditor stored={opened} />;
   if (opened === null) return <BadLink reason={t('dhikr.duas.unknown')} />;
-  return (
-    <Screen narrow title={t('dhikr.mine.edit')}>
-      <Loaded query={read}>{() => <LoadingBars />}</Loaded>
-    </Screen>
-  );
+  return <WaitingScreen narrow title={t('dhikr.mine.edit')} reads={[read]} />;
 }
 
 export function WriteDuaScreen() {

@@ -1,39 +1,32 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
-import { Button } from '../../components/atoms/Button';
 import { IconButton } from '../../components/atoms/IconButton';
-import { NumberField } from '../../components/molecules/NumberField';
+import { NumberForm } from '../../components/molecules/NumberForm';
 import { Sheet } from '../../components/organisms/Sheet';
 import { LONGEST_INTERVAL } from '../../features/hifz/settings';
 import { useLocale } from '../../hooks/useLocale';
+import { useSheet } from '../../hooks/useSheet';
 import { saveSettings, useSetting } from '../../store/settingsStore';
 
 export function CeilingButton() {
   const { t } = useLocale();
   const saved = useSetting('hifzCeilingDays');
-  const [open, setOpen] = useState(false);
-  const [days, setDays] = useState<number | null>(saved);
+  const sheet = useSheet();
+  const save = async (hifzCeilingDays: number) =>
+    (await saveSettings({ hifzCeilingDays })) && sheet.close();
 
-  function ask() {
-    setDays(saved);
-    setOpen(true);
-  }
-  async function save() {
-    if (await saveSettings({ hifzCeilingDays: days! })) setOpen(false);
-  }
   return (
     <>
-      <IconButton icon={SlidersHorizontal} label={t('hifz.ceiling.title')} onPress={ask} />
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('hifz.ceiling.title')}>
-        <NumberField
+      <IconButton icon={SlidersHorizontal} label={t('hifz.ceiling.title')} onPress={sheet.show} />
+      <Sheet {...sheet.props} title={t('hifz.ceiling.title')}>
+        <NumberForm
           label={t('hifz.ceiling.field')}
-          hint={t('hifz.ceiling.hint')}
-          value={days}
-          onChange={setDays}
+          hintOf={() => t('hifz.ceiling.hint')}
+          initial={saved}
           min={1}
           max={LONGEST_INTERVAL}
+          action={t('common.save')}
+          onSubmit={save}
         />
-        <Button title={t('common.save')} disabled={days === null} onPress={save} />
       </Sheet>
     </>
   );

@@ -1,11 +1,11 @@
 import Headphones from 'lucide-react-native/icons/headphones';
-import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Grid } from '../../components/molecules/Grid';
 import { Sheet } from '../../components/organisms/Sheet';
 import type { VerseRange } from '../../features/quran';
 import { useLocale } from '../../hooks/useLocale';
+import { useSheet } from '../../hooks/useSheet';
 import { versesLabel } from '../../i18n/labels/rangeLabel';
 import { playRange } from '../../store/audio/recitationStore';
 
@@ -14,26 +14,18 @@ const ROUNDS = [3, 5, 10, 20];
 export function ListenButton({ verses }: { verses: VerseRange }) {
   const locale = useLocale();
   const { t } = locale;
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
   const name = versesLabel(locale, verses);
+  const play = sheet.closing((rounds: number) => playRange(verses, { rounds }));
 
-  function play(rounds: number) {
-    setOpen(false);
-    playRange(verses, { rounds });
-  }
   return (
     <>
       <IconButton
         icon={Headphones}
         label={`${t('hifz.listen.title')}: ${name}`}
-        onPress={() => setOpen(true)}
+        onPress={sheet.show}
       />
-      <Sheet
-        open={open}
-        onClose={() => setOpen(false)}
-        title={t('hifz.listen.title')}
-        caption={name}
-      >
+      <Sheet {...sheet.props} title={t('hifz.listen.title')} caption={name}>
         <Grid phone={2}>
           {ROUNDS.map(count => (
             <Button

@@ -1,6 +1,7 @@
 import { Segmented } from '../../components/molecules/Choices';
 import { NumberField } from '../../components/molecules/NumberField';
-import { SurahPicker, VersePicker } from '../../components/organisms/quran/VersePicker';
+import { SurahPicker } from '../../components/organisms/quran/SurahPicker';
+import { VersePicker } from '../../components/organisms/quran/VersePicker';
 import { JUZ, PAGES, surahRange, type VerseRange, type VerseRef } from '../../features/quran';
 import { useLocale } from '../../hooks/useLocale';
 

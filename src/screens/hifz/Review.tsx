@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
@@ -13,8 +12,8 @@ import { Screen } from '../../components/organisms/Screen';
 import { byPage, shownAfterVerse, wordPlaces } from '../../features/hifz/pages';
 import { versesOf, type Portion } from '../../features/hifz/portion';
 import { PAGES } from '../../features/quran';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLocale } from '../../hooks/useLocale';
-import { useServices } from '../../hooks/useServices';
 import { versesLabel } from '../../i18n/labels/rangeLabel';
 import { hideToast } from '../../store/toastStore';
 import { useTheme } from '../../theme/useTheme';
@@ -28,8 +27,7 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
   const locale = useLocale();
   const { t } = locale;
   const { isWide, textScale } = useTheme();
-  const { device } = useServices();
-  useFocusEffect(useCallback(() => device.keepAwake(), [device]));
+  useKeepAwake();
   // The last portion's toast would cover this one's ratings.
   useEffect(hideToast, []);
   const scroller = useRef<ScrollView>(null);

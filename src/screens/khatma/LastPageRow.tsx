@@ -1,12 +1,11 @@
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
-import { useState } from 'react';
-import { Button } from '../../components/atoms/Button';
 import { ListRow } from '../../components/molecules/ListRow';
-import { NumberField } from '../../components/molecules/NumberField';
+import { NumberForm } from '../../components/molecules/NumberForm';
 import { Sheet } from '../../components/organisms/Sheet';
 import type { Khatma } from '../../features/khatma/khatma';
 import { PAGES } from '../../features/quran';
 import { useLocale } from '../../hooks/useLocale';
+import { useSheet } from '../../hooks/useSheet';
 import { versesLabel } from '../../i18n/labels/rangeLabel';
 import { useKhatmaChanges } from './useKhatmaChanges';
 
@@ -15,35 +14,26 @@ export function LastPageRow({ khatma }: { khatma: Khatma }) {
   const locale = useLocale();
   const { t } = locale;
   const { markUpTo } = useKhatmaChanges(khatma);
-  const [open, setOpen] = useState(false);
-  const [page, setPage] = useState<number | null>(null);
+  const sheet = useSheet();
 
-  function ask() {
-    setPage(khatma.startPage + khatma.pagesRead);
-    setOpen(true);
-  }
-  function save() {
-    setOpen(false);
-    return markUpTo(page!);
-  }
   return (
     <>
       <ListRow
         icon={BookmarkCheck}
         title={t('khatma.lastPage.title')}
         hint={t('khatma.lastPage.hint')}
-        onPress={ask}
+        onPress={sheet.show}
       />
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('khatma.lastPage.title')}>
-        <NumberField
+      <Sheet {...sheet.props} title={t('khatma.lastPage.title')}>
+        <NumberForm
           label={t('khatma.lastPage.field')}
-          hint={page ? versesLabel(locale, PAGES.range(page)) : undefined}
-          value={page}
-          onChange={setPage}
+          hintOf={page => versesLabel(locale, PAGES.range(page))}
+          initial={khatma.startPage + khatma.pagesRead}
           min={khatma.startPage}
           max={PAGES.count}
+          action={t('common.save')}
+          onSubmit={sheet.closing(markUpTo)}
         />
-        <Button title={t('common.save')} disabled={page === null || !open} onPress={save} />
       </Sheet>
     </>
   );

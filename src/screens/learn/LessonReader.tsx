@@ -8,6 +8,7 @@ import { SCROLLER } from '../../components/organisms/scrolling';
 import { lessonNumber, type Course, type Lesson, type Proof } from '../../features/learn';
 import { useLocale } from '../../hooks/useLocale';
 import { useSetParams } from '../../hooks/useParams';
+import { useSheet } from '../../hooks/useSheet';
 import { SPACE } from '../../theme/metrics';
 import { ReadingPanes } from '../../components/organisms/ReadingPanes';
 import { ClaimCard } from './ClaimCard';
@@ -21,11 +22,17 @@ type Props = { course: Course; lesson: Lesson; studies: Studies };
 export function LessonReader({ course, lesson, studies }: Props) {
   const { t, language } = useLocale();
   const setParams = useSetParams();
-  const [sheet, setSheet] = useState<{ proof: Proof; open: boolean }>();
+  const sheet = useSheet();
+  const [proof, setProof] = useState<Proof>();
   const at = lessonNumber(course, lesson);
   const total = course.lessons.length;
   const steps = lesson.claims.filter(claim => claim.kind === 'step');
   const turnTo = (number: number) => () => setParams({ lesson: String(number) });
+
+  function showSource(chosen: Proof) {
+    setProof(chosen);
+    sheet.show();
+  }
 
   const outline = (
     <ScrollView {...SCROLLER} contentContainerStyle={{ gap: SPACE.lg }}>
@@ -64,13 +71,13 @@ export function LessonReader({ course, lesson, studies }: Props) {
               key={claim.text.en}
               claim={claim}
               step={steps.indexOf(claim) + 1}
-              onSource={proof => setSheet({ proof, open: true })}
+              onSource={showSource}
             />
           ))}
           <LessonEnd course={course} lesson={lesson} studies={studies} />
         </Column>
       </ReadingPanes>
-      {sheet && <SourceSheet {...sheet} onClose={() => setSheet({ ...sheet, open: false })} />}
+      {proof && <SourceSheet sheet={sheet} proof={proof} />}
     </ScreenFrame>
   );
 }

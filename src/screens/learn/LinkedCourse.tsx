@@ -1,6 +1,5 @@
-import { Loaded } from '../../components/molecules/Loaded';
 import { BadLink } from '../../components/organisms/BadLink';
-import { Screen } from '../../components/organisms/Screen';
+import { WaitingScreen } from '../../components/organisms/WaitingScreen';
 import type { Course } from '../../features/learn';
 import { useLocale } from '../../hooks/useLocale';
 import { useParams } from '../../hooks/useParams';
@@ -15,11 +14,7 @@ export function LinkedCourse({ children }: Props) {
   const studies = useStudies();
 
   if (!studies.data) {
-    return (
-      <Screen title={t('worship.tools.learn.title')}>
-        <Loaded query={studies}>{() => null}</Loaded>
-      </Screen>
-    );
+    return <WaitingScreen title={t('worship.tools.learn.title')} reads={[studies]} />;
   }
   const course = studies.data.courses.find(({ id }) => id === params.course);
   return course ? children(course, studies.data) : <BadLink reason={t('learn.unknownCourse')} />;

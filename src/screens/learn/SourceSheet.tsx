@@ -1,5 +1,4 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useRef } from 'react';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Column, Row } from '../../components/atoms/Flex';
@@ -10,6 +9,7 @@ import { Sheet } from '../../components/organisms/Sheet';
 import type { HadithExcerpt, Proof } from '../../features/learn';
 import type { QuranCitation } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
+import type { SheetControls } from '../../hooks/useSheet';
 import { useVersePath } from '../../hooks/useVersePath';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
@@ -17,9 +17,9 @@ import { range } from '../../utils/numbers';
 import { VerseTafsir, VerseTranslation } from '../../components/organisms/quran/VerseMeaning';
 import { proofLabel } from './proofLabel';
 
-type Shown = { title: string; open: boolean; onClose: () => void };
+type Shown = { title: string; sheet: SheetControls };
 
-function HadithSheet({ hadith, ...sheet }: Shown & { hadith: HadithExcerpt }) {
+function HadithSheet({ hadith, sheet, title }: Shown & { hadith: HadithExcerpt }) {
   const { t, language } = useLocale();
   const { narrator, setting, source } = hadith;
   const speaker = narrator
@@ -30,7 +30,7 @@ function HadithSheet({ hadith, ...sheet }: Shown & { hadith: HadithExcerpt }) {
     : t('learn.source.inSahih');
 
   return (
-    <Sheet {...sheet} caption={speaker}>
+    <Sheet {...sheet.props} title={title} caption={speaker}>
       {setting && (
         <AppText variant="label" ink="accent">
           {setting[language]}
@@ -48,24 +48,16 @@ function HadithSheet({ hadith, ...sheet }: Shown & { hadith: HadithExcerpt }) {
   );
 }
 
-function VerseSheet({ cited, ...sheet }: Shown & { cited: QuranCitation }) {
+function VerseSheet({ cited, sheet, title }: Shown & { cited: QuranCitation }) {
   const { t, language } = useLocale();
   const translator = t(`reader.translations.${useSetting('translationEdition')}`);
   const versePath = useVersePath();
-  const isLeaving = useRef(false);
   const { surah, ayah: first, toAyah: last = first } = cited;
   const Meaning = language === 'en' ? VerseTranslation : VerseTafsir;
+  const leave = () => sheet.closeThen(() => openPath(versePath(cited)));
 
-  function leave() {
-    isLeaving.current = true;
-    sheet.onClose();
-  }
-  function follow() {
-    if (isLeaving.current) openPath(versePath(cited));
-    isLeaving.current = false;
-  }
   return (
-    <Sheet {...sheet} caption={language === 'en' ? translator : undefined} onClosed={follow}>
+    <Sheet {...sheet.props} title={title} caption={language === 'en' ? translator : undefined}>
       {range(first, last).map(ayah => (
         <Column key={ayah} gap="sm">
           <QuranText verse={{ surah, ayah }} />
@@ -77,11 +69,11 @@ function VerseSheet({ cited, ...sheet }: Shown & { cited: QuranCitation }) {
   );
 }
 
-export function SourceSheet({ proof, ...sheet }: Omit<Shown, 'title'> & { proof: Proof }) {
+export function SourceSheet({ proof, sheet }: Omit<Shown, 'title'> & { proof: Proof }) {
   const title = proofLabel(useLocale(), proof);
   return 'arabic' in proof ? (
-    <HadithSheet {...sheet} title={title} hadith={proof} />
+    <HadithSheet sheet={sheet} title={title} hadith={proof} />
   ) : (
-    <VerseSheet {...sheet} title={title} cited={proof.source} />
+    <VerseSheet sheet={sheet} title={title} cited={proof.source} />
   );
 }

@@ -9,25 +9,25 @@ import { ListScreen } from '../../components/organisms/ListScreen';
 import { SourceNote } from '../../components/organisms/dhikr/SourceNote';
 import { nameSearch } from '../../features/dhikr/textSearch';
 import type { DivineName } from '../../features/texts';
-import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
-import { loadDivineNames } from '../../services/content/texts';
 import { TextSheet } from '../../components/organisms/dhikr/TextSheet';
+import { useSheet } from '../../hooks/useSheet';
+import { useDivineNames } from '../../hooks/useTexts';
 import { NameFace } from './NameFace';
 
 const COLUMNS = { phone: 2, wide: 4 };
 
 export function NamesScreen() {
   const { t, language } = useLocale();
-  const list = useContent(['divineNames'], loadDivineNames);
+  const list = useDivineNames();
   const search = useMemo(() => nameSearch(list.data?.names ?? []), [list.data]);
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<DivineName>();
-  const [isOpen, setOpen] = useState(false);
+  const sheet = useSheet();
 
   function open(name: DivineName) {
     setChosen(name);
-    setOpen(true);
+    sheet.show();
   }
   return (
     <>
@@ -58,8 +58,7 @@ export function NamesScreen() {
       </ListScreen>
       {chosen && (
         <TextSheet
-          open={isOpen}
-          onClose={() => setOpen(false)}
+          sheet={sheet}
           title={t('dhikr.names.one')}
           plainText={[
             chosen.arabic,

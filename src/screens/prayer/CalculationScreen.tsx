@@ -1,9 +1,9 @@
 import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Flex';
+import { ChoiceList } from '../../components/molecules/ChoiceList';
 import { Grid } from '../../components/molecules/Grid';
 import { NumberField } from '../../components/molecules/NumberField';
 import { RowGroup, Section } from '../../components/molecules/Section';
-import { ChoiceList } from '../../components/organisms/ChoiceRow';
 import { MethodRows } from '../../components/organisms/prayer/MethodRows';
 import { Screen } from '../../components/organisms/Screen';
 import { methodOf, PRAYERS } from '../../features/prayer';

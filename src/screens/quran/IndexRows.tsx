@@ -8,10 +8,9 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { ListRow } from '../../components/molecules/ListRow';
 import { JUZ, PAGES, surahOf, type VerseRef } from '../../features/quran';
 import type { Bookmark as StoredBookmark } from '../../features/reader/bookmark';
-import { resumePath } from '../../features/reader/position';
-import { dayAt } from '../../features/time';
+import { lastReadingMode, resumePath } from '../../features/reader/position';
 import { useLocale } from '../../hooks/useLocale';
-import { useServices } from '../../hooks/useServices';
+import { useMomentFormat } from '../../hooks/useMomentFormat';
 import { useVersePath } from '../../hooks/useVersePath';
 import { openPath } from '../../store/navigator';
 import { useSettings } from '../../store/settingsStore';
@@ -24,7 +23,7 @@ const STAR_SIZE = 48;
 const STAR = starPath(STAR_SIZE / 2, STAR_SIZE / 2, STAR_SIZE / 2 - 1);
 
 const readFrom = (verse: VerseRef) =>
-  openPath(resumePath(useSettings.getState().readingPosition?.mode ?? 'mushaf', verse));
+  openPath(resumePath(lastReadingMode(useSettings.getState()), verse));
 
 function NumberStar({ number }: { number: number }) {
   const { format } = useLocale();
@@ -84,17 +83,17 @@ export function JuzEntry({ juz }: { juz: number }) {
 
 export function BookmarkEntry({ bookmark }: { bookmark: StoredBookmark }) {
   const { t, format } = useLocale();
-  const { clock } = useServices();
   const pathOf = useVersePath();
   const setBookmark = useSetBookmark();
   const verse = format.verse(bookmark);
-  const day = format.day(dayAt(Date.parse(bookmark.createdAt), clock.zone()), 'medium');
+  const day = useMomentFormat().day(bookmark.createdAt);
+
   return (
     <ListRow
       tone="card"
       icon={Bookmark}
       title={verse}
-      hint={t('common.page', { page: PAGES.of(bookmark) }) + t('common.separator') + day}
+      hint={format.facts(t('common.page', { page: PAGES.of(bookmark) }), day)}
       onPress={() => openPath(pathOf(bookmark))}
       actions={
         <IconButton

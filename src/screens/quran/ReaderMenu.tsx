@@ -11,6 +11,7 @@ import { verseKey, type VerseRef } from '../../features/quran';
 import type { ReadingMode } from '../../features/reader/position';
 import { useLocale } from '../../hooks/useLocale';
 import { ReadingOptions } from '../../components/organisms/quran/ReadingOptions';
+import { openPath } from '../../store/navigator';
 import { useBookmarkedVerses, useSetBookmark } from './useBookmarks';
 import { useSheet } from '../../hooks/useSheet';
 
@@ -45,7 +46,7 @@ export function ReaderMenu({ mode, verse, onSwitchMode }: Props) {
       <IconButton icon={Ellipsis} label={t('reader.menu.title')} onPress={sheet.show} />
       <Sheet {...sheet.props} title={t('reader.menu.title')}>
         <ReadingOptions mode={mode}>
-          <ReciterRow onPress={() => sheet.close('/audio/reciters')} />
+          <ReciterRow onPress={() => sheet.closeThen(() => openPath('/audio/reciters'))} />
           <BookmarkSwitch verse={verse} />
         </ReadingOptions>
         <AppText variant="small" ink="muted">

@@ -1,19 +1,18 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { StatusBar, View } from 'react-native';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { usePaper } from '../../hooks/usePaper';
-import { useServices } from '../../hooks/useServices';
 import { ThemeContext, useTheme } from '../../theme/useTheme';
 
 /** What both reading modes stand in: the chosen paper, and a screen that stays awake. */
 export function ReadingRoom({ children }: { children: React.ReactNode }) {
-  const { device } = useServices();
   const around = useTheme();
   const paper = usePaper();
   const isFocused = useIsFocused();
   const theme = useMemo(() => ({ ...around, ...paper }), [around, paper]);
 
-  useFocusEffect(useCallback(() => device.keepAwake(), [device]));
+  useKeepAwake();
 
   return (
     <ThemeContext value={theme}>

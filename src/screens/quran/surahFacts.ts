@@ -2,8 +2,8 @@ import { surahOf } from '../../features/quran';
 import type { Locale } from '../../i18n/locale';
 
 /** A surah's length, after what its name means or, in Arabic, where it was revealed. */
-export function surahFacts(surah: number, { t, language }: Locale): string {
+export function surahFacts(surah: number, { t, format, language }: Locale): string {
   const { meaning, meccan, verses } = surahOf(surah);
   const lead = language === 'en' ? meaning : t(meccan ? 'reader.meccan' : 'reader.medinan');
-  return lead + t('common.separator') + t('common.verses', { count: verses });
+  return format.facts(lead, t('common.verses', { count: verses }));
 }

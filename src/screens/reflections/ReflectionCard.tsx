@@ -4,9 +4,8 @@ import { Row } from '../../components/atoms/Flex';
 import { Tag } from '../../components/atoms/Tag';
 import { withQuery } from '../../features/links';
 import type { Reflection } from '../../features/reflections/reflection';
-import { dayAt } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
-import { useServices } from '../../hooks/useServices';
+import { useMomentFormat } from '../../hooks/useMomentFormat';
 import { openPath } from '../../store/navigator';
 
 const PREVIEW_LINES = 4;
@@ -15,7 +14,7 @@ const PREVIEW_LENGTH = 800;
 
 export function ReflectionCard({ reflection }: { reflection: Reflection }) {
   const { format } = useLocale();
-  const { clock } = useServices();
+  const { day } = useMomentFormat();
   const { id, text, themes, updatedAt } = reflection;
   return (
     <Card
@@ -30,7 +29,7 @@ export function ReflectionCard({ reflection }: { reflection: Reflection }) {
           {format.verse(reflection)}
         </AppText>
         <AppText variant="caption" ink="muted">
-          {format.day(dayAt(Date.parse(updatedAt), clock.zone()))}
+          {day(updatedAt)}
         </AppText>
       </Row>
       <AppText language="auto" numberOfLines={PREVIEW_LINES}>

@@ -8,11 +8,9 @@ import { QuranText } from '../../components/organisms/script/QuranText';
 import { SCROLLER } from '../../components/organisms/scrolling';
 import { verseIndex, type VerseRef } from '../../features/quran';
 import { versePath } from '../../features/reader/position';
-import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
-import { loadTranslation } from '../../services/content/quranText';
+import { useTranslated } from '../../hooks/useMeaning';
 import { openPath } from '../../store/navigator';
-import { useSetting } from '../../store/settingsStore';
 import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
@@ -22,15 +20,9 @@ const TALLEST = 200;
 export function VersePanel({ verse }: { verse: VerseRef }) {
   const { t, format, language } = useLocale();
   const { isWide, textScale } = useTheme();
-  const edition = useSetting('translationEdition');
   const isTranslated = language === 'en';
-  const translation = useContent(
-    ['translation', edition],
-    content => loadTranslation(content, edition),
-    {
-      enabled: isTranslated,
-    },
-  );
+  const translation = useTranslated(isTranslated);
+
   return (
     <Card tone="panel" padding="lg" gap="xs">
       <Row>

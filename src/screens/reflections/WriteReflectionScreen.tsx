@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { Button } from '../../components/atoms/Button';
-import { Loaded } from '../../components/molecules/Loaded';
 import { BadLink } from '../../components/organisms/BadLink';
 import { Screen } from '../../components/organisms/Screen';
 import { VersePicker } from '../../components/organisms/quran/VersePicker';
+import { WaitingScreen } from '../../components/organisms/WaitingScreen';
 import type { VerseRef } from '../../features/quran';
 import { verseOfKey } from '../../features/reader/position';
 import { useLocale } from '../../hooks/useLocale';
@@ -43,11 +43,7 @@ function Opened({ verse, onStale }: { verse: VerseRef | null; onStale: () => voi
   }));
 
   if (!query.data) {
-    return (
-      <Screen title={t('reflections.editor.title')}>
-        <Loaded query={query}>{() => null}</Loaded>
-      </Screen>
-    );
+    return <WaitingScreen title={t('reflections.editor.title')} reads={[query]} />;
   }
   const { stored, known } = query.data;
   const start = stored ?? (verse && { id: ownId, ...verse, text: '', themes: [] });

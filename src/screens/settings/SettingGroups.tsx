@@ -7,7 +7,6 @@ import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Table from 'lucide-react-native/icons/table';
-import { useState } from 'react';
 import { ListRow, type ListRowProps } from '../../components/molecules/ListRow';
 import { RowGroup } from '../../components/molecules/Section';
 import { HijriOffsetRow } from '../../components/organisms/prayer/HijriOffsetRow';
@@ -17,6 +16,7 @@ import { Sheet } from '../../components/organisms/Sheet';
 import type { AppPath } from '../../features/links';
 import { useLocale } from '../../hooks/useLocale';
 import { usePlaceName } from '../../hooks/usePlaceName';
+import { useSheet } from '../../hooks/useSheet';
 import { openPath } from '../../store/navigator';
 import { useLastBackup } from '../../hooks/useLastBackup';
 import { ReadingOptions } from '../../components/organisms/quran/ReadingOptions';
@@ -70,17 +70,18 @@ export function AlertGroup() {
 
 export function QuranGroup() {
   const { t } = useLocale();
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
+
   return (
     <RowGroup title={t('common.tabs.quran')}>
       <ListRow
         icon={BookOpen}
         title={t('settings.reading')}
         hint={t('settings.readingHint')}
-        onPress={() => setOpen(true)}
+        onPress={sheet.show}
       />
       <ReciterRow />
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('settings.reading')}>
+      <Sheet {...sheet.props} title={t('settings.reading')}>
         <ReadingOptions />
       </Sheet>
     </RowGroup>

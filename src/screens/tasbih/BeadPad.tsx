@@ -17,7 +17,7 @@ type Props = { program: Program; taps: number; size: number };
 
 /** The orb, with reset and undo beside it and what the last tap finished above it. */
 export const BeadPad = memo(function BeadPad({ program, taps, size }: Props) {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { isCramped } = useTheme();
   const { tap, undo, reset } = useTally(program);
   const { stepIndex, count, rounds, reached } = beadAt(program, taps);
@@ -35,7 +35,7 @@ export const BeadPad = memo(function BeadPad({ program, taps, size }: Props) {
         ink={reached ? 'accent' : 'muted'}
         numberOfLines={1}
       >
-        {status.filter(Boolean).join(t('common.separator')) || t('dhikr.tapToCount')}
+        {format.facts(...status) || t('dhikr.tapToCount')}
       </AppText>
       <Row gap="none" align="flex-end">
         <IconButton

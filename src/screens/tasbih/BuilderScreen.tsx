@@ -1,6 +1,5 @@
-import { Loaded } from '../../components/molecules/Loaded';
 import { BadLink } from '../../components/organisms/BadLink';
-import { Screen } from '../../components/organisms/Screen';
+import { WaitingScreen } from '../../components/organisms/WaitingScreen';
 import { useLocale } from '../../hooks/useLocale';
 import { useParams } from '../../hooks/useParams';
 import { useOwnPrograms } from '../../hooks/usePrograms';
@@ -14,9 +13,5 @@ export function BuilderScreen() {
 
   if (!id || stored) return <ProgramForm key={id} stored={stored} />;
   if (programs.data) return <BadLink reason={t('dhikr.tasbih.unknown')} />;
-  return (
-    <Screen narrow title={t('dhikr.builder.edit')}>
-      <Loaded query={programs}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <WaitingScreen narrow title={t('dhikr.builder.edit')} reads={[programs]} />;
 }

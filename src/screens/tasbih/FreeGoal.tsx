@@ -1,10 +1,9 @@
-import { useState } from 'react';
-import { Button } from '../../components/atoms/Button';
 import { Segmented } from '../../components/molecules/Choices';
-import { NumberField } from '../../components/molecules/NumberField';
+import { NumberForm } from '../../components/molecules/NumberForm';
 import { Sheet } from '../../components/organisms/Sheet';
 import { PROGRAM_LIMITS } from '../../features/dhikr/tasbih';
 import { useLocale } from '../../hooks/useLocale';
+import { useSheet } from '../../hooks/useSheet';
 import { saveSettings, useSetting } from '../../store/settingsStore';
 
 const USUAL_GOALS = [33, 100, 1000];
@@ -13,15 +12,10 @@ const OTHER = 0;
 export function FreeGoal() {
   const { t, format } = useLocale();
   const goal = useSetting('tasbihGoal');
-  const [isTyping, setTyping] = useState(false);
-  const [typed, setTyped] = useState<number | null>(goal);
+  const sheet = useSheet();
   const label = t('dhikr.tasbih.goal');
+  const save = (tasbihGoal: number) => saveSettings({ tasbihGoal });
 
-  function choose(tasbihGoal: number) {
-    setTyping(tasbihGoal === OTHER);
-    if (tasbihGoal === OTHER) setTyped(goal);
-    else void saveSettings({ tasbihGoal });
-  }
   return (
     <>
       <Segmented
@@ -31,18 +25,18 @@ export function FreeGoal() {
           { value: OTHER, label: t('dhikr.tasbih.otherGoal') },
         ]}
         value={USUAL_GOALS.includes(goal) ? goal : OTHER}
-        onChange={choose}
+        onChange={chosen => (chosen === OTHER ? sheet.show() : save(chosen))}
       />
-      <Sheet open={isTyping} onClose={() => setTyping(false)} title={label}>
-        <NumberField
+      <Sheet {...sheet.props} title={label}>
+        <NumberForm
           hideLabel
           label={label}
-          value={typed}
-          onChange={setTyped}
+          initial={goal}
           min={1}
           max={PROGRAM_LIMITS.count}
+          action={t('common.done')}
+          onSubmit={sheet.closing(save)}
         />
-        <Button title={t('common.done')} disabled={!typed} onPress={() => typed && choose(typed)} />
       </Sheet>
     </>
   );

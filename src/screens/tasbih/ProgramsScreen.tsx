@@ -1,14 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { Button } from '../../components/atoms/Button';
-import { Icon } from '../../components/atoms/Icon';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Grid } from '../../components/molecules/Grid';
-import { ListRow, type ListRowProps } from '../../components/molecules/ListRow';
+import type { ListRowProps } from '../../components/molecules/ListRow';
 import { Loaded } from '../../components/molecules/Loaded';
+import { RadioRow } from '../../components/molecules/RadioRow';
 import { Section } from '../../components/molecules/Section';
 import { Screen } from '../../components/organisms/Screen';
 import { FREE_COUNT, type Program } from '../../features/dhikr/tasbih';
@@ -24,19 +23,17 @@ function ProgramRow({ programId, ...row }: ListRowProps & { programId: string })
   const navigation = useNavigation();
   const isInUse = useSetting('tasbihProgram') === programId;
   return (
-    <ListRow
+    <RadioRow
       {...row}
-      role="radio"
-      aria-checked={isInUse}
-      tone={isInUse ? 'emerald' : 'card'}
-      trailing={isInUse && <Icon icon={Check} ink="accent" />}
+      isChosen={isInUse}
       onPress={() => navigation.dispatch(StackActions.popTo('/tasbih', { program: programId }))}
     />
   );
 }
 
 export function ProgramsScreen() {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const deleteProgram = useDeleteProgram();
 
   function rowOf(program: Program) {
@@ -61,7 +58,7 @@ export function ProgramsScreen() {
         key={id}
         programId={id}
         title={name}
-        hint={programSummary(t, program)}
+        hint={programSummary(locale, program)}
         actions={actions}
       />
     );

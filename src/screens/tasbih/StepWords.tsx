@@ -1,11 +1,11 @@
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Flex';
 import { beadAt, tapsOn, type Program } from '../../features/dhikr/tasbih';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
+import { useSheet } from '../../hooks/useSheet';
 import { useSettings } from '../../store/settingsStore';
 import { scriptOf } from '../../utils/text';
 import {
@@ -23,7 +23,7 @@ export function StepWords({ program }: { program: Program }) {
   const at = useSettings(
     ({ tasbihTallies }) => beadAt(program, tapsOn(today, tasbihTallies, program)).stepIndex,
   );
-  const [isExplained, setExplained] = useState(false);
+  const sheet = useSheet();
   const { steps, guide } = program;
   const { phrase, text } = steps[at]!;
 
@@ -42,14 +42,9 @@ export function StepWords({ program }: { program: Program }) {
             kind="plain"
             icon={Info}
             title={t('dhikr.tasbih.about')}
-            onPress={() => setExplained(true)}
+            onPress={sheet.show}
           />
-          <TextSheet
-            open={isExplained}
-            onClose={() => setExplained(false)}
-            title={program.name}
-            {...shareableText(locale, text)}
-          >
+          <TextSheet sheet={sheet} title={program.name} {...shareableText(locale, text)}>
             <RemembranceWords text={text} />
             <RemembranceNotes
               text={{

@@ -5,16 +5,14 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { Grid } from '../../components/molecules/Grid';
 import { Loaded } from '../../components/molecules/Loaded';
 import { Pager } from '../../components/molecules/Pager';
-import { PlaceNeeded } from '../../components/molecules/PlaceNeeded';
 import { DaySheet } from '../../components/organisms/DaySheet';
+import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 import { Screen } from '../../components/organisms/Screen';
-import type { Timetable } from '../../features/prayer';
 import { addDays, type Day } from '../../features/time';
 import { latestPrayerDay, weekStartOf } from '../../features/tracker/prayerLog';
 import { useClock, useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
-import { useTimetable } from '../../hooks/useTimetable';
 import { readWeekLog } from '../../services/records/prayerLogRecords';
 import { TRACKER_TABLES } from '../../services/database/tables/tracker';
 import { useTheme } from '../../theme/useTheme';
@@ -22,7 +20,7 @@ import { DayLog } from './DayLog';
 import { WeekCounts } from './WeekCounts';
 import { WeekStrip } from './WeekStrip';
 
-function Tracker({ timetable }: { timetable: Timetable }) {
+function Tracker({ timetable }: Located) {
   const { t, format, firstWeekday } = useLocale();
   const { isWide } = useTheme();
   const today = useToday(timetable.zone);
@@ -93,12 +91,5 @@ function Tracker({ timetable }: { timetable: Timetable }) {
 }
 
 export function PrayerLogScreen() {
-  const { t } = useLocale();
-  const timetable = useTimetable();
-  if (timetable) return <Tracker timetable={timetable} />;
-  return (
-    <Screen title={t('tracker.title')}>
-      <PlaceNeeded />
-    </Screen>
-  );
+  return <WithTimetable title={useLocale().t('tracker.title')} screen={Tracker} />;
 }

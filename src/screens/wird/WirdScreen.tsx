@@ -1,6 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Flex';
 import { EmptyState } from '../../components/molecules/EmptyState';
@@ -11,6 +10,7 @@ import { Screen } from '../../components/organisms/Screen';
 import { Sheet } from '../../components/organisms/Sheet';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
+import { useSheet } from '../../hooks/useSheet';
 import { useWird } from '../../hooks/useWird';
 import { openPath } from '../../store/navigator';
 import { StreakHero } from './StreakHero';
@@ -19,7 +19,7 @@ import { WirdList } from './WirdList';
 
 export function WirdScreen() {
   const { t, format } = useLocale();
-  const [isChoosing, setChoosing] = useState(false);
+  const sheet = useSheet();
   const add = { title: t('dhikr.wird.add'), onPress: () => openPath('/wird/add') };
 
   return (
@@ -50,7 +50,7 @@ export function WirdScreen() {
                       compact
                       kind="soft"
                       title={t('dhikr.wird.templates')}
-                      onPress={() => setChoosing(true)}
+                      onPress={sheet.show}
                     />
                   </Grid>
                 </Section>
@@ -60,12 +60,11 @@ export function WirdScreen() {
         }
       </Loaded>
       <Sheet
-        open={isChoosing}
-        onClose={() => setChoosing(false)}
+        {...sheet.props}
         title={t('dhikr.wird.templates')}
         caption={t('dhikr.wird.templatesAdd')}
       >
-        <Templates onChosen={() => setChoosing(false)} />
+        <Templates onChosen={sheet.close} />
       </Sheet>
     </Screen>
   );

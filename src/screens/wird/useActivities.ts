@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { withQuery, type AppPath } from '../../features/links';
 import { SURAHS } from '../../features/quran';
-import { versePath } from '../../features/reader/position';
+import { lastReadingMode, versePath } from '../../features/reader/position';
 import type { Activity } from '../../features/wird/wird';
 import { joinReads } from '../../hooks/joinReads';
 import { useLocale } from '../../hooks/useLocale';
@@ -18,14 +18,15 @@ export type NamedActivity = Activity & {
 
 /** Everything that a wird can hold, with its name and the screen where it is done. */
 export function useActivities() {
-  const { t, language } = useLocale();
+  const locale = useLocale();
   const azkar = useAzkarSets();
   const programs = usePrograms();
   const duas = useDuas();
-  const mode = useSettings(settings => settings.readingPosition?.mode ?? 'mushaf');
+  const mode = useSettings(lastReadingMode);
 
   const activities = useMemo((): NamedActivity[] | undefined => {
     if (!azkar.data || !programs.data || !duas.data) return undefined;
+    const { t, language } = locale;
     return [
       ...azkar.data.map<NamedActivity>(({ id, title, items }) => ({
         type: 'adhkar',
@@ -45,7 +46,7 @@ export function useActivities() {
         type: 'tasbih',
         refId: program.id,
         title: program.name,
-        hint: programSummary(t, program),
+        hint: programSummary(locale, program),
         path: withQuery('/tasbih', { program: program.id }),
       })),
       ...duas.data.duas.map<NamedActivity>(dua => ({
@@ -56,7 +57,7 @@ export function useActivities() {
         path: withQuery('/duas', { id: dua.id }),
       })),
     ];
-  }, [azkar.data, programs.data, duas.data, mode, t, language]);
+  }, [azkar.data, programs.data, duas.data, mode, locale]);
 
   return joinReads([azkar, programs, duas], activities);
 }

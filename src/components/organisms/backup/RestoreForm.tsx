@@ -1,5 +1,6 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
+import { useMomentFormat } from '../../../hooks/useMomentFormat';
 import { AppText } from '../../atoms/AppText';
 import { Button } from '../../atoms/Button';
 import { Notice } from '../../molecules/Notice';
@@ -7,7 +8,6 @@ import { MOST_BACKUP_MEGABYTES } from '../../../features/backup/envelope';
 import { useLocale } from '../../../hooks/useLocale';
 import { BackupContents } from './BackupContents';
 import { PassphraseField } from './PassphraseField';
-import { useMomentText } from '../../../hooks/useLastBackup';
 import { useRestore } from './useRestore';
 
 function UnlockForm({ onUnlock }: { onUnlock: (passphrase: string) => Promise<void> }) {
@@ -30,7 +30,7 @@ function UnlockForm({ onUnlock }: { onUnlock: (passphrase: string) => Promise<vo
 
 export function RestoreForm() {
   const { t } = useLocale();
-  const momentText = useMomentText();
+  const { dayAndTime } = useMomentFormat();
   const { file, snapshot, refusal, choose, unlock, restore, cancel } = useRestore();
   const notice = refusal && (
     <Notice
@@ -54,7 +54,7 @@ export function RestoreForm() {
   return (
     <>
       <AppText variant="subtitle" ink="heading">
-        {t('backup.madeOn', { when: momentText(file.createdAt) })}
+        {t('backup.madeOn', { when: dayAndTime(file.createdAt) })}
       </AppText>
       {notice}
       {snapshot ? (

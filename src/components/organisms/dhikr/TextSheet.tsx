@@ -1,28 +1,15 @@
-import { useRef } from 'react';
-import { Sheet, type SheetProps } from '../Sheet';
+import type { SheetControls } from '../../../hooks/useSheet';
+import { Sheet } from '../Sheet';
 import { TextActions, type Shareable } from './TextActions';
 
-/** A sheet about one text. It closes before an action, whose toast or screen it would cover. */
-export function TextSheet({
-  plainText,
-  cardPath,
-  children,
-  ...sheet
-}: Omit<SheetProps, 'onClosed'> & Shareable) {
-  const chosen = useRef<() => unknown>(null);
+type Props = Shareable & { sheet: SheetControls; title: string; children: React.ReactNode };
 
-  function choose(action: () => unknown) {
-    chosen.current = action;
-    sheet.onClose();
-  }
-  function act() {
-    chosen.current?.();
-    chosen.current = null;
-  }
+/** A sheet about one text. It closes before an action, whose toast or screen it would cover. */
+export function TextSheet({ sheet, title, children, ...shareable }: Props) {
   return (
-    <Sheet {...sheet} onClosed={act}>
+    <Sheet {...sheet.props} title={title}>
       {children}
-      <TextActions plainText={plainText} cardPath={cardPath} run={choose} />
+      <TextActions {...shareable} run={sheet.closeThen} />
     </Sheet>
   );
 }

@@ -1,9 +1,10 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { useSheet } from '../../../hooks/useSheet';
+import { ChoiceList } from '../../molecules/ChoiceList';
 import { ListRow } from '../../molecules/ListRow';
 import { NoMatches } from '../../molecules/NoMatches';
 import { SearchField } from '../../molecules/SearchField';
-import { ChoiceList } from '../ChoiceRow';
 import { Sheet } from '../Sheet';
 import type { CityTable } from '../../../features/place/cityTable';
 import { searchZones } from '../../../features/place/zoneSearch';
@@ -45,24 +46,18 @@ function ZoneChoices({ table, value, onChange }: Props) {
 
 export function ZoneRow({ onChange, ...choices }: Props) {
   const { t } = useLocale();
-  const [isChoosing, setChoosing] = useState(false);
-  const close = () => setChoosing(false);
+  const sheet = useSheet();
+
   return (
     <>
       <ListRow
         icon={Globe}
         title={t('place.zone')}
         hint={zoneTitle(choices.value)}
-        onPress={() => setChoosing(true)}
+        onPress={sheet.show}
       />
-      <Sheet title={t('place.zone')} open={isChoosing} onClose={close}>
-        <ZoneChoices
-          {...choices}
-          onChange={zone => {
-            onChange(zone);
-            close();
-          }}
-        />
+      <Sheet title={t('place.zone')} {...sheet.props}>
+        <ZoneChoices {...choices} onChange={sheet.closing(onChange)} />
       </Sheet>
     </>
   );

@@ -2,6 +2,7 @@ import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import { useState } from 'react';
 import { CUSTOM_ANGLE_RANGE, parseAngle } from '../../../features/prayer';
 import { useLocale } from '../../../hooks/useLocale';
+import { useSheet } from '../../../hooks/useSheet';
 import { saveSettings, useSetting } from '../../../store/settingsStore';
 import { TextField } from '../../atoms/TextField';
 import { ListRow } from '../../molecules/ListRow';
@@ -31,21 +32,17 @@ function AngleField({ prayer }: { prayer: 'fajr' | 'isha' }) {
 /** The custom method's two angles. Each is saved as soon as what is typed is valid. */
 export function CustomAnglesRow() {
   const { t } = useLocale();
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
+
   return (
     <>
       <ListRow
         icon={DraftingCompass}
         title={t('prayer.angles')}
         value={t('prayer.byAngles', useSetting('customAngles'))}
-        onPress={() => setOpen(true)}
+        onPress={sheet.show}
       />
-      <Sheet
-        open={open}
-        onClose={() => setOpen(false)}
-        title={t('prayer.angles')}
-        caption={t('prayer.anglesHint')}
-      >
+      <Sheet {...sheet.props} title={t('prayer.angles')} caption={t('prayer.anglesHint')}>
         <AngleField prayer="fajr" />
         <AngleField prayer="isha" />
       </Sheet>

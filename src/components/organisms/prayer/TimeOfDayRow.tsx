@@ -39,7 +39,7 @@ type Props = {
 
 /** A prayer with its bell or, more quietly, sunrise or the last third of the night. */
 export function TimeOfDayRow({ name, time, notes = [], isCurrent, onPress, testID }: Props) {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { isCramped } = useTheme();
   const isPrayer = name !== 'sunrise' && name !== 'lastThird';
   const text = isPrayer
@@ -57,7 +57,7 @@ export function TimeOfDayRow({ name, time, notes = [], isCurrent, onPress, testI
         {isPrayer && isCurrent && <Tag tone="bright" text={t('prayer.now')} />}
         {notes.length > 0 && (
           <AppText variant="caption" ink="muted" style={styles.notes}>
-            {notes.join(t('common.separator'))}
+            {format.facts(...notes)}
           </AppText>
         )}
       </Row>

@@ -10,7 +10,6 @@ import { saveSettings } from '../../../store/settingsStore';
 import { playTalk } from '../../../store/audio/talks';
 import { DownloadButtons, DownloadStatus } from './DownloadParts';
 import { PlayableRow, type PlayableProps } from '../PlayableRow';
-import { inOneLine } from '../playingLabels';
 
 function DownloadableRow({ item, ...row }: PlayableProps & { item: Downloadable }) {
   const id = downloadId(item);
@@ -66,11 +65,11 @@ export function TalkRow({ talk, left }: { talk: Talk; left?: PlayedTime }) {
     <DownloadableRow
       item={{ talk }}
       title={talk.title[locale.language]}
-      hint={inOneLine(locale, [
+      hint={locale.format.facts(
         talk.speaker[locale.language],
         talk.language !== locale.language && locale.t(`audio.languages.${talk.language}`),
         talkTimeLabel(locale, talk, left),
-      ])}
+      )}
       isHeld={playing => playing.kind === 'talk' && playing.talk.id === talk.id}
       onPlay={() => playTalk(talk)}
     />

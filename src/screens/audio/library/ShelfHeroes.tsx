@@ -15,7 +15,6 @@ import { startDownloads } from '../../../store/audio/downloadsStore';
 import { openPath } from '../../../store/navigator';
 import { playTalk } from '../../../store/audio/talks';
 import { talkTimeLabel } from './ItemRows';
-import { inOneLine } from '../playingLabels';
 
 type HeroProps = { overline: string; title: string; hint?: string; children: React.ReactNode };
 
@@ -89,7 +88,7 @@ export function UnfinishedTalk({ talks, positions }: Props) {
     <ShelfHero
       overline={t('audio.goOn')}
       title={talk.title[language]}
-      hint={inOneLine(locale, [talk.speaker[language], talkTimeLabel(locale, talk, left)])}
+      hint={locale.format.facts(talk.speaker[language], talkTimeLabel(locale, talk, left))}
     >
       <Button compact kind="gold" icon={Play} title={t('audio.resume')} onPress={goOn} />
     </ShelfHero>

@@ -2,18 +2,17 @@ import type { LucideIcon } from 'lucide-react-native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Moon from 'lucide-react-native/icons/moon';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useState } from 'react';
 import { AppText } from '../../../components/atoms/AppText';
 import { Card } from '../../../components/atoms/Card';
 import { Icon } from '../../../components/atoms/Icon';
 import type { ChoiceProps } from '../../../components/molecules/Choices';
 import { Grid } from '../../../components/molecules/Grid';
-import { ChoiceList } from '../../../components/organisms/ChoiceRow';
-import { Sheet } from '../../../components/organisms/Sheet';
+import { ChoiceSheet } from '../../../components/organisms/ChoiceSheet';
 import type { Playing, Recitation } from '../../../features/audio/playing';
 import { SPEEDS } from '../../../features/audio/settings';
 import { useClock } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
+import { useSheet, type SheetControls } from '../../../hooks/useSheet';
 import { useNowPlaying } from '../../../store/audio/nowPlayingStore';
 import { saveSettings, useSetting } from '../../../store/settingsStore';
 import { setSleepTimer } from '../../../store/audio/sleepTimer';
@@ -23,10 +22,11 @@ import { RepeatSheet } from './RepeatSheet';
 const SLEEP_MINUTES = [0, 5, 10, 15, 30, 45, 60, 90];
 
 type Face = { icon: LucideIcon; label: string; state: string };
-type SheetOf = (sheet: { open: boolean; onClose: () => void }) => React.ReactNode;
+type SheetOf = (sheet: SheetControls) => React.ReactNode;
 
 function Dial({ icon, label, state, children }: Face & { children: SheetOf }) {
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
+
   return (
     <>
       <Card
@@ -36,7 +36,7 @@ function Dial({ icon, label, state, children }: Face & { children: SheetOf }) {
         gap="none"
         label={`${label}: ${state}`}
         style={{ alignItems: 'center', flexGrow: 1 }}
-        onPress={() => setOpen(true)}
+        onPress={sheet.show}
       >
         <Icon icon={icon} size={20} />
         <AppText variant="label" ink="heading" align="center">
@@ -46,25 +46,15 @@ function Dial({ icon, label, state, children }: Face & { children: SheetOf }) {
           {state}
         </AppText>
       </Card>
-      {children({ open, onClose: () => setOpen(false) })}
+      {children(sheet)}
     </>
   );
 }
 
-function ChoiceDial<T>({ icon, state, onChange, ...choice }: Face & ChoiceProps<T>) {
+function ChoiceDial<T>({ icon, state, ...choice }: Face & ChoiceProps<T>) {
   return (
     <Dial icon={icon} label={choice.label} state={state}>
-      {sheet => (
-        <Sheet {...sheet} title={choice.label}>
-          <ChoiceList
-            {...choice}
-            onChange={value => {
-              sheet.onClose();
-              onChange(value);
-            }}
-          />
-        </Sheet>
-      )}
+      {sheet => <ChoiceSheet {...choice} sheet={sheet} />}
     </Dial>
   );
 }
@@ -77,7 +67,7 @@ function RepeatDial({ recitation }: { recitation: Recitation }) {
       label={locale.t('audio.repeat.label')}
       state={planSummary(locale, recitation)}
     >
-      {sheet => <RepeatSheet recitation={recitation} {...sheet} />}
+      {sheet => <RepeatSheet recitation={recitation} sheet={sheet} />}
     </Dial>
   );
 }

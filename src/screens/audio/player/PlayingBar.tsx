@@ -1,6 +1,5 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Card } from '../../../components/atoms/Card';
@@ -15,6 +14,7 @@ import { isRepeating } from '../../../features/audio/plan';
 import type { Playing, Recitation } from '../../../features/audio/playing';
 import { surahOf } from '../../../features/quran/surahs';
 import { useLocale } from '../../../hooks/useLocale';
+import { useSheet } from '../../../hooks/useSheet';
 import { playingTitles } from '../../../i18n/labels/playingTitles';
 import { openPath } from '../../../store/navigator';
 import { useNowPlaying, usePlayedTime } from '../../../store/audio/nowPlayingStore';
@@ -30,7 +30,7 @@ const ROOM_FOR_SKIPS = 480;
 
 function RepeatButton({ recitation }: { recitation: Recitation }) {
   const locale = useLocale();
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
   const isOn = isRepeating(recitation.plan);
   return (
     <>
@@ -39,9 +39,9 @@ function RepeatButton({ recitation }: { recitation: Recitation }) {
         ink={isOn ? 'accent' : 'muted'}
         tone={isOn ? 'soft' : undefined}
         label={locale.t('audio.repeat.state', { state: planSummary(locale, recitation) })}
-        onPress={() => setOpen(true)}
+        onPress={sheet.show}
       />
-      <RepeatSheet recitation={recitation} open={open} onClose={() => setOpen(false)} />
+      <RepeatSheet recitation={recitation} sheet={sheet} />
     </>
   );
 }

@@ -18,10 +18,11 @@ import {
 } from '../../../features/audio/repeatDraft';
 import { REPEAT_PAUSES } from '../../../features/audio/settings';
 import { useLocale } from '../../../hooks/useLocale';
+import type { SheetControls } from '../../../hooks/useSheet';
 import { changePlan } from '../../../store/audio/recitationStore';
 import { saveSettings, useSetting } from '../../../store/settingsStore';
 
-type Props = { recitation: Recitation; open: boolean; onClose: () => void };
+type Props = { recitation: Recitation; sheet: SheetControls };
 
 function PauseChoice() {
   const { t } = useLocale();
@@ -40,8 +41,9 @@ function PauseChoice() {
   );
 }
 
-export function RepeatSheet({ recitation, open, onClose }: Props) {
+export function RepeatSheet({ recitation, sheet }: Props) {
   const { t, format } = useLocale();
+  const { open } = sheet.props;
   const fresh = () => ({ ...draftOf(recitation.plan, recitation.step.verse), open });
   const [draft, setDraft] = useState(fresh);
   if (draft.open !== open) setDraft(open ? fresh() : { ...draft, open });
@@ -65,18 +67,9 @@ export function RepeatSheet({ recitation, open, onClose }: Props) {
       max={MOST_REPEATS}
     />
   );
-  function apply() {
-    if (plan) changePlan(plan);
-    onClose();
-  }
 
   return (
-    <Sheet
-      open={open}
-      onClose={onClose}
-      title={t('audio.repeat.label')}
-      caption={format.verse(draft.verse)}
-    >
+    <Sheet {...sheet.props} title={t('audio.repeat.label')} caption={format.verse(draft.verse)}>
       <Chips
         label={t('audio.repeat.scope')}
         options={REPEAT_SCOPES.map(value => ({ value, label: t(`audio.repeat.scopes.${value}`) }))}
@@ -97,7 +90,11 @@ export function RepeatSheet({ recitation, open, onClose }: Props) {
         />
       )}
       <PauseChoice />
-      <Button title={t('audio.repeat.apply')} disabled={!plan} onPress={apply} />
+      <Button
+        title={t('audio.repeat.apply')}
+        disabled={!plan}
+        onPress={sheet.closing(() => changePlan(plan!))}
+      />
     </Sheet>
   );
 }

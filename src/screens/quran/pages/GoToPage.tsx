@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { Button } from '../../../components/atoms/Button';
-import { NumberField } from '../../../components/molecules/NumberField';
+import { NumberForm } from '../../../components/molecules/NumberForm';
 import { Sheet } from '../../../components/organisms/Sheet';
 import { PAGES } from '../../../features/quran';
 import { useLocale } from '../../../hooks/useLocale';
@@ -9,35 +8,12 @@ import { useSheet } from '../../../hooks/useSheet';
 
 type Props = { page: number; onGo: (page: number) => void };
 
-function PageForm({ page, onGo }: Props) {
-  const { t, format } = useLocale();
-  const [wanted, setWanted] = useState<number | null>(page);
-  const go = () => wanted && onGo(wanted);
-  return (
-    <>
-      <NumberField
-        label={t('reader.page.number')}
-        hint={wanted ? format.verse(PAGES.range(wanted).from) : undefined}
-        value={wanted}
-        onChange={setWanted}
-        onSubmitEditing={go}
-        min={1}
-        max={PAGES.count}
-      />
-      <Button title={t('reader.page.go')} disabled={!wanted} onPress={go} />
-    </>
-  );
-}
-
 /** The page's number as a pill, which asks for another. */
 export function GoToPage({ page, onGo }: Props) {
   const { t, format } = useLocale();
   const { isCramped } = useTheme();
   const sheet = useSheet();
-  function go(wanted: number) {
-    sheet.close();
-    onGo(wanted);
-  }
+
   return (
     <>
       <Button
@@ -48,7 +24,15 @@ export function GoToPage({ page, onGo }: Props) {
         onPress={sheet.show}
       />
       <Sheet {...sheet.props} title={t('reader.page.goTo')}>
-        <PageForm page={page} onGo={go} />
+        <NumberForm
+          label={t('reader.page.number')}
+          hintOf={wanted => format.verse(PAGES.range(wanted).from)}
+          initial={page}
+          min={1}
+          max={PAGES.count}
+          action={t('reader.page.go')}
+          onSubmit={sheet.closing(onGo)}
+        />
       </Sheet>
     </>
   );

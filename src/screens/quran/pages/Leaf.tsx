@@ -39,19 +39,19 @@ export const Leaf = memo(function Leaf({ page, marked, onHold, ...box }: Props) 
   const width = scrolls
     ? Math.min(box.width - 2 * TARGET, WIDTH.reading)
     : Math.min(box.width, room / PAGE_PROPORTION);
-  const division = [
+  const division = format.facts(
     t('common.juz', { juz: JUZ.of(to) }),
-    ...(quarter ? [t(`reader.page.${quarter.part}`, quarter)] : []),
-  ];
+    quarter && t(`reader.page.${quarter.part}`, quarter),
+  );
 
   const leaf = (
     <View style={{ width }}>
       <Row justify="space-between" style={styles.head}>
         <AppText variant="cell" ink="heading" numberOfLines={1} role="heading">
-          {range(from.surah, to.surah).map(format.surah).join(t('common.separator'))}
+          {format.facts(...range(from.surah, to.surah).map(format.surah))}
         </AppText>
         <AppText variant="cell" ink="accent" numberOfLines={1} style={styles.whole}>
-          {division.join(t('common.separator'))}
+          {division}
         </AppText>
       </Row>
       <MushafPage
