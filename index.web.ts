@@ -1,5 +1,6 @@
 import { startApp } from './src/app/startApp';
 import { browserServices } from './src/services/browser/browserServices';
+import { keepFocus } from './src/services/browser/keepFocus';
 import { keepOffline } from './src/services/browser/keepOffline';
 
 /** Half of the code belongs to other screens. In a file of its own, it does not hold Today back. */
@@ -10,4 +11,5 @@ async function loadScreens() {
   return LATER_SCREENS;
 }
 
+keepFocus();
 startApp({ services: browserServices(), loadScreens, todayFirst: location.pathname === '/' });

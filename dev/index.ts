@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { startApp } from '../src/app/startApp';
 import { LATER_SCREENS } from '../src/navigation/laterScreens';
 import { browserServices } from '../src/services/browser/browserServices';
+import { keepFocus } from '../src/services/browser/keepFocus';
 import type { Services } from '../src/services/services';
 import { writeSettings } from '../src/services/settingsStorage';
 import { openPath } from '../src/store/navigator';
@@ -47,6 +48,7 @@ async function start(): Promise<void> {
     ...(theme && { theme }),
     ...settings,
   });
+  keepFocus();
   startApp({ services, loadScreens: async () => LATER_SCREENS });
 }
 

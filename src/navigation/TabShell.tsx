@@ -43,10 +43,12 @@ function ShellFrame({ state, navigation, children }: FrameProps) {
     <View
       style={[
         styles.fill,
-        isWide && styles.besideRail,
+        { flexDirection: isWide ? 'row' : 'column-reverse' },
         { paddingHorizontal: Math.max(insets.left, insets.right) },
       ]}
     >
+      {/* First in the tab order, where no long list stands in the way. */}
+      {hasDock && <Dock slots={slots} />}
       <View
         style={[
           styles.fill,
@@ -60,7 +62,6 @@ function ShellFrame({ state, navigation, children }: FrameProps) {
         </View>
         {route !== '/audio/player' && <PlayerBar />}
       </View>
-      {hasDock && <Dock slots={slots} />}
     </View>
   );
 }
@@ -83,5 +84,4 @@ export function TabShell() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  besideRail: { flexDirection: 'row-reverse' },
 });

@@ -49,7 +49,8 @@ export function Touch({ label, role = 'button', style, disabled, onPress, ...res
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, minWidth: TARGET },
+  // A browser's dark focus ring would be lost on the edge of an emerald button.
+  target: { minHeight: TARGET, minWidth: TARGET, outlineOffset: 3 },
   pressed: { opacity: 0.8 },
   disabled: { opacity: 0.45 },
 });

@@ -13,6 +13,7 @@ import { Directed } from '../atoms/Directed';
 import { Disc } from '../atoms/Disc';
 import { Row } from '../atoms/Flex';
 import { Icon } from '../atoms/Icon';
+import { SCROLLER } from './scrolling';
 
 /** Shows what `inform` and `askToConfirm` ask for, one at a time. */
 export function DialogHost() {
@@ -31,7 +32,12 @@ export function DialogHost() {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => answer(false)}
     >
-      <ScrollView style={{ backgroundColor: scrim }} contentContainerStyle={styles.centre}>
+      {/* The scroller takes the focus first, so that a second Enter confirms nothing. */}
+      <ScrollView
+        {...SCROLLER}
+        style={{ backgroundColor: scrim }}
+        contentContainerStyle={styles.centre}
+      >
         <Directed language={language} style={styles.box}>
           <Card radius="hero">
             <Row justify="center">
@@ -42,7 +48,7 @@ export function DialogHost() {
                 />
               </Disc>
             </Row>
-            <AppText variant="section" ink="heading" align="center" role="heading">
+            <AppText variant="section" ink="heading" align="center" role="heading" aria-level={2}>
               {title}
             </AppText>
             <AppText ink="muted" align="center">
