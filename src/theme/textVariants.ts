@@ -32,6 +32,8 @@ const VARIANTS = {
   overline: { face: 'strong', size: 12, leading: 1.4 },
   /** For the cells of a grid whose width cannot grow: the dock and the calendars. */
   cell: { face: 'strong', size: 12, leading: 1.4, mostScale: 1.15 },
+  /** Seven weekday names already fill the narrowest phone. */
+  weekday: { face: 'strong', size: 12, leading: 1.4, mostScale: 1 },
   cellFigure: { face: 'heading', size: 17, leading: 1.3, mostScale: 1.4 },
   /** Vowelled Arabic other than the Quran, whose marks Amiri does not all have. */
   scripture: { face: 'naskh', size: 24, leading: 2.05 },

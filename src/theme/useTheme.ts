@@ -9,6 +9,8 @@ export type Theme = Palette & {
   isWide: boolean;
   /** Text is so large for the window that what stands side by side should stack. */
   isCramped: boolean;
+  /** The window is a phone's on its side, with little height to spare. */
+  isLow: boolean;
 };
 
 export const ThemeContext = createContext<Theme>({
@@ -17,6 +19,7 @@ export const ThemeContext = createContext<Theme>({
   textScale: 1,
   isWide: false,
   isCramped: false,
+  isLow: false,
 });
 
 export const ToneContext = createContext<Tone>('page');

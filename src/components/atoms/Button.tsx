@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../theme/metrics';
+import { RADIUS, SPACE } from '../../theme/metrics';
 import { ToneContext, useSurface } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     maxWidth: '100%',
+    borderRadius: RADIUS.hero,
   },
   tall: { minHeight: 52 },
   busy: { opacity: 0.85 },

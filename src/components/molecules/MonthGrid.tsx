@@ -16,7 +16,7 @@ export function MonthGrid({ first, length, children }: Props) {
     <Column gap="xs">
       <Row gap="none" aria-hidden>
         {WEEK.map(at => (
-          <AppText key={at} grow variant="cell" ink="muted" align="center" numberOfLines={1}>
+          <AppText key={at} grow variant="weekday" ink="muted" align="center" numberOfLines={1}>
             {format.weekday((firstWeekday + at) % 7, 'short')}
           </AppText>
         ))}

@@ -32,7 +32,7 @@ export function ReorderButtons({ name, index, length, onMove, onRemove }: Props)
       />
       <IconButton
         icon={Trash}
-        ink="error"
+        ink="muted"
         label={t('dhikr.remove', { name })}
         disabled={!onRemove}
         onPress={onRemove}

@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useLocale } from '../../hooks/useLocale';
+import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
 import { TextField, type TextFieldProps } from '../atoms/TextField';
@@ -9,11 +10,12 @@ type Props = TextFieldProps & { value: string; onChangeText: (text: string) => v
 
 export function SearchField(props: Props) {
   const { t } = useLocale();
+  const { isCramped } = useTheme();
   return (
     <TextField
       hideLabel
       role="searchbox"
-      placeholder={props.label}
+      placeholder={isCramped ? t('common.search') : props.label}
       enterKeyHint="search"
       autoCorrect={false}
       autoCapitalize="none"

@@ -18,18 +18,19 @@ type Slot = {
 };
 
 function DockSlot({ label, icon, isActive, onPress }: Omit<Slot, 'key'>) {
-  const { isWide, shadows } = useTheme();
+  const { isWide, isLow, shadows } = useTheme();
+  const disc = isLow ? 36 : 48;
   return (
     <Touch
       role="tab"
       aria-selected={isActive}
       onPress={onPress}
-      style={[styles.slot, !isWide && styles.share]}
+      style={[styles.slot, !isWide && styles.share, isLow && styles.tight]}
     >
-      <View style={[styles.seat, isWide && styles.railSeat]}>
+      <View style={[styles.seat, isWide && { height: disc }]}>
         {isActive ? (
           <View style={[styles.raised, { boxShadow: shadows.row }]}>
-            <Disc tone="emerald" size={48}>
+            <Disc tone="emerald" size={disc}>
               <Icon icon={icon} ink="accent" />
             </Disc>
           </View>
@@ -46,7 +47,7 @@ function DockSlot({ label, icon, isActive, onPress }: Omit<Slot, 'key'>) {
 
 /** The five tabs: along the foot of a phone, and down the side of a wide screen. */
 export function Dock({ slots }: { slots: Slot[] }) {
-  const { isWide, surfaces, shadows } = useTheme();
+  const { isWide, isLow, surfaces, shadows } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const look = { backgroundColor: surfaces.page.background, boxShadow: shadows.dock };
   const tabs = slots.map(({ key, ...slot }) => <DockSlot key={key} {...slot} />);
@@ -59,8 +60,8 @@ export function Dock({ slots }: { slots: Slot[] }) {
     );
   return (
     <View style={[styles.rail, look, { paddingTop: top }]}>
-      <ScrollView contentContainerStyle={styles.railContent}>
-        <Mark size={48} />
+      <ScrollView contentContainerStyle={[styles.railContent, isLow && styles.centred]}>
+        {!isLow && <Mark size={48} />}
         <View role="tablist" style={styles.railTabs}>
           {tabs}
         </View>
@@ -71,16 +72,18 @@ export function Dock({ slots }: { slots: Slot[] }) {
 
 const styles = StyleSheet.create({
   bar: {
+    zIndex: 1,
     flexDirection: 'row',
     borderTopLeftRadius: RADIUS.hero,
     borderTopRightRadius: RADIUS.hero,
   },
-  rail: { width: 104 },
+  rail: { width: 104, zIndex: 1 },
   railContent: { alignItems: 'center', gap: SPACE.lg, paddingVertical: SPACE.xl },
   railTabs: { alignSelf: 'stretch' },
   slot: { alignItems: 'center', gap: 2, paddingVertical: SPACE.sm, borderRadius: RADIUS.row },
   share: { flex: 1 },
   seat: { height: 32, justifyContent: 'flex-end' },
-  railSeat: { height: 48 },
+  tight: { paddingVertical: SPACE.xs },
+  centred: { flexGrow: 1, justifyContent: 'center', paddingVertical: 0 },
   raised: { borderRadius: RADIUS.pill },
 });

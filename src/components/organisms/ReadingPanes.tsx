@@ -14,14 +14,20 @@ type Props = {
   children: React.ReactNode;
 };
 
-/** One text of many, scrolling above controls that stay under the thumb. */
+/** One text of many, scrolling above controls that stay under the thumb, or beside them. */
 export function ReadingPanes({ textId, index, controls, children }: Props) {
-  const { isWide } = useTheme();
+  const { isWide, isLow } = useTheme();
   const { paddingHorizontal, ...page } = usePageColumn();
   return (
     <Row grow gap="none" align="stretch" style={page}>
-      {isWide && (
-        <Column style={[styles.index, { paddingStart: paddingHorizontal }]}>{index}</Column>
+      {(isWide || isLow) && (
+        <Column
+          justify="center"
+          style={[styles.side, isLow && styles.roomy, { marginStart: paddingHorizontal }]}
+        >
+          {isWide && index}
+          {isLow && <Column style={styles.besideText}>{controls}</Column>}
+        </Column>
       )}
       <Column style={styles.reading}>
         <ScrollView
@@ -31,14 +37,16 @@ export function ReadingPanes({ textId, index, controls, children }: Props) {
         >
           {children}
         </ScrollView>
-        <Column style={[styles.controls, { paddingHorizontal }]}>{controls}</Column>
+        {!isLow && <Column style={[styles.controls, { paddingHorizontal }]}>{controls}</Column>}
       </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  index: { flex: 2, paddingTop: SPACE.lg },
+  side: { flex: 2 },
+  roomy: { minWidth: 296 },
+  besideText: { paddingVertical: SPACE.sm },
   reading: { flex: 3 },
   text: { paddingVertical: SPACE.lg },
   controls: { paddingTop: SPACE.sm, paddingBottom: SPACE.lg },

@@ -2,15 +2,17 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, WIDTH } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { Column } from '../atoms/Flex';
+import { Column, Row } from '../atoms/Flex';
 import { ScreenHeader, type HeaderProps } from '../molecules/ScreenHeader';
 
 export type FrameProps = HeaderProps & {
   /** Keeps prose and forms to a reading width on a wide screen. */
   narrow?: boolean;
-  /** Stays in view under the content, and above the keyboard. */
+  /** Stays in view under the content, and above the keyboard. A low window has it in the header. */
   footer?: React.ReactNode;
 };
+
+const WIDE_FOOTER = { width: '100%', maxWidth: WIDTH.dialog, alignSelf: 'center' } as const;
 
 /** The centred column, with its gutters, that a screen's content stands in. */
 export function usePageColumn(narrow = false) {
@@ -31,19 +33,31 @@ export function ScreenFrame({
   ...header
 }: FrameProps & { children: React.ReactNode }) {
   const { top } = useSafeAreaInsets();
+  const { isWide, isLow } = useTheme();
   const column = usePageColumn(narrow);
+  const actions =
+    isLow && footer ? (
+      <Row>
+        {header.actions}
+        {footer}
+      </Row>
+    ) : (
+      header.actions
+    );
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: top }}>
       {!header.isTabRoot && (
         <View style={column}>
-          <ScreenHeader {...header} />
+          <ScreenHeader {...header} actions={actions} />
         </View>
       )}
       {children}
-      {!!footer && (
-        <Column gap="sm" style={[column, { paddingVertical: SPACE.lg }]}>
-          {footer}
-        </Column>
+      {!!footer && !isLow && (
+        <View style={[column, { paddingVertical: SPACE.lg }]}>
+          <Column gap="sm" style={isWide && WIDE_FOOTER}>
+            {footer}
+          </Column>
+        </View>
       )}
     </KeyboardAvoidingView>
   );

@@ -22,6 +22,8 @@ export const common: ArabicOf<typeof english.common> = {
   retry: 'أعد المحاولة',
   save: 'حفظ',
   share: 'مشاركة',
+  search: 'بحث',
+  howItWorks: 'طريقة العمل',
   undo: 'تراجع',
   increase: 'زيادة: {{label}}',
   decrease: 'إنقاص: {{label}}',

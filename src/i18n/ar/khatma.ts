@@ -11,6 +11,11 @@ export const khatma: ArabicOf<typeof english.khatma> = {
     title: 'من الفاتحة إلى الناس',
     message: 'اختر مدة من أسبوع إلى سنة، ويحسب لك مؤنس صفحات كل يوم.',
   },
+  how: {
+    plan: { title: 'اختر المدة', hint: 'ترى صفحات كل يوم وموعد الختم قبل أن تبدأ.' },
+    read: { title: 'اقرأ ورد يومك', hint: 'يُفتح المصحف حيث بلغت ختمتك.' },
+    miss: { title: 'تدارك ما فاتك', hint: 'تُوزَّع الصفحات الفائتة على الأيام الباقية.' },
+  },
   completed: { title: 'تمّت الختمة', message: 'تقبّل الله منك.' },
   phases: {
     waiting: 'تبدأ يوم {{date}}',

@@ -19,6 +19,8 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   share: 'Share',
+  search: 'Search',
+  howItWorks: 'How it works',
   undo: 'Undo',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',

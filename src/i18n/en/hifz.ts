@@ -6,6 +6,17 @@ export const hifz = {
   portions_other: '{{count}} portions',
   removed: 'Portion deleted',
   gone: 'This portion is not in your list. It may have been deleted.',
+  how: {
+    listen: { title: 'Listen on repeat', hint: 'Hear a portion as many times as you need.' },
+    recite: {
+      title: 'Recite from memory',
+      hint: 'The page is hidden, and returns a word or a verse at a time.',
+    },
+    rate: {
+      title: 'Rate how it went',
+      hint: 'What you forget returns tomorrow, and what you know returns later.',
+    },
+  },
   hero: {
     none: 'Revise before it fades',
     noneNote:

@@ -8,6 +8,17 @@ export const khatma = {
     title: 'Read it from cover to cover',
     message: 'Choose anything from a week to a year, and Munis works out each day’s pages.',
   },
+  how: {
+    plan: {
+      title: 'Set your pace',
+      hint: 'See the daily pages and the end date before you start.',
+    },
+    read: { title: 'Read today’s pages', hint: 'The mushaf opens where your khatma has reached.' },
+    miss: {
+      title: 'Catch up gently',
+      hint: 'Pages you miss are spread over the days that remain.',
+    },
+  },
   completed: { title: 'Khatma complete', message: 'May Allah accept it from you.' },
   phases: {
     waiting: 'Starts {{date}}',

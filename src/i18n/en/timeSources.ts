@@ -56,6 +56,14 @@ export const online = {
   rule: 'Times are calculated on this device. A service of your choosing can refine them, by five minutes at most.',
   failed:
     'The service gave no usable answer within eight seconds, so your times are unchanged. Check the address and your connection.',
+  how: {
+    month: { title: 'A month ahead', hint: 'Today and the next thirty days are fetched and kept.' },
+    close: {
+      title: 'Only close times count',
+      hint: 'If the service is far off, the device’s time stays.',
+    },
+    offline: { title: 'Never required', hint: 'Your times are always there without a connection.' },
+  },
   keptUntil: 'Kept for offline use until {{day}}',
   askAgain: 'Ask again',
   address: 'Service address',

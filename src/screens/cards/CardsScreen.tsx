@@ -25,7 +25,7 @@ const PREVIEW_SHARE = { phone: 0.42, wide: 0.8 };
 
 function CardMaker({ subject }: { subject: Subject }) {
   const { t } = useLocale();
-  const { isWide, isCramped } = useTheme();
+  const { isWide, isCramped, isLow } = useTheme();
   const card = useCard(subject);
   const box = useBox();
   const fullSize = useRef<View>(null);
@@ -54,7 +54,7 @@ function CardMaker({ subject }: { subject: Subject }) {
       }
     />
   );
-  const hasFooter = !isWide && !isCramped;
+  const hasFooter = !isWide && !isCramped && !isLow;
   const Panes = isWide ? Row : Column;
 
   return (

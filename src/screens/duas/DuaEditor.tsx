@@ -51,7 +51,7 @@ export function DuaEditor({ stored }: { stored?: PersonalDua }) {
       title={t(stored ? 'dhikr.mine.edit' : 'dhikr.mine.write')}
       actions={
         (stored || status !== 'untouched') && (
-          <IconButton icon={Trash} ink="error" label={t('common.delete')} onPress={remove} />
+          <IconButton icon={Trash} label={t('common.delete')} onPress={remove} />
         )
       }
       footer={<Button title={t('common.done')} onPress={leave} />}

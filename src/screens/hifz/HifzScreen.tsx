@@ -1,10 +1,14 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Headphones from 'lucide-react-native/icons/headphones';
 import Plus from 'lucide-react-native/icons/plus';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Row } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
 import { HeroCard } from '../../components/molecules/HeroCard';
+import { HowItWorks } from '../../components/molecules/HowItWorks';
 import { Loaded } from '../../components/molecules/Loaded';
 import { Section } from '../../components/molecules/Section';
 import { ListScreen } from '../../components/organisms/ListScreen';
@@ -21,6 +25,12 @@ import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 import { CeilingButton } from './CeilingButton';
 import { openReview, PortionRow } from './PortionRow';
+
+const POINTS = [
+  ['listen', Headphones],
+  ['recite', EyeOff],
+  ['rate', CalendarCheck],
+] as const;
 
 const addOne = () => openPath('/hifz/new');
 
@@ -90,6 +100,15 @@ export function HifzScreen() {
       empty={null}
     >
       <Loaded query={query}>{({ due }) => <NextUp next={portions[0]} due={due} />}</Loaded>
+      {query.data?.total === 0 && (
+        <HowItWorks
+          points={POINTS.map(([name, icon]) => ({
+            icon,
+            title: t(`hifz.how.${name}.title`),
+            hint: t(`hifz.how.${name}.hint`),
+          }))}
+        />
+      )}
       {total > 0 && <Section title={t('hifz.portions', { count: total })}>{null}</Section>}
     </ListScreen>
   );

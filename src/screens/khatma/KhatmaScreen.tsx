@@ -1,7 +1,11 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Scale from 'lucide-react-native/icons/scale';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Row } from '../../components/atoms/Flex';
 import { HeroCard } from '../../components/molecules/HeroCard';
+import { HowItWorks } from '../../components/molecules/HowItWorks';
 import { Loaded } from '../../components/molecules/Loaded';
 import { Section } from '../../components/molecules/Section';
 import { ListScreen } from '../../components/organisms/ListScreen';
@@ -14,6 +18,12 @@ import { readActiveKhatma, readPastKhatmas } from '../../services/records/khatma
 import { openPath } from '../../store/navigator';
 import { ActiveKhatma } from './ActiveKhatma';
 import { PastKhatmaRow } from './PastKhatmaRow';
+
+const POINTS = [
+  ['plan', CalendarDays],
+  ['read', BookOpen],
+  ['miss', Scale],
+] as const;
 
 function Invitation({ occasion }: { occasion: 'none' | 'completed' }) {
   const { t } = useLocale();
@@ -65,6 +75,15 @@ export function KhatmaScreen() {
           )
         }
       </Loaded>
+      {query.data && !query.data.active && past.length === 0 && (
+        <HowItWorks
+          points={POINTS.map(([name, icon]) => ({
+            icon,
+            title: t(`khatma.how.${name}.title`),
+            hint: t(`khatma.how.${name}.hint`),
+          }))}
+        />
+      )}
       {past.length > 0 && <Section title={t('khatma.past.title')}>{null}</Section>}
     </ListScreen>
   );

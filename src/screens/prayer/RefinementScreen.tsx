@@ -1,6 +1,10 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { AppText } from '../../components/atoms/AppText';
+import { HowItWorks } from '../../components/molecules/HowItWorks';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ListScreen } from '../../components/organisms/ListScreen';
@@ -13,6 +17,12 @@ import { useSettings } from '../../store/settingsStore';
 import { RefinementStatus } from './RefinementStatus';
 import { ServiceAddressForm } from './ServiceAddressForm';
 import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
+
+const POINTS = [
+  ['month', CalendarDays],
+  ['close', ShieldCheck],
+  ['offline', WifiOff],
+] as const;
 
 function Refinement({ timetable: { zone } }: Located) {
   const { t, format } = useLocale();
@@ -49,6 +59,15 @@ function Refinement({ timetable: { zone } }: Located) {
     >
       <RefinementStatus />
       <ServiceAddressForm />
+      {!cache && (
+        <HowItWorks
+          points={POINTS.map(([name, icon]) => ({
+            icon,
+            title: t(`prayer.online.how.${name}.title`),
+            hint: t(`prayer.online.how.${name}.hint`),
+          }))}
+        />
+      )}
       {cache && (
         <Section title={t('prayer.online.log')}>
           <AppText variant="small" ink="muted">

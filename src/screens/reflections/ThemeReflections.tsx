@@ -24,7 +24,12 @@ export function ThemePreview({ group, onOpen }: { group: ThemeGroup; onOpen: () 
   const seeAll = t('reflections.seeAll', { total: count });
   return (
     <Column gap="sm" style={{ paddingBottom: SPACE.sm }} testID="theme-group">
-      <Row justify="space-between" wrap gap="xs" style={{ minHeight: TARGET }}>
+      <Row
+        justify="space-between"
+        wrap
+        gap="xs"
+        style={{ minHeight: TARGET, alignContent: 'center' }}
+      >
         <AppText variant="section" ink="heading" language="auto" role="heading" aria-level={2}>
           {name}
         </AppText>

@@ -37,6 +37,7 @@ export function Credits() {
             ))}
           </Grid>
           <Button
+            compact
             kind="plain"
             icon={ExternalLink}
             title={TANZIL}

@@ -68,7 +68,7 @@ export function WeekStrip({ first, chosen, today, log, onChoose }: Props) {
             gap="xs"
             style={[styles.day, FLAT]}
           >
-            <AppText variant="cell" ink="muted" numberOfLines={1}>
+            <AppText variant="weekday" ink="muted" numberOfLines={1}>
               {format.weekday(weekdayOf(date), 'short')}
             </AppText>
             <AppText variant="cellFigure" ink="heading">
