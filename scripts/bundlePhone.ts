@@ -8,7 +8,7 @@ const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** The release JavaScript of a phone as Hermes bytecode, with its assets and source map. */
+/** A phone's release bytecode, assets and source map, made with the options that Gradle uses. */
 export async function bundlePhone(platform: 'android' | 'ios'): Promise<void> {
   const folder = inProject('dist', platform);
   const bundle = `${folder}/index.bundle`;

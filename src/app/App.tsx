@@ -11,6 +11,7 @@ import { loadedOnce } from '../utils/async';
 import { Appearance } from './Appearance';
 import { boot } from './boot';
 import { Running } from './Running';
+import { startFirstTasks } from './tasks';
 
 /** What an entry starts the app with. */
 export type Launch = {
@@ -41,6 +42,8 @@ export function App({ services, loadScreens, todayFirst }: Launch) {
     }
     start().catch(error => setFault(faultOf(error)));
   }, [services, todayFirst, fetchScreens]);
+
+  useEffect(() => (isBooted ? startFirstTasks(services) : undefined), [services, isBooted]);
 
   const finishStarting = useCallback(() => {
     void fetchScreens();

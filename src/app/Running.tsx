@@ -5,7 +5,7 @@ import { useHasPainted } from '../hooks/useHasPainted';
 import { useServices } from '../hooks/useServices';
 import { AppNavigation } from '../navigation/AppNavigation';
 import { queryClientFor } from './queryClient';
-import { startFirstTasks, startLaterTasks } from './tasks';
+import { startLaterTasks } from './tasks';
 
 type Props = { onPainted: () => void };
 
@@ -25,7 +25,6 @@ export function Running({ onPainted }: Props) {
   const services = useServices();
   const [queries] = useState(() => queryClientFor(services.database));
   useEffect(() => () => void setTimeout(() => queries.clear()), [queries]);
-  useEffect(() => startFirstTasks(services), [services]);
   return (
     <QueryClientProvider client={queries}>
       <AppNavigation />
