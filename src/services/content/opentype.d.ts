@@ -9,5 +9,5 @@ declare module 'opentype.js' {
   export function parse(
     file: ArrayBufferLike,
     options?: { lowMemory: boolean },
-  ): { glyphs: { get(index: number): Glyph } };
+  ): { glyphs: { get(index: number): Glyph; glyphs: Record<number, unknown> } };
 }

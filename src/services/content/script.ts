@@ -11,9 +11,12 @@ export const loadScript = loadedOnce(async (content: ContentSource): Promise<Scr
   ]);
   const { glyphs } = parse(file.slice().buffer, { lowMemory: true });
   const outlines: Paths[] = [];
-  return {
-    ...pack,
-    outline: glyph =>
-      (outlines[glyph] ??= relativeOutline(glyphs.get(glyph).path.commands, pack.layers[glyph])),
-  };
+
+  function read(glyph: number): Paths {
+    const outline = relativeOutline(glyphs.get(glyph).path.commands, pack.layers[glyph]);
+    // A parsed glyph is many times the size of its outline, and is parsed again if it is needed.
+    delete glyphs.glyphs[glyph];
+    return outline;
+  }
+  return { ...pack, outline: glyph => (outlines[glyph] ??= read(glyph)) };
 });
