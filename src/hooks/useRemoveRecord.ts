@@ -1,4 +1,5 @@
 import type { Table } from '../services/database/table';
+import { readById, removeById } from '../services/records/byId';
 import { showToast } from '../store/toastStore';
 import { useWrite } from './useRecords';
 
@@ -6,13 +7,13 @@ import { useWrite } from './useRecords';
 export function useRemoveRecord<Row extends { id: string }>(table: Table<Row>, message: string) {
   const write = useWrite();
   return async (id: string): Promise<boolean> => {
-    let removed: Row[] = [];
+    let undo: (() => unknown) | undefined;
     const isDone = await write(async records => {
-      removed = await records.all(table, 'WHERE id = ?', [id]);
-      await records.remove(table, 'WHERE id = ?', [id]);
+      const removed = await readById(records, table, id);
+      await removeById(records, table, id);
+      if (removed) undo = () => write(later => later.put(table, removed));
     });
-    const undo = () => write(records => records.put(table, removed));
-    if (isDone && removed.length > 0) showToast(message, undo);
+    if (isDone && undo) showToast(message, undo);
     return isDone;
   };
 }

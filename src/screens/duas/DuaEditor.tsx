@@ -18,7 +18,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
 import { useReturnTo } from '../../hooks/useReturnTo';
 import { useServices } from '../../hooks/useServices';
-import { deletePersonalDua, storePersonalDua } from '../../services/records/dhikrRecords';
+import { deletePersonalDua, storePersonalDua } from '../../services/records/duaRecords';
 import { askToConfirm } from '../../store/dialogStore';
 import { PeopleField } from './PeopleField';
 

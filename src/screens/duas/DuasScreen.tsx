@@ -19,7 +19,7 @@ import { useParams, useSetParams } from '../../hooks/useParams';
 import { useRecords } from '../../hooks/useRecords';
 import { useDuas } from '../../hooks/useTexts';
 import { DUA_FAVOURITES } from '../../services/database/tables/dhikr';
-import { readFavouriteDuas } from '../../services/records/dhikrRecords';
+import { readFavouriteDuas } from '../../services/records/duaRecords';
 import { openPath } from '../../store/navigator';
 import { useTheme } from '../../theme/useTheme';
 import { DuaDeck } from './DuaDeck';

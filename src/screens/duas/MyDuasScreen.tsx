@@ -16,7 +16,7 @@ import { useGrowingLimit } from '../../hooks/useGrowingLimit';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
 import { PERSONAL_DUAS } from '../../services/database/tables/dhikr';
-import { readPersonalDuas } from '../../services/records/dhikrRecords';
+import { readPersonalDuas } from '../../services/records/duaRecords';
 import { openPath } from '../../store/navigator';
 
 const cardOf = ({ id, text, people }: PersonalDua) => (

@@ -6,7 +6,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useParams } from '../../hooks/useParams';
 import { useRecords } from '../../hooks/useRecords';
 import { PERSONAL_DUAS } from '../../services/database/tables/dhikr';
-import { readPersonalDua } from '../../services/records/dhikrRecords';
+import { readPersonalDua } from '../../services/records/duaRecords';
 import { DuaEditor } from './DuaEditor';
 
 function StoredDua({ id }: { id: string }) {

@@ -5,7 +5,7 @@ import type { Dua, DuaCollection } from '../../features/texts';
 import { useToday } from '../../hooks/useClock';
 import { useParams, useSetParams } from '../../hooks/useParams';
 import { useWrite } from '../../hooks/useRecords';
-import { setFavouriteDua } from '../../services/records/dhikrRecords';
+import { setFavouriteDua } from '../../services/records/duaRecords';
 
 const NO_FILTER = { query: '', topic: '', onlyFavourites: false };
 

@@ -23,6 +23,7 @@ import { useSetParams } from '../../hooks/useParams';
 import { useRemoveRecord } from '../../hooks/useRemoveRecord';
 import { useServices } from '../../hooks/useServices';
 import { REFLECTIONS } from '../../services/database/tables/study';
+import { storeReflection } from '../../services/records/reflectionRecords';
 import { goBack } from '../../store/navigator';
 import { ThemeField } from './ThemeField';
 import { VersePanel } from './VersePanel';
@@ -50,12 +51,8 @@ export function ReflectionEditor({ start, isNew, known, onStale }: Props) {
   const { draft, change, status, retry, discard } = useAutosave<Draft>({
     initial: { ...start, typedTheme: '' },
     accepts: unsaved => !problemWith(unsaved),
-    store(records, unsaved) {
-      const written = writtenOf(unsaved, known);
-      return isBlank(written)
-        ? records.remove(REFLECTIONS, 'WHERE id = ?', [id])
-        : records.put(REFLECTIONS, { ...written, updatedAt: momentOf(clock.now()) });
-    },
+    store: (records, unsaved) =>
+      storeReflection(records, { ...writtenOf(unsaved, known), updatedAt: momentOf(clock.now()) }),
   });
 
   const isBegun = status !== 'untouched';

@@ -2,7 +2,7 @@ import { FIRST_PROGRAM, withoutTally, type Program } from '../../features/dhikr/
 import { isAmong } from '../../features/wird/wird';
 import { useLocale } from '../../hooks/useLocale';
 import { useWird, useWriteToday } from '../../hooks/useWird';
-import { deleteOwnProgram } from '../../services/records/dhikrRecords';
+import { deleteOwnProgram } from '../../services/records/tasbihRecords';
 import { askToConfirm } from '../../store/dialogStore';
 import { reportFailedSave, saveSettings, useSettings } from '../../store/settingsStore';
 

@@ -3,6 +3,7 @@ import type { Portion } from '../../features/hifz/portion';
 import type { Day } from '../../features/time';
 import type { RecordReader, RecordWriter } from '../database/records';
 import { HIFZ_PORTIONS } from '../database/tables/study';
+import { readById } from './byId';
 
 /** `dueOn` in SQL. Its parameter is the ceiling in days. */
 const DUE_ON = `min(dueDate, coalesce(date(ratedOn, ? || ' days'), dueDate))`;
@@ -27,8 +28,8 @@ export async function readSchedule(
   return { ...counts!, portions };
 }
 
-export const readPortion = async (records: RecordReader, id: string): Promise<Portion | null> =>
-  (await records.all(HIFZ_PORTIONS, 'WHERE id = ?', [id]))[0] ?? null;
+export const readPortion = (records: RecordReader, id: string) =>
+  readById(records, HIFZ_PORTIONS, id);
 
 const endsOf = (portion: Portion) =>
   [portion.fromSurah, portion.fromAyah, portion.toSurah, portion.toAyah].join();

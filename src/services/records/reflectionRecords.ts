@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 import { surahOf, verseKey, type VerseRef } from '../../features/quran';
+import { isBlank } from '../../features/reflections/draft';
 import { themesSchema, type Reflection } from '../../features/reflections/reflection';
 import { themeGroups, type ThemeGroup } from '../../features/reflections/themes';
 import { listSearch } from '../../utils/text';
-import type { RecordReader } from '../database/records';
+import type { RecordReader, RecordWriter } from '../database/records';
 import { REFLECTIONS } from '../database/tables/study';
+import { readById, removeById } from './byId';
 
 const NEWEST_FIRST = 'ORDER BY updatedAt DESC';
 
@@ -18,10 +20,14 @@ export async function readReflectedVerses(records: RecordReader): Promise<string
   return row?.keys?.split(',') ?? [];
 }
 
-export const readReflection = async (
-  records: RecordReader,
-  id: string,
-): Promise<Reflection | null> => (await records.all(REFLECTIONS, 'WHERE id = ?', [id]))[0] ?? null;
+export const readReflection = (records: RecordReader, id: string) =>
+  readById(records, REFLECTIONS, id);
+
+/** A reflection with no words and no themes is not kept. */
+export const storeReflection = (records: RecordWriter, reflection: Reflection) =>
+  isBlank(reflection)
+    ? removeById(records, REFLECTIONS, reflection.id)
+    : records.put(REFLECTIONS, reflection);
 
 export const readOnVerse = (records: RecordReader, { surah, ayah }: VerseRef) =>
   records.all(REFLECTIONS, `WHERE surah = ? AND ayah = ? ${NEWEST_FIRST}`, [surah, ayah]);

@@ -4,7 +4,7 @@ import { peopleProblem, withNames } from '../../../src/features/dhikr/personalDu
 import { duaSearch, nameSearch } from '../../../src/features/dhikr/textSearch';
 import { addDays } from '../../../src/features/time';
 import { loadDivineNames, loadDuas } from '../../../src/services/content/texts';
-import { readPersonalDua, storePersonalDua } from '../../../src/services/records/dhikrRecords';
+import { readPersonalDua, storePersonalDua } from '../../../src/services/records/duaRecords';
 import { range } from '../../../src/utils/numbers';
 import { testServices } from '../../support/testServices';
 

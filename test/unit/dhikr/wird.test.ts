@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { seedDhikr } from '../../../dev/seeds/dhikr';
 import { addDays, bundledZone, dayAt } from '../../../src/features/time';
 import { TASBIH_PROGRAMS, WIRD_DAYS } from '../../../src/services/database/tables/dhikr';
-import { deleteOwnProgram } from '../../../src/services/records/dhikrRecords';
+import { deleteOwnProgram } from '../../../src/services/records/tasbihRecords';
 import {
   addToWird,
   markActivity,
