@@ -1,9 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import type { RecordWriter } from '../services/database/records';
-import { askToConfirm } from '../store/dialogStore';
 import { createDraftSaver, type SaveStatus } from '../utils/draftSaver';
+import { useLeaveQuestion } from './useLeaveQuestion';
 import { useLocale } from './useLocale';
 import { useServices } from './useServices';
 
@@ -23,7 +22,6 @@ type Editor<Draft> = {
 export function useAutosave<Draft extends object>(editor: Editor<Draft>) {
   const { database } = useServices();
   const { t } = useLocale();
-  const navigation = useNavigation();
   const [draft, setDraft] = useState(editor.initial);
   const [status, setStatus] = useState<SaveStatus>('untouched');
   const newest = useRef({ editor, draft });
@@ -46,17 +44,12 @@ export function useAutosave<Draft extends object>(editor: Editor<Draft>) {
     return () => watch.remove();
   }, [saver]);
 
-  usePreventRemove(status !== 'untouched' && status !== 'saved', async ({ data }) => {
-    const mayLeave =
-      (await saver.settle()) ||
-      (await askToConfirm({
-        tone: 'danger',
-        title: t('reflections.autosave.leaveTitle'),
-        message: t('reflections.autosave.leaveMessage'),
-        action: t('reflections.autosave.leave'),
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
-  });
+  const question = {
+    title: t('reflections.autosave.leaveTitle'),
+    message: t('reflections.autosave.leaveMessage'),
+    action: t('reflections.autosave.leave'),
+  };
+  useLeaveQuestion(status !== 'untouched' && status !== 'saved', question, saver.settle);
 
   return {
     draft,

@@ -10,6 +10,7 @@ import {
 } from '../services/settingsStorage';
 import { createQueue } from '../utils/async';
 import { inform } from './dialogStore';
+import { showToast } from './toastStore';
 
 export const useSettings = create<Settings>(() => INITIAL_SETTINGS);
 
@@ -47,6 +48,8 @@ export async function loadSettings({ keyValue, device }: Pick<Services, 'keyValu
     .catch(() => {});
 }
 
+const namesIn = (changes: Partial<Settings>) => Object.keys(changes) as SettingName[];
+
 /** Shows the change at once. If it cannot be stored, takes it back, says so and gives false. */
 export async function saveSettings(changes: Partial<Settings>): Promise<boolean> {
   useSettings.setState(changes);
@@ -56,11 +59,18 @@ export async function saveSettings(changes: Partial<Settings>): Promise<boolean>
     return true;
   } catch {
     const shown = useSettings.getState();
-    const unsaved = (Object.keys(changes) as SettingName[]).filter(
-      name => shown[name] === changes[name],
-    );
+    const unsaved = namesIn(changes).filter(name => shown[name] === changes[name]);
     useSettings.setState(Object.fromEntries(unsaved.map(name => [name, lastStored[name]])));
     reportFailedSave();
     return false;
   }
+}
+
+/** As `saveSettings`, and then shows `message` with an offer to undo the change. */
+export async function saveWithUndo(changes: Partial<Settings>, message: string): Promise<boolean> {
+  const shown = useSettings.getState();
+  const before = Object.fromEntries(namesIn(changes).map(name => [name, shown[name]]));
+  const isSaved = await saveSettings(changes);
+  if (isSaved) showToast(message, () => void saveSettings(before));
+  return isSaved;
 }

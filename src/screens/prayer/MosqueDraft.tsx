@@ -6,8 +6,7 @@ import type { Place } from '../../features/place/settings';
 import { firstUnlikelyDay, withImport } from '../../features/prayer/mosque/importing';
 import type { Day } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
-import { saveSettings, useSetting } from '../../store/settingsStore';
-import { showToast } from '../../store/toastStore';
+import { saveWithUndo, useSetting } from '../../store/settingsStore';
 import { MosquePreview } from './MosquePreview';
 import { MosqueSummary } from './MosqueSummary';
 import type { Draft } from './useMosqueImport';
@@ -22,9 +21,8 @@ export function MosqueDraft({ draft, place, today, onDone }: Props) {
   const unlikely = useMemo(() => firstUnlikelyDay(days, place), [days, place]);
 
   async function accept() {
-    if (!(await saveSettings({ mosqueTable: withImport(stored, draft, place) }))) return;
-    showToast(t('prayer.mosque.imported'), () => void saveSettings({ mosqueTable: stored }));
-    onDone();
+    const mosqueTable = withImport(stored, draft, place);
+    if (await saveWithUndo({ mosqueTable }, t('prayer.mosque.imported'))) onDone();
   }
 
   return (

@@ -8,8 +8,7 @@ import { Screen } from '../../components/organisms/Screen';
 import { holdsAt, mosqueDays, siteOf } from '../../features/prayer/mosque/mosqueTable';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
-import { saveSettings, useSetting } from '../../store/settingsStore';
-import { showToast } from '../../store/toastStore';
+import { saveSettings, saveWithUndo, useSetting } from '../../store/settingsStore';
 import { MosqueDraft } from './MosqueDraft';
 import { MosquePreview } from './MosquePreview';
 import { MosqueSummary } from './MosqueSummary';
@@ -24,10 +23,7 @@ function Mosque({ timetable, place }: Located) {
   const { draft, refusal, pick, discard } = useMosqueImport(today);
   if (draft) return <MosqueDraft draft={draft} place={place} today={today} onDone={discard} />;
 
-  async function remove() {
-    if (!(await saveSettings({ mosqueTable: null }))) return;
-    showToast(t('prayer.mosque.removed'), () => void saveSettings({ mosqueTable: table }));
-  }
+  const remove = () => saveWithUndo({ mosqueTable: null }, t('prayer.mosque.removed'));
 
   return (
     <Screen title={t('prayer.mosque.title')} narrow={days.length === 0}>

@@ -5,8 +5,7 @@ import { TextField } from '../../components/atoms/TextField';
 import { readServiceAddress } from '../../features/prayer/serviceAddress';
 import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { useLocale } from '../../hooks/useLocale';
-import { saveSettings, useSetting } from '../../store/settingsStore';
-import { showToast } from '../../store/toastStore';
+import { saveSettings, saveWithUndo, useSetting } from '../../store/settingsStore';
 
 /** The address is saved by the button alone, so that no half-typed one is ever contacted. */
 export function ServiceAddressForm() {
@@ -22,10 +21,8 @@ export function ServiceAddressForm() {
     action: t('prayer.online.leave'),
   });
 
-  async function turnOff() {
-    if (!(await saveSettings({ timesService: null }))) return;
-    showToast(t('prayer.online.turnedOff'), () => void saveSettings({ timesService: saved }));
-  }
+  const turnOff = () => saveWithUndo({ timesService: null }, t('prayer.online.turnedOff'));
+
   async function save() {
     const { address, fault } = readServiceAddress(typed);
     if (fault) return setError(t(`prayer.online.${fault}`));

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
@@ -16,12 +15,12 @@ import {
 } from '../../features/dhikr/programDraft';
 import { PROGRAM_LIMITS, type OwnProgram } from '../../features/dhikr/tasbih';
 import { momentOf } from '../../features/values';
+import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
 import { useReturnTo } from '../../hooks/useReturnTo';
 import { useServices } from '../../hooks/useServices';
 import { TASBIH_PROGRAMS } from '../../services/database/tables/dhikr';
-import { askToConfirm } from '../../store/dialogStore';
 import { shifted } from '../../utils/reorder';
 import { ReorderButtons } from '../../components/molecules/ReorderButtons';
 import { WordsField } from './WordsField';
@@ -29,7 +28,6 @@ import { WordsField } from './WordsField';
 export function ProgramForm({ stored }: { stored?: OwnProgram }) {
   const { t } = useLocale();
   const { clock } = useServices();
-  const navigation = useNavigation();
   const write = useWrite();
   const leave = useReturnTo('/tasbih/programs');
   const [untouched] = useState(() => draftOf(stored));
@@ -39,15 +37,13 @@ export function ProgramForm({ stored }: { stored?: OwnProgram }) {
   const isSaved = useRef(false);
   const finished = finishedDraft({ name, steps });
 
-  usePreventRemove(name !== untouched.name || steps !== untouched.steps, async ({ data }) => {
-    const question = {
-      title: t('dhikr.builder.leaveTitle'),
-      message: t('dhikr.builder.leaveMessage'),
-      action: t('dhikr.builder.leave'),
-    };
-    if (isSaved.current || (await askToConfirm({ tone: 'danger', ...question })))
-      navigation.dispatch(data.action);
-  });
+  const question = {
+    title: t('dhikr.builder.leaveTitle'),
+    message: t('dhikr.builder.leaveMessage'),
+    action: t('dhikr.builder.leave'),
+  };
+  const isEdited = name !== untouched.name || steps !== untouched.steps;
+  useLeaveQuestion(isEdited, question, () => isSaved.current);
 
   async function save() {
     setChecked(true);
