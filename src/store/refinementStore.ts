@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { calculationOf } from '../features/prayer/calculationOf';
 import type { Settings } from '../features/settings';
 import { addDays, dayAt, displayZone } from '../features/time';
-import { PATIENCE_MS } from '../services/prayerTimes/prayerTimesSource';
+import { SERVICE_TIMEOUT_MS } from '../services/prayerTimes/prayerTimesSource';
 import {
   readRefinedCache,
   writeRefinedCache,
@@ -32,7 +32,10 @@ export const loadRefinedDays = loadedOnce(async (keyValue: KeyValueStore) =>
 
 const inTime = <T>(work: Promise<T>) =>
   new Promise<T>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The service is too slow')), PATIENCE_MS);
+    const timer = setTimeout(
+      () => reject(new Error('The service is too slow')),
+      SERVICE_TIMEOUT_MS,
+    );
     work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 

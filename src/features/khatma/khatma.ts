@@ -33,4 +33,4 @@ export const khatmaSchema = v.pipe(
 
 export type Khatma = v.InferOutput<typeof khatmaSchema>;
 
-export type Plan = Pick<Khatma, 'startPage' | 'startDate' | 'days'>;
+export type KhatmaPlan = Pick<Khatma, 'startPage' | 'startDate' | 'days'>;

@@ -1,10 +1,10 @@
 import { clamp } from '../../utils/numbers';
 import { addDays, daysBetween, type Day } from '../time/days';
-import { pagesInPlan, type Khatma, type Plan } from './khatma';
+import { pagesInPlan, type Khatma, type KhatmaPlan } from './khatma';
 
-export const endDateOf = ({ startDate, days }: Plan): Day => addDays(startDate, days - 1);
+export const endDateOf = ({ startDate, days }: KhatmaPlan): Day => addDays(startDate, days - 1);
 
-export const beginKhatma = (id: string, plan: Plan): Khatma => ({
+export const beginKhatma = (id: string, plan: KhatmaPlan): Khatma => ({
   id,
   ...plan,
   pagesRead: 0,
@@ -15,7 +15,8 @@ export const beginKhatma = (id: string, plan: Plan): Khatma => ({
 });
 
 /** What a new plan asks on its first day. No later day asks more, unless one is missed. */
-export const plannedPagesADay = (plan: Plan): number => Math.ceil(pagesInPlan(plan) / plan.days);
+export const plannedPagesADay = (plan: KhatmaPlan): number =>
+  Math.ceil(pagesInPlan(plan) / plan.days);
 
 /** One day's reading. Before the plan starts it is the first day's; once overdue, all that is left. */
 export type Share = {

@@ -4,7 +4,7 @@ import { LEVEL_HORIZON, methodOf, type AsrSchool, type CustomAngles } from './me
 import { areInOrder, TIME_NAMES, type SixTimes } from './prayers';
 import { publisher } from './publishing';
 import type { NightRule } from './settings';
-import { declinationAt, HALF_DAY_MS } from './solarGeometry';
+import { sunDeclinationAt, HALF_DAY_MS } from './solarGeometry';
 import { polarSun, sunAlong, type SunDay } from './sun';
 import { boundedTimes, nightRuleAt, trueTimes } from './twilight';
 
@@ -87,7 +87,7 @@ export function calculator(calculation: Calculation): (day: Day) => CalculatedDa
     const solarDay = solarDayOf(day);
     // Umm al-Qura lengthens the interval on its own dates, whatever the user's Hijri offset.
     const isRamadan = 'inRamadan' in method.isha && hijriOf(day, 0).month === RAMADAN;
-    const declination = declinationAt(solarDay * DAY_MS + HALF_DAY_MS * (1 - lng / 180));
+    const declination = sunDeclinationAt(solarDay * DAY_MS + HALF_DAY_MS * (1 - lng / 180));
     const risesAndSets =
       Math.abs(lat - declination) < 90 && Math.abs(lat + declination) < 90 - LEVEL_HORIZON;
     const sun = risesAndSets && sunAt(lat, solarDay);

@@ -14,10 +14,19 @@ export function comingRamadan(today: Day, hijriOffset: number): { year: number; 
   return { year, days };
 }
 
-export type Fast = { number: number; awaits: 'suhoor' | 'iftar'; suhoor: Instant; iftar: Instant };
+export type RamadanFast = {
+  number: number;
+  awaits: 'suhoor' | 'iftar';
+  suhoor: Instant;
+  iftar: Instant;
+};
 
 /** The Ramadan fast that is being kept or, from Maghrib on, the next morning's. */
-export function fastIn({ last }: Period, timetable: Timetable, hijriOffset: number): Fast | null {
+export function fastIn(
+  { last }: Period,
+  timetable: Timetable,
+  hijriOffset: number,
+): RamadanFast | null {
   const isNight = last.name === 'maghrib' || last.name === 'isha';
   const day = isNight ? addDays(last.day, 1) : last.day;
   const hijri = hijriOf(day, hijriOffset);

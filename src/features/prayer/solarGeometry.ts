@@ -8,7 +8,7 @@ const RADIANS = toRadians(1);
 const NOON_OF_2000 = Date.UTC(2000, 0, 1, 12);
 
 /** The sun's declination in degrees. */
-export function declinationAt(instant: number): number {
+export function sunDeclinationAt(instant: number): number {
   const days = (instant - NOON_OF_2000) / DAY_MS;
   const anomaly = (357.53 + 0.9856003 * days) * RADIANS;
   const longitude = (280.46 + 0.9856474 * days + 1.915 * Math.sin(anomaly)) * RADIANS;

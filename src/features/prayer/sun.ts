@@ -3,7 +3,7 @@ import { toRadians } from '../../utils/angles';
 import { clamp } from '../../utils/numbers';
 import { DAY_MS } from '../time';
 import { ishaAngleOf, LEVEL_HORIZON, type AsrSchool, type Method } from './methods';
-import { dailyArc, declinationAt, HALF_DAY_MS, heightForShadow } from './solarGeometry';
+import { dailyArc, sunDeclinationAt, HALF_DAY_MS, heightForShadow } from './solarGeometry';
 
 type SunEvent = 'dawn' | 'sunrise' | 'noon' | 'asr' | 'sunset' | 'dusk' | 'nightfall';
 
@@ -26,8 +26,8 @@ const dipFor = ({ elevation }: Observer, method: Method) => method.horizonDip?.(
 /** When the sun would reach the same height, had its declination stood still since 00:00 UTC. */
 function byAlmanac(time: number, noon: number, lat: number, day: number): number {
   const fromNoon = within(time - noon, -HALF_DAY_MS, HALF_DAY_MS);
-  const height = dailyArc(lat, declinationAt(time)).heightAt(fromNoon);
-  return noon + Math.sign(fromNoon) * dailyArc(lat, declinationAt(day * DAY_MS)).timeTo(height);
+  const height = dailyArc(lat, sunDeclinationAt(time)).heightAt(fromNoon);
+  return noon + Math.sign(fromNoon) * dailyArc(lat, sunDeclinationAt(day * DAY_MS)).timeTo(height);
 }
 
 /** Gives the sun's course along the observer's meridian, by latitude and by days since 1970. */
@@ -71,7 +71,7 @@ export function sunAlong(observer: Observer, method: Method) {
 /** What the sun truly does in polar day or night, where adhan's answers can be days out. */
 export function polarSun(observer: Observer, method: Method, noon: number): SunDay {
   const { lat, asrSchool } = observer;
-  const declination = declinationAt(noon);
+  const declination = sunDeclinationAt(noon);
   const { timeTo } = dailyArc(lat, declination);
   const toSunset = timeTo(-LEVEL_HORIZON - dipFor(observer, method));
   return {

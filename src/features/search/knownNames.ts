@@ -19,7 +19,7 @@ export const PASSAGES = {
   },
 };
 
-export type Passage = keyof typeof PASSAGES;
+export type PassageName = keyof typeof PASSAGES;
 
 export const OTHER_SURAH_NAMES: Record<number, string> = {
   1: 'Al-Hamd|Umm al-Kitab|الحمد|أم الكتاب|أم القرآن|السبع المثاني',

@@ -1,14 +1,14 @@
 import { groupedBy } from '../../utils/lists';
 import { folded, scriptOf } from '../../utils/text';
 import { SURAHS, type VerseRef } from '../quran';
-import { JUZ_NAMES, OTHER_SURAH_NAMES, PASSAGES, type Passage } from './knownNames';
+import { JUZ_NAMES, OTHER_SURAH_NAMES, PASSAGES, type PassageName } from './knownNames';
 import { isOneSlipApart, LEAST_LETTERS_FOR_A_SLIP } from './nearSpelling';
 
 export type Unit = 'surah' | 'page' | 'juz' | 'hizb';
 
 /** Somewhere in the mushaf that a query names. */
-export type Place =
-  { kind: Unit; number: number } | { kind: 'verse'; verse: VerseRef; passage?: Passage };
+export type MushafPlace =
+  { kind: Unit; number: number } | { kind: 'verse'; verse: VerseRef; passage?: PassageName };
 
 const MOST_OFFERED = 5;
 const LEAST_LETTERS_FOR_A_START = 3;
@@ -29,7 +29,7 @@ const soundOf = (name: string) =>
 /** A folded name, with its article and without. */
 const soundsOf = (name: string) => [...new Set([name, name.replace(ARTICLE, '')])].map(soundOf);
 
-const named = (place: Place, names: string) =>
+const named = (place: MushafPlace, names: string) =>
   names
     .split('|')
     .filter(Boolean)
@@ -45,7 +45,7 @@ const listNames = () => [
     ),
   ),
   ...Object.entries(PASSAGES).flatMap(([passage, { verse, names }]) =>
-    named({ kind: 'verse', verse, passage: passage as Passage }, names),
+    named({ kind: 'verse', verse, passage: passage as PassageName }, names),
   ),
   ...Object.entries(JUZ_NAMES).flatMap(([juz, names]) =>
     named({ kind: 'juz', number: +juz }, names),
@@ -55,7 +55,7 @@ const listNames = () => [
 let byFirstLetter: Map<string, ReturnType<typeof listNames>> | undefined;
 
 /** The places with this folded name; or else those that start with it; or else nearly have it. */
-export function placesNamed(name: string): Place[] {
+export function placesNamed(name: string): MushafPlace[] {
   const names = (byFirstLetter ??= groupedBy(listNames(), ({ sound }) => sound[0]!));
   const typed = soundsOf(name);
   const bare = typed.at(-1)!;

@@ -1,6 +1,6 @@
 import { folded } from '../../utils/text';
 import { isVerse, JUZ, PAGES, QUARTERS, surahOf, SURAHS, type VerseRef } from '../quran';
-import { placesNamed, type Place, type Unit } from './namedPlaces';
+import { placesNamed, type MushafPlace, type Unit } from './namedPlaces';
 
 /** A number that the mushaf does not have: `last` is the highest that it does. */
 type Miss = { kind: Unit; last: number } | { kind: 'verse'; last: number; surah: number };
@@ -17,23 +17,23 @@ const UNIT_WORDS: Record<Unit, RegExp> = {
 const UNITS = Object.keys(UNIT_WORDS) as Unit[];
 const VERSE_WORD = /^(?:verses?|v|aa?ya[ht]?|no|(?:ال)?اي[هت]|رقم|من|of)$/;
 
-export function firstVerseOf(place: Place): VerseRef {
+export function firstVerseOf(place: MushafPlace): VerseRef {
   if (place.kind === 'verse') return place.verse;
   if (place.kind === 'surah') return { surah: place.number, ayah: 1 };
   if (place.kind === 'hizb') return QUARTERS.range(place.number * 4 - 3).from;
   return (place.kind === 'page' ? PAGES : JUZ).range(place.number).from;
 }
 
-const part = (kind: Unit, number: number): Place | Miss =>
+const part = (kind: Unit, number: number): MushafPlace | Miss =>
   number >= 1 && number <= LAST[kind] ? { kind, number } : { kind, last: LAST[kind] };
 
-function verse(surah: number, ayah: number): Place | Miss {
+function verse(surah: number, ayah: number): MushafPlace | Miss {
   if (isVerse({ surah, ayah })) return { kind: 'verse', verse: { surah, ayah } };
   if (!isVerse({ surah, ayah: 1 })) return part('surah', surah);
   return { kind: 'verse', surah, last: surahOf(surah).verses };
 }
 
-function readingsOf(query: string): (Place | Miss)[] {
+function readingsOf(query: string): (MushafPlace | Miss)[] {
   const text = folded(query);
   const [first, second] = (text.match(/\d+/g) ?? []).map(Number);
   const words: string[] = text.match(/[^ \d]+/g) ?? [];
@@ -60,8 +60,8 @@ function readingsOf(query: string): (Place | Miss)[] {
 }
 
 /** What a query names by number or by name. If its number is out of range, `miss` says so. */
-export function findPlaces(query: string): { places: Place[]; miss?: Miss } {
+export function findPlaces(query: string): { places: MushafPlace[]; miss?: Miss } {
   const readings = readingsOf(query);
-  const places = readings.filter((reading): reading is Place => !('last' in reading));
+  const places = readings.filter((reading): reading is MushafPlace => !('last' in reading));
   return places.length > 0 ? { places } : { places, miss: readings.at(-1) as Miss | undefined };
 }

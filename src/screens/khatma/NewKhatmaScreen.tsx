@@ -4,7 +4,7 @@ import { v4 as uuid } from 'uuid';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Loaded } from '../../components/molecules/Loaded';
 import { Screen } from '../../components/organisms/Screen';
-import type { Plan } from '../../features/khatma/khatma';
+import type { KhatmaPlan } from '../../features/khatma/khatma';
 import { beginKhatma } from '../../features/khatma/progress';
 import { useActiveKhatma } from '../../hooks/useActiveKhatma';
 import { useLocale } from '../../hooks/useLocale';
@@ -20,7 +20,7 @@ export function NewKhatmaScreen() {
   const showKhatma = useReturnTo('/khatma');
   const [id] = useState(() => uuid());
 
-  async function start(plan: Plan) {
+  async function start(plan: KhatmaPlan) {
     if (!(await write(records => storeKhatma(records, beginKhatma(id, plan))))) return;
     showToast(t('khatma.form.started'));
     showKhatma();

@@ -9,7 +9,7 @@ import { HeroCard } from '../../components/molecules/HeroCard';
 import { ListRow } from '../../components/molecules/ListRow';
 import { NumberField } from '../../components/molecules/NumberField';
 import { DaySheet } from '../../components/organisms/DaySheet';
-import { PLAN_DAYS, type Plan } from '../../features/khatma/khatma';
+import { PLAN_DAYS, type KhatmaPlan } from '../../features/khatma/khatma';
 import { endDateOf, plannedPagesADay } from '../../features/khatma/progress';
 import { PAGES } from '../../features/quran';
 import { addDays } from '../../features/time';
@@ -24,7 +24,7 @@ const LENGTHS = [
   ['year', 365],
 ] as const;
 
-export function PlanForm({ onStart }: { onStart: (plan: Plan) => Promise<void> }) {
+export function PlanForm({ onStart }: { onStart: (plan: KhatmaPlan) => Promise<void> }) {
   const { t, format } = useLocale();
   const today = useToday();
   const [days, setDays] = useState<number | null>(30);

@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { ListRow } from '../../components/molecules/ListRow';
 import { PAGES, verseKey } from '../../features/quran';
-import type { Place } from '../../features/search/namedPlaces';
+import type { MushafPlace } from '../../features/search/namedPlaces';
 import { firstVerseOf } from '../../features/search/places';
 import { useLocale } from '../../hooks/useLocale';
 import { useVersePath } from '../../hooks/useVersePath';
@@ -10,11 +10,11 @@ import { openPath } from '../../store/navigator';
 
 export function useOpenPlace() {
   const pathOf = useVersePath();
-  return (place: Place) =>
+  return (place: MushafPlace) =>
     openPath(place.kind === 'page' ? `/quran/page/${place.number}` : pathOf(firstVerseOf(place)));
 }
 
-function describe({ t, format }: Locale, place: Place) {
+function describe({ t, format }: Locale, place: MushafPlace) {
   const first = firstVerseOf(place);
   const verse = format.verse(first);
   const page = t('common.page', { page: PAGES.of(first) });
@@ -34,7 +34,7 @@ function describe({ t, format }: Locale, place: Place) {
   }
 }
 
-export function PlaceRow({ place }: { place: Place }) {
+export function PlaceRow({ place }: { place: MushafPlace }) {
   const openPlace = useOpenPlace();
   return (
     <ListRow

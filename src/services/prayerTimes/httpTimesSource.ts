@@ -3,10 +3,10 @@ import { create } from 'axios';
 import { addDays, bundledZone } from '../../features/time';
 import { calendarQuery } from './calendarQuery';
 import { readCalendar, reversedDate } from './calendarReply';
-import { PATIENCE_MS, type PrayerTimesSource } from './prayerTimesSource';
+import { SERVICE_TIMEOUT_MS, type PrayerTimesSource } from './prayerTimesSource';
 
 /** Asks the service at the user's address, in the calendar format of docs/prayer-times.md. */
-export const httpTimesSource = (timeout = PATIENCE_MS): PrayerTimesSource => ({
+export const httpTimesSource = (timeout = SERVICE_TIMEOUT_MS): PrayerTimesSource => ({
   async fetchDays(lat, lng, method, asrSchool, from, days, { address, ...details }) {
     const last = addDays(from, days - 1);
     const { data } = await create({ timeout, withCredentials: false }).get<unknown>(

@@ -3,7 +3,7 @@ import type { Calculation } from '../../features/prayer/calculation';
 import type { OnlineDay } from '../../features/prayer/refinement';
 import type { Day } from '../../features/time';
 
-export const PATIENCE_MS = 8000;
+export const SERVICE_TIMEOUT_MS = 8000;
 
 type Details = { address: string } & Omit<Calculation, 'lat' | 'lng' | 'method' | 'asrSchool'>;
 

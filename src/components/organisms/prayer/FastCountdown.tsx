@@ -1,12 +1,12 @@
 import { AppText } from '../../atoms/AppText';
 import { Column, Row } from '../../atoms/Flex';
-import type { Fast } from '../../../features/prayer';
+import type { RamadanFast } from '../../../features/prayer';
 import type { Zone } from '../../../features/time';
 import { useLocale } from '../../../hooks/useLocale';
 import { Countdown } from './Countdown';
 
 /** The wait for the end of suhoor or for iftar, over both times. It takes its card's inks. */
-export function FastCountdown({ fast, zone }: { fast: Fast; zone: Zone }) {
+export function FastCountdown({ fast, zone }: { fast: RamadanFast; zone: Zone }) {
   const { t, format } = useLocale();
   return (
     <Column gap="xs">
