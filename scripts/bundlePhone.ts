@@ -8,7 +8,15 @@ const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** A phone's release bytecode, assets and source map, made with the options that Gradle uses. */
+/** What Gradle and Xcode pass, so that this bundle is theirs. android/app/build.gradle says why. */
+export const PACKAGER_ARGS = ['--minify', 'true'];
+export const HERMES_FLAGS = {
+  android: ['-O', '-output-source-map', '-fstrip-function-names'],
+  // Xcode's script takes no further flags.
+  ios: ['-O', '-output-source-map'],
+};
+
+/** The release JavaScript of a phone as Hermes bytecode, with its assets and source map. */
 export async function bundlePhone(platform: 'android' | 'ios'): Promise<void> {
   const folder = inProject('dist', platform);
   const bundle = `${folder}/index.bundle`;
@@ -18,12 +26,12 @@ export async function bundlePhone(platform: 'android' | 'ios'): Promise<void> {
 
   await runExpo([
     'export:embed',
-    ...['--platform', platform, '--entry-file', 'index.ts', '--dev', 'false', '--minify', 'true'],
+    ...['--platform', platform, '--entry-file', 'index.ts', '--dev', 'false', ...PACKAGER_ARGS],
     ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`, '--assets-dest', folder],
   ]);
   await runCommand(
     inProject('node_modules/hermes-compiler/hermesc', HERMESC[process.platform] ?? ''),
-    ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecode, bundle],
+    ['-emit-binary', '-w', ...HERMES_FLAGS[platform], '-out', bytecode, bundle],
   );
   await runCommand(process.execPath, [
     inProject('node_modules/react-native/scripts/compose-source-maps.js'),
