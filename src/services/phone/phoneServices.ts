@@ -23,7 +23,7 @@ import geolocation from 'react-native-geolocation-service';
 import HapticFeedback from 'react-native-haptic-feedback';
 import QuickActions from 'react-native-quick-actions';
 import QuickCrypto from 'react-native-quick-crypto';
-import * as sensors from 'react-native-sensors';
+import { accelerometer, magnetometer, setUpdateIntervalForType } from 'react-native-sensors';
 import Share from 'react-native-share';
 import * as trackPlayer from 'react-native-track-player';
 import { captureRef } from 'react-native-view-shot';
@@ -75,8 +75,13 @@ export const phoneServices = (): Services => ({
   cipher: phoneCipher(QuickCrypto),
   pictures: phonePictures({ capture: captureRef, fs, photos: mediaLibrary, sheet: Share }),
   locator: phoneLocator({ geolocation, permissions: PermissionsAndroid, system: Platform.OS }),
-  // Made on first use, so that start-up does not load the sensors and RxJS.
-  compass: { watch: listener => phoneCompass(sensors, Platform.OS).watch(listener) },
+  // Made on first use, from named imports, so that start-up does not load the sensors and RxJS.
+  compass: {
+    watch: listener =>
+      phoneCompass({ accelerometer, magnetometer, setUpdateIntervalForType }, Platform.OS).watch(
+        listener,
+      ),
+  },
   prayerTimes: httpTimesSource(),
   shortcuts: phoneShortcuts(QuickActions, DeviceEventEmitter),
 });
