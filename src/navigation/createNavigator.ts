@@ -29,5 +29,12 @@ export function createNavigator(container: NavigationContainerRef<ParamListBase>
     open: go('open'),
     replace: go('replace'),
     back: () => (container.canGoBack() ? container.goBack() : go('open')('/')),
+    closeOtherTabs() {
+      const tabs = container.getRootState()?.routes[0]?.state;
+      tabs?.routes.forEach(({ state: stack }, index) => {
+        if (index !== tabs.index && stack?.index)
+          container.dispatch({ ...StackActions.popToTop(), target: stack.key });
+      });
+    },
   };
 }

@@ -5,7 +5,9 @@ import { writeBackup } from '../services/backup/backupFile';
 import { restoreSnapshot } from '../services/backup/restore';
 import { takeSnapshot, type Snapshot } from '../services/backup/snapshot';
 import type { Services } from '../services/services';
+import { closeOtherTabs } from './navigator';
 import { loadSettings, saveSettings, useSettings } from './settingsStore';
+import { hideToast } from './toastStore';
 
 /** False if the user dismissed the dialog that saves the file. */
 export async function saveBackup(
@@ -35,5 +37,8 @@ export async function pickBackup({ files }: Services): Promise<Envelope | null> 
 
 export async function restoreBackup(services: Services, snapshot: Snapshot): Promise<void> {
   await restoreSnapshot(services, snapshot, useSettings.getState());
+  // An open reader or editor, or an Undo, would write the replaced data back.
+  closeOtherTabs();
+  hideToast();
   await loadSettings(services);
 }

@@ -4,6 +4,7 @@ export type Navigator = {
   open: (path: AppPath) => void;
   replace: (path: AppPath) => void;
   back: () => void;
+  closeOtherTabs: () => void;
 };
 
 let bound: Navigator | null = null;
@@ -26,3 +27,6 @@ export function openPath(path: AppPath): void {
 export const replacePath = (path: AppPath) => bound?.replace(path);
 
 export const goBack = () => bound?.back();
+
+/** Takes every tab but the present one back to its first screen. */
+export const closeOtherTabs = () => bound?.closeOtherTabs();

@@ -1,12 +1,19 @@
 import { AppState } from 'react-native';
-import { hasTravelled } from '../../features/place/moving';
+import { hasLostDay, hasTravelled } from '../../features/place/moving';
+import { dayAt } from '../../features/time';
 import { placeName, zoneTitle } from '../../i18n/labels/placeName';
 import { findPresentPlace } from '../../services/presentPlace';
+import { bridgeLostDay } from '../../services/records/wirdRecords';
 import type { Services } from '../../services/services';
 import { changePlace } from '../../store/changePlace';
 import { askToConfirm } from '../../store/dialogStore';
 import { openPath } from '../../store/navigator';
-import { currentLocale, saveSettings, useSettings } from '../../store/settingsStore';
+import {
+  currentLocale,
+  reportFailedSave,
+  saveSettings,
+  useSettings,
+} from '../../store/settingsStore';
 import { showToast } from '../../store/toastStore';
 import type { Unsubscribe } from '../../utils/signal';
 
@@ -34,14 +41,21 @@ async function offerNewPlace(services: Services, zone: string): Promise<void> {
   openPath('/place');
 }
 
+function keepStreak({ clock, database }: Services) {
+  const [now, zone] = [clock.now(), clock.zone()];
+  if (!hasLostDay(useSettings.getState(), zone, now)) return;
+  database.write(records => bridgeLostDay(records, dayAt(now, zone))).catch(reportFailedSave);
+}
+
 /** Offers to update the place, once for each new zone that the phone is found in. */
 export function startPlace(services: Services): Unsubscribe {
   let checkedZone: string | undefined;
   async function check() {
     const zone = services.clock.zone().name;
     const settings = useSettings.getState();
-    if (!settings.onboarded || !settings.place || zone === checkedZone) return;
+    if (!settings.onboarded || zone === checkedZone) return;
     checkedZone = zone;
+    keepStreak(services);
     if (hasTravelled(settings, zone)) await offerNewPlace(services, zone);
     // Stored only after the answer, so that closing the app on the question brings it back.
     if (zone !== settings.lastPhoneZone) await saveSettings({ lastPhoneZone: checkedZone });

@@ -1,5 +1,6 @@
 import { suggestedMethod } from '../prayer/suggestedMethod';
 import type { Settings } from '../settings';
+import { bundledZone, isZoneName, type Instant, type Zone } from '../time';
 import type { Place } from './settings';
 
 /**
@@ -21,3 +22,15 @@ export function settingsOnMoving(before: Settings, place: Place) {
 /** True if the phone has entered a zone that is not the place's since the user was last asked. */
 export const hasTravelled = ({ place, lastPhoneZone }: Settings, phoneZone: string): boolean =>
   !!place && !!lastPhoneZone && phoneZone !== lastPhoneZone && phoneZone !== place.timezone;
+
+const HALF_DAY_MINUTES = 720;
+
+/** True if the phone's clock has leapt half a day or more, as it does westward over the date line. */
+export const hasLostDay = (
+  { lastPhoneZone: left }: Settings,
+  phoneZone: Zone,
+  now: Instant,
+): boolean =>
+  !!left &&
+  isZoneName(left) &&
+  phoneZone.offsetAt(now) - bundledZone(left).offsetAt(now) >= HALF_DAY_MINUTES;

@@ -1,4 +1,4 @@
-import type { Instant } from '../time';
+import type { Day, Instant } from '../time';
 
 export const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 
@@ -25,5 +25,7 @@ export const areInOrder = ({ fajr, sunrise, dhuhr, asr, maghrib, isha }: SixTime
 
 /** The days that the bundled zone rules cover. */
 export const YEARS = { first: 2010, last: 2099 };
-export const FIRST_DAY = `${YEARS.first}-01-01`;
-export const LAST_DAY = `${YEARS.last}-12-31`;
+const FIRST_DAY = `${YEARS.first}-01-01`;
+const LAST_DAY = `${YEARS.last}-12-31`;
+
+export const isCovered = (day: Day): boolean => day >= FIRST_DAY && day <= LAST_DAY;

@@ -46,6 +46,12 @@ export function settleDay(
   return settled;
 }
 
+/** Yesterday's record if travel cut that day short: it carries the streak on, and adds nothing. */
+export function bridgedYesterday(days: WirdDay[], today: Day): WirdDay {
+  const yesterday = recordOf(days, addDays(today, -1));
+  return { ...yesterday, run: yesterday.run || runOn(days, addDays(today, -2)) };
+}
+
 /** The streak that reaches today, or yesterday while today can still be finished. */
 export function currentStreak(days: WirdDay[], today: Day): number {
   let end = addDays(today, -1);

@@ -63,6 +63,10 @@ export const prayer: ArabicOf<typeof english.prayer> = {
   nextDay: 'اليوم التالي',
   backToToday: 'العودة إلى اليوم',
   badDay: 'المواقيت متاحة من سنة {{first}} إلى {{last}}، ويُكتب التاريخ بالسنة ثم الشهر ثم اليوم.',
+  wrongClock: {
+    title: 'راجع تاريخ الجهاز',
+    message: 'تشير ساعته إلى {{day}}، فهذه ليست مواقيت اليوم. اضبط التاريخ من إعدادات النظام.',
+  },
   trackerHint: 'سجّل كل صلاة',
   alerts: 'التنبيهات',
   sounds: 'الأذان والأصوات',

@@ -61,6 +61,11 @@ export const prayer = {
   nextDay: 'Next day',
   backToToday: 'Back to today',
   badDay: 'Prayer times cover the years {{first}} to {{last}}. A day is written like 2027-01-31.',
+  wrongClock: {
+    title: 'Check this device’s date',
+    message:
+      'Its clock says {{day}}, so these are not today’s times. Set the date in the system settings.',
+  },
   trackerHint: 'Log each prayer',
   alerts: 'Alerts',
   sounds: 'Adhan and sounds',

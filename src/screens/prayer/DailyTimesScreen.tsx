@@ -10,7 +10,7 @@ import { BadLink } from '../../components/organisms/BadLink';
 import { DaySheet } from '../../components/organisms/DaySheet';
 import { Screen } from '../../components/organisms/Screen';
 import { hijriOf } from '../../features/calendar';
-import { FIRST_DAY, LAST_DAY, lastThirdAfter, YEARS, type Timetable } from '../../features/prayer';
+import { isCovered, lastThirdAfter, YEARS, type Timetable } from '../../features/prayer';
 import { addDays, isDay, type Day } from '../../features/time';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
@@ -33,13 +33,13 @@ function DailyTimes({ timetable }: { timetable: Timetable }) {
   const { day = today } = useParams();
   const setParams = useSetParams();
   const [isPicking, setPicking] = useState(false);
-  if (!isDay(day) || day < FIRST_DAY || day > LAST_DAY)
+  if (day !== today && !(isDay(day) && isCovered(day)))
     return <BadLink reason={t('prayer.badDay', YEARS)} />;
 
   const show = (chosen: Day) => setParams({ day: chosen === today ? undefined : chosen });
-  const step = (label: string, by: number, limit: Day) => ({
+  const step = (label: string, by: number) => ({
     label,
-    disabled: day === limit,
+    disabled: !isCovered(addDays(day, by)),
     onPress: () => show(addDays(day, by)),
   });
 
@@ -60,8 +60,8 @@ function DailyTimes({ timetable }: { timetable: Timetable }) {
           <Pager
             title={format.day(day, 'full')}
             caption={format.hijri(hijriOf(day, hijriOffset))}
-            previous={step(t('prayer.previousDay'), -1, FIRST_DAY)}
-            next={step(t('prayer.nextDay'), 1, LAST_DAY)}
+            previous={step(t('prayer.previousDay'), -1)}
+            next={step(t('prayer.nextDay'), 1)}
           />
           {day === today ? (
             <NextPrayerHero timetable={timetable} />

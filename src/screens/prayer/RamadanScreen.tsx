@@ -12,6 +12,7 @@ import { usePlaceName } from '../../hooks/usePlaceName';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 import { inChunks } from '../../utils/lists';
+import { ClockNotice } from '../../components/organisms/prayer/ClockNotice';
 import { FastCountdown } from '../../components/organisms/prayer/FastCountdown';
 import { RamadanTable } from './RamadanTable';
 import { SourceTags } from '../../components/organisms/prayer/SourceTags';
@@ -31,6 +32,7 @@ function Ramadan({ timetable }: Located) {
 
   return (
     <Screen title={t('prayer.ramadan.year', { year })} caption={usePlaceName() ?? undefined}>
+      <ClockNotice />
       <HeroCard gap="xs">
         {fast ? (
           <FastCountdown fast={fast} zone={timetable.zone} />

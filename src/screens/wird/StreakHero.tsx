@@ -1,12 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { AppText } from '../../components/atoms/AppText';
 import { Disc } from '../../components/atoms/Disc';
 import { Column, Row } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
-import { Tag } from '../../components/atoms/Tag';
 import { HeroCard } from '../../components/molecules/HeroCard';
+import { BestStreak } from '../../components/organisms/dhikr/BestStreak';
 import { weekdayOf } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
 import type { Wird } from '../../services/records/wirdRecords';
@@ -27,11 +26,7 @@ export function StreakHero({ wird: { streak, best, week } }: { wird: Wird }) {
             </AppText>
           </Row>
         </Column>
-        <Tag
-          testID="best-streak"
-          icon={Trophy}
-          text={t('dhikr.wird.best', { days: t('dates.days', { count: best }) })}
-        />
+        <BestStreak testID="best-streak" days={best} />
       </Row>
       <Row gap="none" justify="space-between">
         {week.map(({ date, isComplete }) => (

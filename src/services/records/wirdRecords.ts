@@ -1,6 +1,12 @@
 import { v4 as uuid } from 'uuid';
 import { addDays, type Day } from '../../features/time';
-import { currentStreak, doneOn, runOn, settleDay } from '../../features/wird/streak';
+import {
+  bridgedYesterday,
+  currentStreak,
+  doneOn,
+  runOn,
+  settleDay,
+} from '../../features/wird/streak';
 import { activityKey, isAmong, type Activity } from '../../features/wird/wird';
 import { range } from '../../utils/numbers';
 import { shifted } from '../../utils/reorder';
@@ -64,6 +70,12 @@ export async function addToWird(records: RecordWriter, today: Day, activities: A
 
 export async function removeFromWird(records: RecordWriter, today: Day, { type, refId }: Activity) {
   await records.remove(WIRD_ITEMS, 'WHERE type = ? AND refId = ?', [type, refId]);
+  await settle(records, today);
+}
+
+export async function bridgeLostDay(records: RecordWriter, today: Day) {
+  const days = await readDaysFrom(records, addDays(today, -2));
+  await records.put(WIRD_DAYS, bridgedYesterday(days, today));
   await settle(records, today);
 }
 

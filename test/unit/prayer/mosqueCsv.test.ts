@@ -61,6 +61,9 @@ test.each(
     ]),
     'other spellings': timed(TIMES, ['DATE,fajar,Shuruq,Zuhr,‘Asr,Magrib,Esha']),
     Turkish: timed(TIMES, ['Tarih,İmsak,Güneş,Öğle,İkindi,Akşam,Yatsı']),
+    'a Ramadan sheet that gives Fajr as the end of sehri': timed(`2:15,${TIMES}`, [
+      'Date,Fajr Jamaat,Sehri End,Sunrise,Zuhr Start,Asr Start,Iftar,Isha Start',
+    ]),
     'an imsak column before Subuh': timed(`01:42,${TIMES}`, [
       'Tanggal,Imsak,Subuh,Terbit,Dzuhur,Ashar,Maghrib,Isya',
     ]),

@@ -4,9 +4,11 @@ import { useLocale } from '../../../hooks/useLocale';
 import { useWird } from '../../../hooks/useWird';
 import { wirdStatus } from '../../../i18n/labels/wirdStatus';
 import { openPath } from '../../../store/navigator';
+import { Row } from '../../atoms/Flex';
 import { ProgressBar } from '../../atoms/ProgressBar';
 import { Tag } from '../../atoms/Tag';
 import { Tile } from '../../molecules/Tile';
+import { BestStreak } from './BestStreak';
 
 /** Today's wird and the streak, or an invitation to start one. */
 export function WirdProgress() {
@@ -20,8 +22,13 @@ export function WirdProgress() {
       title={t('dhikr.wird.title')}
       hint={status?.text ?? t(isError ? 'common.loadFailed.title' : 'common.loading')}
       badge={
-        !!wird?.streak && (
-          <Tag tone="gold" icon={Flame} text={t('dhikr.wird.streak', { count: wird.streak })} />
+        wird && (
+          <Row grow wrap gap="xs" justify="flex-end">
+            {wird.streak > 0 && (
+              <Tag tone="gold" icon={Flame} text={t('dhikr.wird.streak', { count: wird.streak })} />
+            )}
+            {wird.best > wird.streak && <BestStreak days={wird.best} />}
+          </Row>
         )
       }
       onPress={() => openPath('/wird')}

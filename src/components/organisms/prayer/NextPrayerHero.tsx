@@ -9,6 +9,7 @@ import { useLocale } from '../../../hooks/useLocale';
 import { usePeriod } from '../../../hooks/usePeriod';
 import { useSetting } from '../../../store/settingsStore';
 import { SPACE } from '../../../theme/metrics';
+import { ClockNotice } from './ClockNotice';
 import { Countdown } from './Countdown';
 
 const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;
@@ -27,30 +28,33 @@ export function NextPrayerHero({ timetable, ...card }: Props) {
   ];
 
   return (
-    <HeroCard {...card} style={CENTRED}>
-      <Column gap="xs" style={{ alignSelf: 'stretch' }}>
-        <AppText variant="overline" ink="muted" align="center">
-          {t(estimates[next.name] ? 'prayer.nextEstimated' : 'prayer.next')}
+    <>
+      <ClockNotice />
+      <HeroCard {...card} style={CENTRED}>
+        <Column gap="xs" style={{ alignSelf: 'stretch' }}>
+          <AppText variant="overline" ink="muted" align="center">
+            {t(estimates[next.name] ? 'prayer.nextEstimated' : 'prayer.next')}
+          </AppText>
+          <Row wrap align="baseline" justify="center" style={{ rowGap: 0 }}>
+            <AppText variant="display" ink="heading">
+              {t(`common.prayers.${next.name}`)}
+            </AppText>
+            <AppText variant="title" ink="accent">
+              {format.time(next.at, timetable.zone)}
+            </AppText>
+          </Row>
+        </Column>
+        <Card tone="veil" radius="hero" padding="sm" style={PILL}>
+          <Row gap="sm" wrap justify="center">
+            <Icon icon={Clock} ink="accent" size={18} />
+            <AppText variant="label">{t('prayer.beginsIn')}</AppText>
+            <Countdown until={next.at} />
+          </Row>
+        </Card>
+        <AppText variant="caption" ink="muted" align="center">
+          {smallPrint.filter(Boolean).join(t('common.separator'))}
         </AppText>
-        <Row wrap align="baseline" justify="center" style={{ rowGap: 0 }}>
-          <AppText variant="display" ink="heading">
-            {t(`common.prayers.${next.name}`)}
-          </AppText>
-          <AppText variant="title" ink="accent">
-            {format.time(next.at, timetable.zone)}
-          </AppText>
-        </Row>
-      </Column>
-      <Card tone="veil" radius="hero" padding="sm" style={PILL}>
-        <Row gap="sm" wrap justify="center">
-          <Icon icon={Clock} ink="accent" size={18} />
-          <AppText variant="label">{t('prayer.beginsIn')}</AppText>
-          <Countdown until={next.at} />
-        </Row>
-      </Card>
-      <AppText variant="caption" ink="muted" align="center">
-        {smallPrint.filter(Boolean).join(t('common.separator'))}
-      </AppText>
-    </HeroCard>
+      </HeroCard>
+    </>
   );
 }

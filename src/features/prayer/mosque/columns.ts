@@ -15,7 +15,7 @@ const NAMES: SixTimes<RegExp> = {
 
 /** Headings that serve only where the usual one is missing. */
 const SECOND_NAMES: Partial<SixTimes<RegExp>> = {
-  fajr: anyWord('imsak'),
+  fajr: anyWord('imsak|s[ae]hri|s[au]h[ou]+r|امساك|سحور'),
   maghrib: anyWord('iftaa?ri?|sunset|افطار|غروب'),
 };
 

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
 import { addDays, daysBetween, monthStart, type Day } from '../../time';
-import { FIRST_DAY, LAST_DAY } from '../prayers';
+import { isCovered } from '../prayers';
 import { dateWords, isMonthWord } from './dateWords';
 import { FileFault } from './fileFault';
 
@@ -35,7 +35,7 @@ function dayOf(words: string[], order: Order): Day | null {
   const day = format
     ? dayjs(words.join(' '), format, true).format('YYYY-MM-DD')
     : shape === '5' && addDays(SPREADSHEET_EPOCH, Number(words[0]));
-  return day && day >= FIRST_DAY && day <= LAST_DAY ? day : null;
+  return day && isCovered(day) ? day : null;
 }
 
 export function isWholeDate(cell: string): boolean {
