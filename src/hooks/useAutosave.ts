@@ -60,7 +60,6 @@ export function useAutosave<Draft extends object>(editor: Editor<Draft>) {
       saver.save(newest.current.draft);
     },
     retry: saver.settle,
-    /** Call it before deleting the record, so that no waiting write brings it back. */
-    discard: saver.discard,
+    discardWith: saver.discardWith,
   };
 }

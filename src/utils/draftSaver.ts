@@ -30,15 +30,22 @@ export function createDraftSaver<Draft>(
   /** Tries again if need be, and gives true once nothing is unsaved. */
   const settle = async (): Promise<boolean> => !unsaved || (writing ??= writeNewest());
 
+  function save(draft: Draft): void {
+    if (!unsaved) onStatus('saving');
+    unsaved = { draft };
+    void settle();
+  }
+
   return {
     settle,
-    save(draft: Draft): void {
-      if (!unsaved) onStatus('saving');
-      unsaved = { draft };
-      void settle();
-    },
-    discard(): void {
+    save,
+    /** Drops the draft, so that it cannot bring back what `remove` deletes, unless that fails. */
+    async discardWith(remove: () => Promise<boolean>): Promise<boolean> {
+      const dropped = unsaved;
       unsaved = null;
+      const isRemoved = await remove();
+      if (!isRemoved && dropped && !unsaved) save(dropped.draft);
+      return isRemoved;
     },
   };
 }

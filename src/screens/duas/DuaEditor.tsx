@@ -30,7 +30,7 @@ export function DuaEditor({ stored }: { stored?: PersonalDua }) {
   const [dua] = useState(
     () => stored ?? { id: uuid(), text: '', people: [], createdAt: momentOf(clock.now()) },
   );
-  const { draft, change, status, retry, discard } = useAutosave({
+  const { draft, change, status, retry, discardWith } = useAutosave({
     initial: { text: dua.text, people: dua.people, typed: '' },
     accepts: ({ text, people, typed }) =>
       text.length <= DUA_LIMITS.text && !peopleProblem(withNames(people, typed)),
@@ -41,8 +41,7 @@ export function DuaEditor({ stored }: { stored?: PersonalDua }) {
   async function remove() {
     const question = { title: t('dhikr.mine.deleteTitle'), message: t('dhikr.mine.deleteMessage') };
     if (!(await askToConfirm({ ...question, tone: 'danger', action: t('common.delete') }))) return;
-    discard();
-    if (await write(records => deletePersonalDua(records, dua.id))) leave();
+    if (await discardWith(() => write(records => deletePersonalDua(records, dua.id)))) leave();
   }
 
   return (

@@ -48,7 +48,7 @@ export function ReflectionEditor({ start, isNew, known, onStale }: Props) {
     const written = writtenOf(draft, known);
     return !isNew && isBlank(written) ? 'blank' : limitPassed(written);
   }
-  const { draft, change, status, retry, discard } = useAutosave<Draft>({
+  const { draft, change, status, retry, discardWith } = useAutosave<Draft>({
     initial: { ...start, typedTheme: '' },
     accepts: unsaved => !problemWith(unsaved),
     store: (records, unsaved) =>
@@ -69,9 +69,7 @@ export function ReflectionEditor({ start, isNew, known, onStale }: Props) {
 
   const leave = () => navigation.isFocused() && goBack();
   async function remove() {
-    discard();
-    if (await removeRecord(id)) leave();
-    else change({});
+    if (await discardWith(() => removeRecord(id))) leave();
   }
 
   const problem = problemWith(draft);

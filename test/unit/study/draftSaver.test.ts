@@ -45,8 +45,19 @@ test('a refused draft counts as unsaved until it is mended', async () => {
 test('a discarded draft is never written', async () => {
   const { disk, saver } = setUp();
   ['a', 'ab'].forEach(saver.save);
-  saver.discard();
+  await saver.discardWith(async () => true);
   await new Promise(setImmediate);
   expect(await saver.settle()).toBe(true);
+  expect(disk.written).toEqual(['a']);
+});
+
+test('a draft is still unsaved if deleting its record fails', async () => {
+  const { disk, saver } = setUp();
+  disk.isFull = true;
+  saver.save('a');
+  expect(await saver.discardWith(async () => false)).toBe(false);
+  expect(await saver.settle()).toBe(false);
+  disk.isFull = false;
+  await saver.settle();
   expect(disk.written).toEqual(['a']);
 });
