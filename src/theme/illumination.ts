@@ -1,4 +1,4 @@
-import { starPath } from './mark';
+import { starPath } from './shapes';
 
 /** Path data, from the back: an emerald ground, a paper panel, gold lines and solid gold. */
 type Illumination = Record<'ground' | 'panel' | 'tracery' | 'gilding', string>;

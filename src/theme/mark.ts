@@ -1,12 +1,4 @@
-/** An eight-pointed star, as two squares would draw it. */
-export function starPath(x: number, y: number, radius: number): string {
-  const corners = Array.from({ length: 16 }, (_, at) => {
-    const reach = at % 2 ? radius * 0.7654 : radius;
-    const angle = (at * Math.PI) / 8;
-    return `${(x + reach * Math.sin(angle)).toFixed(2)} ${(y - reach * Math.cos(angle)).toFixed(2)}`;
-  });
-  return `M${corners.join('L')}Z`;
-}
+import { starPath } from './shapes';
 
 /** The mark of Munis in a square of 100: a star that hangs like a lamp in a prayer niche. */
 export const MARK = {

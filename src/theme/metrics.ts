@@ -1,4 +1,4 @@
-export const SPACE = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
+export const SPACE = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export type Space = keyof typeof SPACE;
 
@@ -11,4 +11,4 @@ export const TARGET = 44;
 export const WIDTH = { wide: 768, reading: 720, content: 1120, sheet: 560, dialog: 360 };
 
 /** Durations in milliseconds. */
-export const MOTION = { press: 100, overlay: 220, pulse: 1200 };
+export const MOTION = { overlay: 220 };

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { starPath } from '../../theme/mark';
 import { RADIUS } from '../../theme/metrics';
+import { starPath } from '../../theme/shapes';
 import { useTheme } from '../../theme/useTheme';
 import { Card, type CardProps } from '../atoms/Card';
 

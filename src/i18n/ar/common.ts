@@ -13,7 +13,6 @@ export const common: ArabicOf<typeof english.common> = {
   copyFailed: 'تعذّر نسخ النص',
   delete: 'حذف',
   done: 'تم',
-  edit: 'تعديل',
   loading: 'جارٍ التحميل',
   next: 'التالي',
   previous: 'السابق',

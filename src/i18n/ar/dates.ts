@@ -23,7 +23,6 @@ export const dates: ArabicOf<typeof english.dates> = {
   utcOffset: 'غرينتش{{offset}}',
   today: 'اليوم',
   tomorrow: 'غدًا',
-  yesterday: 'أمس',
   previousMonth: 'الشهر السابق',
   nextMonth: 'الشهر التالي',
   hour: 'الساعة',

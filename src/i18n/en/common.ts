@@ -10,7 +10,6 @@ export const common = {
   copyFailed: 'The text could not be copied',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   next: 'Next',
   previous: 'Previous',

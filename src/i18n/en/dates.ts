@@ -19,7 +19,6 @@ export const dates = {
   utcOffset: 'UTC{{offset}}',
   today: 'Today',
   tomorrow: 'Tomorrow',
-  yesterday: 'Yesterday',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   hour: 'Hour',

@@ -1,7 +1,8 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Path } from 'react-native-svg';
 import { Card } from '../../components/atoms/Card';
-import { MARK, starPath } from '../../theme/mark';
+import { MARK } from '../../theme/mark';
+import { starPath } from '../../theme/shapes';
 import { useSurface } from '../../theme/useTheme';
 import { Skyline } from './Skyline';
 

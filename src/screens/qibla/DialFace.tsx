@@ -1,23 +1,18 @@
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { starPath } from '../../theme/mark';
+import { polar, starPath } from '../../theme/shapes';
 import { useTheme } from '../../theme/useTheme';
-import { toRadians } from '../../utils/angles';
 import { range } from '../../utils/numbers';
 
 /** Both drawings are 200 across, around the origin. */
 const BOX = '-100 -100 200 200';
 
-function ticks(every: number, from: number, to: number): string {
-  const point = (angle: number, reach: number) =>
-    `${(reach * Math.sin(angle)).toFixed(2)} ${(-reach * Math.cos(angle)).toFixed(2)}`;
-  return range(1, 360 / every)
-    .map(at => toRadians(at * every))
-    .map(angle => `M${point(angle, from)}L${point(angle, to)}`)
+const ticks = (count: number, from: number, to: number) =>
+  range(1, count)
+    .map(at => `M${polar(0, 0, from, at / count)}L${polar(0, 0, to, at / count)}`)
     .join('');
-}
 
-const FINE_TICKS = ticks(5, 72.5, 75);
-const BOLD_TICKS = ticks(30, 70.5, 75);
+const FINE_TICKS = ticks(72, 72.5, 75);
+const BOLD_TICKS = ticks(12, 70.5, 75);
 const ROSETTE = starPath(0, 0, 44);
 
 /** The part that stands still: the rings, the plate and the pointer. */

@@ -14,7 +14,7 @@ import { useMomentFormat } from '../../hooks/useMomentFormat';
 import { useVersePath } from '../../hooks/useVersePath';
 import { openPath } from '../../store/navigator';
 import { useSettings } from '../../store/settingsStore';
-import { starPath } from '../../theme/mark';
+import { starPath } from '../../theme/shapes';
 import { useSurface, useTheme } from '../../theme/useTheme';
 import { surahFacts } from './surahFacts';
 import { useSetBookmark } from './useBookmarks';

@@ -12,7 +12,8 @@ import {
 } from '../../features/cards';
 import { EM, linePaths, lineTransform, setLine, shapeWidth } from '../../features/mushaf';
 import { FONTS } from '../fonts';
-import { MARK, starPath } from '../mark';
+import { MARK } from '../mark';
+import { starPath } from '../shapes';
 import type { Backdrop } from './backdrop';
 import { LETTERINGS, type Lettering } from './lettering';
 import { MIDDLE } from './motifs';

@@ -1,5 +1,5 @@
 import { CARD_WIDTH } from '../../features/cards/drawing';
-import { starPath } from '../mark';
+import { starPath } from '../shapes';
 import type { Backdrop } from './backdrop';
 import {
   border,

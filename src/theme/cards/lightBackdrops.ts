@@ -1,7 +1,7 @@
 import { CARD_WIDTH } from '../../features/cards/drawing';
-import { starPath } from '../mark';
+import { polar, starPath } from '../shapes';
 import type { Backdrop } from './backdrop';
-import { border, box, circle, eightfold, MIDDLE, polar, repeated, star } from './motifs';
+import { border, box, circle, eightfold, MIDDLE, repeated, star } from './motifs';
 import { atBothEnds, city, glow, halo, rosette } from './ornaments';
 
 const GILT = '#c39a3b';

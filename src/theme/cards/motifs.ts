@@ -1,6 +1,7 @@
 import { CARD_WIDTH } from '../../features/cards/drawing';
 import { toRadians } from '../../utils/angles';
 import { range } from '../../utils/numbers';
+import { polar } from '../shapes';
 
 export const MIDDLE = CARD_WIDTH / 2;
 
@@ -8,12 +9,6 @@ export const repeated = (count: number, draw: (at: number) => string): string =>
   range(0, Math.ceil(count) - 1)
     .map(draw)
     .join('');
-
-/** The point at `radius` from a centre, `turn` of a full circle clockwise from above it. */
-export function polar(x: number, y: number, radius: number, turn: number): string {
-  const angle = 2 * Math.PI * turn;
-  return `${(x + radius * Math.sin(angle)).toFixed(1)} ${(y - radius * Math.cos(angle)).toFixed(1)}`;
-}
 
 export const box = (left: number, top: number, width: number, height: number) =>
   `M${left} ${top}h${width}v${height}h${-width}z`;

@@ -1,5 +1,5 @@
 import { CARD_WIDTH, type Figure } from '../../features/cards/drawing';
-import { starPath } from '../mark';
+import { starPath } from '../shapes';
 import { circle, LANTERN, MIDDLE, petals, repeated, skyline, star } from './motifs';
 
 export const placed = (x: number, y: number, scale: number, upright = scale) =>
