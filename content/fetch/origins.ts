@@ -3,7 +3,7 @@ import path from 'node:path';
 import { Parser } from 'tar';
 import type { Pin } from './pins';
 
-export type Origin = (pin: Pin) => Promise<Buffer[]>;
+type Origin = (pin: Pin) => Promise<Buffer[]>;
 
 const ANSWER_WITHIN_MS = 8000;
 const GITHUB = {

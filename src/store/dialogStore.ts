@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 type Message = { title: string; message: string; tone?: 'info' | 'success' | 'danger' };
 
-export type Dialog = Message & { action?: string; answer: (accepted: boolean) => void };
+type Dialog = Message & { action?: string; answer: (accepted: boolean) => void };
 
 /** Phones cannot show a dialog over a sheet, so open sheets step aside while one waits. */
 export const useDialogs = create(() => ({ waiting: [] as Dialog[], openSheets: 0 }));

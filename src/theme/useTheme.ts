@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { PALETTES, type Palette, type Scheme, type Surface, type Tone } from './palettes';
 
-export type Theme = Palette & {
+type Theme = Palette & {
   scheme: Scheme;
   /** The system's text size times the app's own, from 1 to 2. */
   textScale: number;

@@ -1,7 +1,7 @@
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { SPACE, type Space } from '../../theme/metrics';
 
-export type FlexProps = ViewProps & {
+type FlexProps = ViewProps & {
   gap?: Space;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];

@@ -5,7 +5,7 @@ import { sixTimes, type SixTimes } from './prayers';
 import { PRAYER_SETTINGS } from './settings';
 
 /** A day's times as ISO datetimes. */
-export type PrayerTimesDay = SixTimes<string> & { date: Day; source: 'device' | 'online' };
+type PrayerTimesDay = SixTimes<string> & { date: Day; source: 'device' | 'online' };
 
 type Question = Pick<Calculation, 'lat' | 'lng' | 'timezone' | 'method' | 'asrSchool'> & {
   date: Day;

@@ -12,8 +12,6 @@ export type Table<Row = Record<string, unknown>> = {
   fromCells: (cells: Record<string, SqlValue>) => Row;
 };
 
-export type RowOf<T> = T extends Table<infer Row> ? Row : never;
-
 type RecordSchema<Row> = v.GenericSchema<unknown, Row> & { entries: v.ObjectEntries };
 
 /** expo-sqlite ends a text at a NUL, and half a surrogate pair swallows the next letter. */
