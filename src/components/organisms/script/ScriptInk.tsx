@@ -11,6 +11,7 @@ import {
 } from '../../../features/mushaf';
 import { useSetting } from '../../../store/settingsStore';
 import { useSurface } from '../../../theme/useTheme';
+import { inChunks } from '../../../utils/lists';
 
 type Props = {
   script: Script;
@@ -24,6 +25,8 @@ type Props = {
 
 /** Room around the box, in ems, for ink that overhangs it. Phones clip a drawing at its edge. */
 const BLEED = 0.25;
+/** Android keeps a drawing as one bitmap and crashes past 100 MB, which a long verse can reach. */
+const MOST_LINES_A_DRAWING = 15;
 
 /** The glyphs of some lines. What moves over them is a sibling, so that they are drawn once. */
 export const ScriptInk = memo(function ScriptInk({
@@ -36,26 +39,31 @@ export const ScriptInk = memo(function ScriptInk({
 }: Props) {
   const { text, error, accent } = useSurface();
   const inks = { letters: text, vowels: useSetting('redVowels') ? error : text, signs: accent };
-  const paths = useMemo(
-    () => lines.map(line => linePaths(script, line, isHidden)),
+  const drawn = useMemo(
+    () => lines.map(line => ({ line, path: linePaths(script, line, isHidden) })),
     [script, lines, isHidden],
   );
+  const bands = inChunks(drawn, MOST_LINES_A_DRAWING);
+  const edges = [0, ...bands.slice(1).map(band => band[0]!.line.top), height].map(Math.ceil);
   const bleed = Math.ceil((lines[0]?.size ?? 0) * BLEED);
-  const outer = { width: Math.ceil(width) + 2 * bleed, height: Math.ceil(height) + 2 * bleed };
 
-  return (
-    <View aria-hidden style={[styles.ink, { left: -bleed, top: -bleed }]}>
-      <Svg {...outer} viewBox={`${-bleed} ${-bleed} ${outer.width} ${outer.height}`}>
-        {paths.map((path, at) => (
-          <G key={at} transform={lineTransform(lines[at]!)}>
-            {LAYERS.filter(layer => path[layer]).map(layer => (
-              <Path key={layer} testID={layer} d={path[layer]} fill={color ?? inks[layer]} />
-            ))}
-          </G>
-        ))}
-      </Svg>
-    </View>
-  );
+  return bands.map((band, index) => {
+    const top = edges[index]! - bleed;
+    const outer = { width: Math.ceil(width) + 2 * bleed, height: edges[index + 1]! + bleed - top };
+    return (
+      <View key={index} aria-hidden style={[styles.ink, { left: -bleed, top }]}>
+        <Svg {...outer} viewBox={`${-bleed} ${top} ${outer.width} ${outer.height}`}>
+          {band.map(({ line, path }, at) => (
+            <G key={at} transform={lineTransform(line)}>
+              {LAYERS.filter(layer => path[layer]).map(layer => (
+                <Path key={layer} testID={layer} d={path[layer]} fill={color ?? inks[layer]} />
+              ))}
+            </G>
+          ))}
+        </Svg>
+      </View>
+    );
+  });
 });
 
 const styles = StyleSheet.create({ ink: { position: 'absolute', pointerEvents: 'none' } });
