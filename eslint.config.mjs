@@ -56,7 +56,18 @@ const MISSING_IN_HERMES = [
   { object: 'Array', property: 'fromAsync' },
   { object: 'AbortSignal', property: 'timeout' },
   { object: 'AbortSignal', property: 'any' },
+  { property: 'throwIfAborted' },
 ].map(entry => ({ ...entry, message: 'Phones lack it.' }));
+
+const DIFFERENT_IN_HERMES = [
+  ...['localeCompare', 'toLocaleString', 'toLocaleDateString', 'toLocaleTimeString'].map(
+    property => ({ property, message: 'It rests on Intl, which differs between phones.' }),
+  ),
+  ...['getFullYear', 'getMonth', 'getDate', 'getDay', 'getHours', 'getMinutes'].map(property => ({
+    property,
+    message: 'Hermes keeps the zone that it started in: use features/time.',
+  })),
+];
 
 const BROWSER_ONLY = [
   'window',
@@ -77,6 +88,11 @@ const SOURCE_SYNTAX = [
     message: 'Colours come from the theme.',
   },
   { selector: 'Property[key.name="fontSize"] > Literal', message: 'Use a text variant.' },
+  {
+    selector:
+      'JSXExpressionContainer > LogicalExpression[operator="&&"][left.property.name="length"]',
+    message: 'Phones cannot draw a bare 0: compare the length.',
+  },
 ];
 
 export default ts.config(
@@ -109,7 +125,7 @@ export default ts.config(
     },
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
-      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES, ...DIFFERENT_IN_HERMES],
     },
   },
   {
