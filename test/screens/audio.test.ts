@@ -10,7 +10,7 @@ test('a screen reader can start a surah, open the player and move by verses', as
     await screen.findByLabelText('Al-Fatihah 1:1, Khalifa At-Tunaiji. Open the player', {}, soon),
   );
 
-  const slider = await screen.findByRole('slider', { name: 'Position' }, soon);
+  const slider = await screen.findByRole('adjustable', { name: 'Position' }, soon);
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   await waitFor(() => expect(player.now.track.url).toMatch(/001002\.mp3$/), soon);
   expect(slider).toHaveAccessibilityValue({ text: 'Verse 2 of 7' });

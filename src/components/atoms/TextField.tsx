@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
+import { useSpokenFault } from '../../hooks/useSpokenFault';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { textStyle } from '../../theme/textVariants';
 import { ToneContext, useSurface, useTheme } from '../../theme/useTheme';
@@ -37,6 +38,7 @@ export function TextField({
   const language = scriptOf(input.value ?? '') ?? appLanguage;
   const { fontFamily, fontSize, lineHeight } = textStyle('body', language, textScale);
   const ring = error ? field.error : isFocused ? field.heading : faintLine;
+  useSpokenFault(error);
 
   return (
     <Column gap="sm">
@@ -60,6 +62,8 @@ export function TextField({
             allowFontScaling={false}
             placeholderTextColor={field.muted}
             keyboardAppearance={scheme}
+            // Only then does iOS scroll the page to keep the caret of a growing field in view.
+            scrollEnabled={!input.multiline}
             {...input}
             onFocus={event => {
               setFocused(true);

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useSpokenFault } from '../../hooks/useSpokenFault';
 import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
 import { Card } from '../atoms/Card';
@@ -20,6 +21,7 @@ type Props = {
 /** A tip, a caution or a fault, within the page. */
 export function Notice({ message, title, tone = 'gold', icon, action }: Props) {
   const isFault = tone === 'danger';
+  useSpokenFault(isFault ? message : null);
   return (
     <Card tone={tone} radius="row" padding="lg" role={isFault ? 'alert' : undefined}>
       <Row align="flex-start">

@@ -1,12 +1,4 @@
-import { useEffect } from 'react';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../components/atoms/AppText';
 import { Column, Row } from '../../components/atoms/Flex';
@@ -51,15 +43,6 @@ export function StepFrame({
   const { isWide, isCramped } = useTheme();
   const column = [usePageColumn(), { maxWidth: WIDTH.sheet }];
   const isFooterFixed = !isWide && !isCramped;
-
-  useEffect(() => {
-    if (!onBack || Platform.OS !== 'android') return;
-    const handler = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => handler.remove();
-  }, [onBack]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -39,6 +39,7 @@ export function PageVerses({ script, lines, shown, ...handlers }: Props) {
         role="button"
         accessibilityActions={actions}
         onAccessibilityAction={() => activate(verse)}
+        onAccessibilityTap={() => activate(verse)}
         onActivate={() => activate(verse)}
       />
     );

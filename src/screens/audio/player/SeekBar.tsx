@@ -19,6 +19,11 @@ type Props = {
 };
 
 const THUMB = 18;
+/** iOS makes nothing of the role `slider`, and VoiceOver could not move the bar. */
+const SLIDER =
+  Platform.OS === 'web'
+    ? ({ role: 'slider' } as const)
+    : ({ accessibilityRole: 'adjustable' } as const);
 const MOVES: Partial<Record<string, number>> = {
   increment: 1,
   ArrowRight: 1,
@@ -55,7 +60,7 @@ export function SeekBar({ value, min, max, step, spoken, onChange, children }: P
       <View
         accessible
         focusable
-        role="slider"
+        {...SLIDER}
         aria-label={t('audio.position')}
         aria-valuemin={min}
         aria-valuemax={max}
