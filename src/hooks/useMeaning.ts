@@ -6,6 +6,11 @@ import { loadTranslation } from '../services/content/quranText';
 import { bundledTafsirs, loadTafsir } from '../services/content/tafsir';
 import { useSetting } from '../store/settingsStore';
 
+export function useShowsTranslation(): boolean {
+  const { language } = useLocale();
+  return useSetting('translationShown') ?? language === 'en';
+}
+
 export function useTranslated(enabled = true) {
   const edition = useSetting('translationEdition');
   return useContent(['translation', edition], content => loadTranslation(content, edition), {
@@ -31,7 +36,7 @@ export function useTafsir(enabled = true) {
 
 /** Opens the packs that verse mode shows alongside the script, so that rows are laid out once. */
 export function useIsMeaningLoading(): boolean {
-  const translation = useTranslated(useSetting('translationShown'));
+  const translation = useTranslated(useShowsTranslation());
   const tafsir = useTafsir(useSetting('tafsirShown')).query;
   return translation.isLoading || tafsir.isLoading;
 }

@@ -9,7 +9,7 @@ const showsPage = (page, number) =>
   expect(page.getByTestId(`mushaf-page-${number}`)).toBeInViewport({ ratio: 0.98 });
 const sheetLeaves = page => expect(page.getByRole('dialog')).toHaveCount(0);
 
-const pressKey = (page, key) => page.getByTestId('paper').locator('> :focus').press(key);
+const pressKey = (page, key) => page.getByTestId('paper').locator(':focus').press(key);
 
 async function inMenu(page, act) {
   await button(page, 'Reading options').click();

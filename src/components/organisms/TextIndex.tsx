@@ -2,7 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { FlatList, type ViewToken } from 'react-native';
 import { SPACE } from '../../theme/metrics';
 import { Column } from '../atoms/Flex';
-import { ListRow, type ListRowProps } from '../molecules/ListRow';
+import type { ListRowProps } from '../molecules/ListRow';
+import { RadioRow } from '../molecules/RadioRow';
 import { SCROLLER } from './scrolling';
 
 type Props<Text> = {
@@ -15,19 +16,6 @@ type Props<Text> = {
 };
 
 const WHOLE_ROWS = { itemVisiblePercentThreshold: 100 };
-
-/** One of a list's texts. The one that is being read is filled. */
-export function TextRow({ isCurrent, ...row }: ListRowProps & { isCurrent: boolean }) {
-  return (
-    <ListRow
-      role="radio"
-      aria-checked={isCurrent}
-      tone={isCurrent ? 'emerald' : 'card'}
-      trailing={null}
-      {...row}
-    />
-  );
-}
 
 /** The titles of many texts, which scroll to keep the one that is being read in view. */
 export function TextIndex<Text extends { id: string }>(props: Props<Text>) {
@@ -67,7 +55,7 @@ export function TextIndex<Text extends { id: string }>(props: Props<Text>) {
       onContentSizeChange={() => noteRows({ viewableItems: inView.current })}
       renderItem={({ item, index }) => (
         <Column style={{ paddingBottom: SPACE.sm }}>
-          <TextRow isCurrent={index === current} {...rowOf(item, index)} />
+          <RadioRow isChosen={index === current} trailing={null} {...rowOf(item, index)} />
         </Column>
       )}
       ListFooterComponent={footer}

@@ -11,7 +11,8 @@ export const PAPER_CHOICES = ['theme', 'cream', 'sepia', 'night'] as const;
 export const READER_SETTINGS = {
   redVowels: setting(v.boolean(), true),
   translationEdition: setting(v.picklist(TRANSLATIONS), 'sahih'),
-  translationShown: setting(v.boolean(), true),
+  /** Until the user chooses, it is shown when the app is in English. */
+  translationShown: setting(v.nullable(v.boolean()), null),
   tafsirEdition: setting(v.nullable(v.picklist(TAFSIRS)), null),
   tafsirShown: setting(v.boolean(), false),
   paper: setting(v.picklist(PAPER_CHOICES), 'theme'),

@@ -16,6 +16,7 @@ export const audio: ArabicOf<typeof english.audio> = {
 
   reciter: 'القارئ',
   reciters: 'القرّاء',
+  hearSample: 'استمع إلى الفاتحة',
   changeReciter: 'تغيير القارئ',
   findReciter: 'ابحث عن قارئ',
   wordByWord: 'كلمة بكلمة',

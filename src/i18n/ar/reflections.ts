@@ -21,6 +21,8 @@ export const reflections: ArabicOf<typeof english.reflections> = {
   noneOnVerse: 'لم تكتب عن هذه الآية بعد.',
   noneInTheme: 'لا تدبّر في هذا الموضوع. ارجع لترى غيره.',
   chooseVerse: 'اختر الآية',
+  wholeVerse: 'عرض الآية كاملة',
+  foldVerse: 'عرض أولها فقط',
   openVerse: 'اقرأها في سورتها',
   removed: 'حُذف التدبّر',
   badVerse: 'ليس في القرآن آية بهذا الرقم. راجع رقم السورة والآية.',

@@ -18,6 +18,7 @@ export const audio = {
 
   reciter: 'Reciter',
   reciters: 'Reciters',
+  hearSample: 'Hear Al-Fatihah',
   changeReciter: 'Change reciter',
   findReciter: 'Search reciters',
   wordByWord: 'Word by word',

@@ -14,6 +14,8 @@ export const reflections = {
   noneOnVerse: 'You have not written on this verse yet.',
   noneInTheme: 'No reflection has this theme. Go back to see the others.',
   chooseVerse: 'Choose its verse',
+  wholeVerse: 'Show the whole verse',
+  foldVerse: 'Show less',
   openVerse: 'Read it in its surah',
   removed: 'Reflection deleted',
   badVerse: 'The Quran has no such verse. Check the surah and verse numbers.',

@@ -1,3 +1,4 @@
+import Mic from 'lucide-react-native/icons/mic';
 import Underline from 'lucide-react-native/icons/underline';
 import { useMemo, useState } from 'react';
 import { AppText } from '../../components/atoms/AppText';
@@ -14,6 +15,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useReciters } from '../../hooks/useReciters';
 import { reciterName } from '../../i18n/labels/playingTitles';
 import { saveSettings, useSettings } from '../../store/settingsStore';
+import { VoiceHero } from './library/ShelfHeroes';
 
 function ReciterChoice({ reciter, isChosen }: { reciter: Reciter; isChosen: boolean }) {
   const locale = useLocale();
@@ -21,7 +23,7 @@ function ReciterChoice({ reciter, isChosen }: { reciter: Reciter; isChosen: bool
     <RadioRow
       isChosen={isChosen}
       title={reciterName(locale, reciter)}
-
+      icon={Mic}
       onPress={() => saveSettings({ reciterId: reciter.id })}
     >
       {!!reciter.timings && (
@@ -59,6 +61,7 @@ export function RecitersScreen() {
       renderItem={reciter => <ReciterChoice reciter={reciter} isChosen={reciter === chosen} />}
       empty={<Loaded query={query}>{() => <NoMatches />}</Loaded>}
     >
+      {chosen && <VoiceHero reciter={chosen} />}
       <SearchField
         label={t('audio.findReciter')}
         value={typed}

@@ -1,6 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import { memo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { Row } from '../../components/atoms/Flex';
@@ -8,7 +8,6 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { ProgressBar } from '../../components/atoms/ProgressBar';
 import { Tag } from '../../components/atoms/Tag';
 import { ScreenFrame, usePageColumn } from '../../components/organisms/ScreenFrame';
-import { SCROLLER } from '../../components/organisms/scrolling';
 import { Sheet } from '../../components/organisms/Sheet';
 import { shownDhikr, textsSaid } from '../../features/dhikr/azkarSession';
 import type { Dhikr } from '../../features/texts';
@@ -58,7 +57,7 @@ export function SessionReader(props: SessionProps) {
     sheet.close();
     void controls.show(chosen);
   }
-  const outline = <SessionOutline set={set} session={session} onChoose={choose} />;
+  const outline = { set, session, onChoose: choose };
 
   return (
     <ScreenFrame
@@ -82,13 +81,13 @@ export function SessionReader(props: SessionProps) {
       </View>
       <ReadingPanes
         textId={dhikr.id}
-        index={<ScrollView {...SCROLLER}>{outline}</ScrollView>}
+        index={<SessionOutline {...outline} isBeside />}
         controls={<SessionCounter {...props} />}
       >
         <DhikrCard dhikr={dhikr} />
       </ReadingPanes>
       <Sheet {...sheet.props} title={set.title[language]} caption={set.timing[language]}>
-        {outline}
+        <SessionOutline {...outline} />
       </Sheet>
     </ScreenFrame>
   );

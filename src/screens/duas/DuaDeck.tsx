@@ -8,7 +8,6 @@ import { usePageColumn } from '../../components/organisms/ScreenFrame';
 import { SCROLLER } from '../../components/organisms/scrolling';
 import type { Dua, DuaCollection } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
-import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { ReadingPanes } from '../../components/organisms/ReadingPanes';
 import { DeckFilters } from './DeckFilters';
@@ -22,7 +21,7 @@ type Props = { collection: DuaCollection; favourites: string[] };
 /** A phone shows the titles or the top card, and a wide screen both. */
 export function DuaDeck({ collection, favourites }: Props) {
   const { t } = useLocale();
-  const { isWide, isCramped } = useTheme();
+  const { isWide, isCramped, isLow } = useTheme();
   const column = usePageColumn();
   const deck = useDeck(collection, favourites);
   const dua = deck.cards[deck.at];
@@ -33,11 +32,14 @@ export function DuaDeck({ collection, favourites }: Props) {
     deck.show(chosen);
   }
   const index = <DeckIndex deck={deck} onChoose={choose} />;
+  const hasRoomForFilters = isWide || !(isCramped || isLow);
   const showsList = deck.isListed && !isWide;
 
   return (
     <>
-      {(!isCramped || showsList || !dua) && <DeckFilters deck={deck} topics={collection.topics} />}
+      {(hasRoomForFilters || showsList || !dua) && (
+        <DeckFilters deck={deck} topics={collection.topics} />
+      )}
       {!dua && (
         <ScrollView {...SCROLLER} contentContainerStyle={column}>
           {deck.filter.onlyFavourites && favourites.length === 0 ? (
@@ -52,7 +54,7 @@ export function DuaDeck({ collection, favourites }: Props) {
         </ScrollView>
       )}
       {dua && showsList && (
-        <Column grow style={[column, { paddingTop: SPACE.lg }]}>
+        <Column grow style={column}>
           {index}
         </Column>
       )}

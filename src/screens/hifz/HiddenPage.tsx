@@ -9,20 +9,29 @@ import { useBox } from '../../hooks/useBox';
 import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
-type Props = { page: number; words: WordPlace[]; shown: number; onShow: (count: number) => void };
+type Props = {
+  page: number;
+  words: WordPlace[];
+  shown: number;
+  onShow: (count: number) => void;
+  /** The height to leave for the rest of the screen. */
+  around: number;
+};
 
-const HEADER_ROOM = 112;
 const LEAST_WIDTH = 340;
 
 /** A page on which all but the first `shown` of `words` are blanks. */
-export function HiddenPage({ page, words, shown, onShow }: Props) {
+export function HiddenPage({ page, words, shown, onShow, around }: Props) {
   const { width, onLayout } = useBox();
   const { isWide } = useTheme();
-  const fitting = (useWindowDimensions().height - HEADER_ROOM) / PAGE_PROPORTION;
+  const window = useWindowDimensions();
+  const fitting = Math.max(LEAST_WIDTH, (window.height - around) / PAGE_PROPORTION);
   // The page has margins of its own, so on a phone it may reach into the gutters.
-  const room = isWide
-    ? ({ width: '100%', alignSelf: 'center', maxWidth: Math.max(LEAST_WIDTH, fitting) } as const)
-    : { marginHorizontal: -SPACE.md };
+  const room = {
+    width: isWide ? '100%' : window.width - SPACE.lg,
+    maxWidth: fitting,
+    alignSelf: 'center',
+  } as const;
   const isHidden = useCallback(
     (verse: VerseRef, word: number) =>
       isStillHidden(words, shown, { verse: verseIndex(verse), word }),

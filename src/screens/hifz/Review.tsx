@@ -21,12 +21,13 @@ import { HiddenPage } from './HiddenPage';
 import { ListenButton } from './ListenButton';
 import { Ratings } from './Ratings';
 
+const AROUND_PAGE = { header: 112, withFooter: 330 };
 const GROWING = { flexGrow: 1 };
 
 export function Review({ portion, text }: { portion: Portion; text: string[] }) {
   const locale = useLocale();
   const { t } = locale;
-  const { isWide, textScale } = useTheme();
+  const { isWide, isLow, textScale } = useTheme();
   useKeepAwake();
   // The last portion's toast would cover this one's ratings.
   useEffect(hideToast, []);
@@ -47,6 +48,18 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
 
   const controls = (
     <Column gap="md">
+      {parts.length > 1 && (
+        <Pager
+          title={t('common.page', { page })}
+          caption={t('khatma.outOf', { part: at + 1, whole: parts.length })}
+          previous={{
+            label: t('reader.page.previous'),
+            disabled: at === 0,
+            onPress: () => turn(-1),
+          }}
+          next={{ label: t('reader.page.next'), disabled: isLastPage, onPress: () => turn(1) }}
+        />
+      )}
       <Row gap="sm" wrap>
         {isAllShown && !isLastPage ? (
           <Button
@@ -85,7 +98,7 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
     </Column>
   );
   // Enlarged, the controls would leave no room for the page.
-  const hasFooter = !isWide && textScale === 1;
+  const hasFooter = !isWide && !isLow && textScale === 1;
 
   return (
     <Screen
@@ -96,20 +109,14 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
       footer={hasFooter && controls}
     >
       <Grid gap={isWide ? 'xxl' : 'sm'}>
-        <HiddenPage page={page} words={words} shown={shown} onShow={setShown} />
+        <HiddenPage
+          page={page}
+          words={words}
+          shown={shown}
+          onShow={setShown}
+          around={hasFooter ? AROUND_PAGE.withFooter : AROUND_PAGE.header}
+        />
         <Column gap="lg">
-          {parts.length > 1 && (
-            <Pager
-              title={t('common.page', { page })}
-              caption={t('khatma.outOf', { part: at + 1, whole: parts.length })}
-              previous={{
-                label: t('reader.page.previous'),
-                disabled: at === 0,
-                onPress: () => turn(-1),
-              }}
-              next={{ label: t('reader.page.next'), disabled: isLastPage, onPress: () => turn(1) }}
-            />
-          )}
           {(!hasFooter || parts.length === 1) && (
             <AppText variant="small" ink="muted">
               {t('hifz.review.tip')}

@@ -1,15 +1,12 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import { Column } from '../../components/atoms/Flex';
-import { ListRow } from '../../components/molecules/ListRow';
 import { Pager } from '../../components/molecules/Pager';
 import { ScreenFrame } from '../../components/organisms/ScreenFrame';
-import { SCROLLER } from '../../components/organisms/scrolling';
+import { TextIndex } from '../../components/organisms/TextIndex';
 import { lessonNumber, type Course, type Lesson, type Proof } from '../../features/learn';
 import { useLocale } from '../../hooks/useLocale';
 import { useSetParams } from '../../hooks/useParams';
 import { useSheet } from '../../hooks/useSheet';
-import { SPACE } from '../../theme/metrics';
 import { ReadingPanes } from '../../components/organisms/ReadingPanes';
 import { ClaimCard } from './ClaimCard';
 import { CourseProgress } from './CourseProgress';
@@ -35,24 +32,18 @@ export function LessonReader({ course, lesson, studies }: Props) {
   }
 
   const outline = (
-    <ScrollView {...SCROLLER} contentContainerStyle={{ gap: SPACE.lg }}>
-      <Column gap="sm" role="radiogroup" aria-label={t('learn.lessons')}>
-        {course.lessons.map(({ id, title, summary }, index) => (
-          <ListRow
-            key={id}
-            role="radio"
-            aria-checked={id === lesson.id}
-            tone={id === lesson.id ? 'emerald' : 'panel'}
-            title={title[language]}
-            hint={summary[language]}
-            value={studies.finished.includes(id) ? t('learn.finished') : undefined}
-            trailing={null}
-            onPress={turnTo(index + 1)}
-          />
-        ))}
-      </Column>
-      <CourseProgress course={course} finished={studies.finished} />
-    </ScrollView>
+    <TextIndex
+      label={t('learn.lessons')}
+      texts={course.lessons}
+      current={at - 1}
+      rowOf={({ id, title, summary }, index) => ({
+        title: title[language],
+        hint: summary[language],
+        value: studies.finished.includes(id) ? t('learn.finished') : undefined,
+        onPress: turnTo(index + 1),
+      })}
+      footer={<CourseProgress course={course} finished={studies.finished} />}
+    />
   );
   const pager = (
     <Pager

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/atoms/AppText';
 import { Directed } from '../../components/atoms/Directed';
 import { Row } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
@@ -64,6 +65,9 @@ function OpenMushaf({ page, linked }: { page: number; linked: VerseRef | null })
 
   return (
     <View {...keys} style={[styles.screen, { paddingTop: top }]}>
+      <AppText role="heading" aria-live="polite" style={styles.unseen}>
+        {t('common.page', { page })}
+      </AppText>
       <Row gap="none" style={styles.bar}>
         <Row grow>
           <BackButton />
@@ -126,6 +130,7 @@ export function PrintedScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   bar: { paddingHorizontal: SPACE.sm, paddingTop: SPACE.sm },
   menu: { minWidth: 88 },
   pages: { flex: 1, overflow: 'hidden' },

@@ -1,27 +1,34 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { ScrollView } from 'react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
 import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { Row } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
 import { QuranText } from '../../components/organisms/script/QuranText';
-import { SCROLLER } from '../../components/organisms/scrolling';
-import { verseIndex, type VerseRef } from '../../features/quran';
+import { verseIndex, wordsOf, type VerseRef } from '../../features/quran';
 import { versePath } from '../../features/reader/position';
 import { useLocale } from '../../hooks/useLocale';
 import { useTranslated } from '../../hooks/useMeaning';
+import { useQuranText } from '../../hooks/useTexts';
 import { openPath } from '../../store/navigator';
-import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
-/** A long verse scrolls within this height on a phone, so that what is under it stays in view. */
-const TALLEST = 200;
+/** On a phone a long verse is folded to its opening words, so that what is under it stays in view. */
+const WORDS = { opening: 16, mostUnfolded: 26 };
 
 export function VersePanel({ verse }: { verse: VerseRef }) {
   const { t, format, language } = useLocale();
   const { isWide, textScale } = useTheme();
   const isTranslated = language === 'en';
   const translation = useTranslated(isTranslated);
+  const text = useQuranText().data?.[verseIndex(verse)];
+  const [isOpened, setOpened] = useState(false);
+  const isLong = !isWide && wordsOf(text ?? '').length > WORDS.mostUnfolded / textScale;
+  const isFolded = isLong && !isOpened;
+  const opening = { from: 1, to: Math.round(WORDS.opening / textScale ** 2) };
 
   return (
     <Card tone="panel" padding="lg" gap="xs">
@@ -36,20 +43,28 @@ export function VersePanel({ verse }: { verse: VerseRef }) {
           onPress={() => openPath(versePath('verse', verse, true))}
         />
       </Row>
-      <ScrollView
-        {...SCROLLER}
-        nestedScrollEnabled
-        persistentScrollbar
-        style={!isWide && { maxHeight: TALLEST * textScale }}
-        contentContainerStyle={{ gap: SPACE.sm }}
-      >
-        <QuranText verse={verse} size={22} />
-        {isTranslated && (
-          <AppText variant="small" ink="muted">
-            {translation.data?.[verseIndex(verse)]}
-          </AppText>
-        )}
-      </ScrollView>
+      {!!text && (
+        <QuranText
+          verse={verse}
+          size={22}
+          {...(isFolded && { words: opening, medallion: false })}
+        />
+      )}
+      {!!text && isTranslated && (
+        <AppText variant="small" ink="muted" numberOfLines={isFolded ? 2 : undefined}>
+          {translation.data?.[verseIndex(verse)]}
+        </AppText>
+      )}
+      {isLong && (
+        <Button
+          compact
+          kind="plain"
+          icon={isFolded ? ChevronDown : ChevronUp}
+          aria-expanded={!isFolded}
+          title={t(isFolded ? 'reflections.wholeVerse' : 'reflections.foldVerse')}
+          onPress={() => setOpened(isFolded)}
+        />
+      )}
     </Card>
   );
 }

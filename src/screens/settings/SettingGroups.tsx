@@ -1,12 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Globe from 'lucide-react-native/icons/globe';
+import Cloud from 'lucide-react-native/icons/cloud';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Table from 'lucide-react-native/icons/table';
 import { ListRow, type ListRowProps } from '../../components/molecules/ListRow';
 import { RowGroup } from '../../components/molecules/Section';
 import { HijriOffsetRow } from '../../components/organisms/prayer/HijriOffsetRow';
@@ -41,8 +41,8 @@ export function PrayerGroup() {
         icon={SlidersHorizontal}
         title={t('prayer.calculation.more')}
       />
-      <LinkRow to="/prayer/mosque" icon={Table} title={t('prayer.mosque.title')} />
-      <LinkRow to="/prayer/online" icon={Globe} title={t('prayer.online.title')} />
+      <LinkRow to="/prayer/mosque" icon={FileSpreadsheet} title={t('prayer.mosque.title')} />
+      <LinkRow to="/prayer/online" icon={Cloud} title={t('prayer.online.title')} />
       <HijriOffsetRow />
     </RowGroup>
   );

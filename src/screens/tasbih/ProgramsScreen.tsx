@@ -2,7 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
+import { Disc } from '../../components/atoms/Disc';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Grid } from '../../components/molecules/Grid';
 import type { ListRowProps } from '../../components/molecules/ListRow';
@@ -10,22 +12,36 @@ import { Loaded } from '../../components/molecules/Loaded';
 import { RadioRow } from '../../components/molecules/RadioRow';
 import { Section } from '../../components/molecules/Section';
 import { Screen } from '../../components/organisms/Screen';
-import { FREE_COUNT, type Program } from '../../features/dhikr/tasbih';
+import { FREE_COUNT, roundLength, type Program } from '../../features/dhikr/tasbih';
 import { withQuery } from '../../features/links';
 import { useLocale } from '../../hooks/useLocale';
 import { usePrograms } from '../../hooks/usePrograms';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 import { programSummary } from '../../i18n/labels/programSummary';
+import { useTheme } from '../../theme/useTheme';
 import { useDeleteProgram } from './useDeleteProgram';
 
-function ProgramRow({ programId, ...row }: ListRowProps & { programId: string }) {
+type RowProps = ListRowProps & { programId: string; beads: number };
+
+function ProgramRow({ programId, beads, ...row }: RowProps) {
+  const { format } = useLocale();
+  const { isCramped } = useTheme();
   const navigation = useNavigation();
   const isInUse = useSetting('tasbihProgram') === programId;
   return (
     <RadioRow
       {...row}
       isChosen={isInUse}
+      leading={
+        !isCramped && (
+          <Disc size={48} tone={isInUse ? 'bright' : 'gold'}>
+            <AppText aria-hidden variant="cellFigure" ink="heading">
+              {format.digits(beads)}
+            </AppText>
+          </Disc>
+        )
+      }
       onPress={() => navigation.dispatch(StackActions.popTo('/tasbih', { program: programId }))}
     />
   );
@@ -34,6 +50,7 @@ function ProgramRow({ programId, ...row }: ListRowProps & { programId: string })
 export function ProgramsScreen() {
   const locale = useLocale();
   const { t } = locale;
+  const freeGoal = useSetting('tasbihGoal');
   const deleteProgram = useDeleteProgram();
 
   function rowOf(program: Program) {
@@ -47,7 +64,7 @@ export function ProgramsScreen() {
         />
         <IconButton
           icon={Trash}
-          ink="error"
+          ink="muted"
           label={t('dhikr.delete', { name })}
           onPress={() => deleteProgram(program)}
         />
@@ -60,7 +77,14 @@ export function ProgramsScreen() {
         title={name}
         hint={programSummary(locale, program)}
         actions={actions}
-      />
+        beads={roundLength(program)}
+      >
+        {program.steps.length > 1 && (
+          <AppText variant="caption" ink="accent" language="auto" numberOfLines={2}>
+            {program.steps.map(({ phrase }) => phrase).join(t('common.separator'))}
+          </AppText>
+        )}
+      </ProgramRow>
     );
   }
 
@@ -82,6 +106,7 @@ export function ProgramsScreen() {
               <Grid>
                 <ProgramRow
                   programId={FREE_COUNT}
+                  beads={freeGoal}
                   title={t('dhikr.tasbih.free')}
                   hint={t('dhikr.tasbih.freeHint')}
                 />

@@ -12,17 +12,17 @@ import { tafsirLanguage } from '../../../features/reader/tafsir';
 import { TEXT_SIZES } from '../../../features/settings/generalSettings';
 import { useLocale } from '../../../hooks/useLocale';
 import { saveSettings, useSetting } from '../../../store/settingsStore';
-import { useTafsirEdition } from '../../../hooks/useMeaning';
+import { useShowsTranslation, useTafsirEdition } from '../../../hooks/useMeaning';
 
 const SWITCH_ICONS = { redVowels: Baseline, translationShown: Languages, tafsirShown: ScrollText };
 
-function SettingSwitch({ name }: { name: keyof typeof SWITCH_ICONS }) {
+function SettingSwitch({ name, value }: { name: keyof typeof SWITCH_ICONS; value: boolean }) {
   const { t } = useLocale();
   return (
     <SwitchRow
       icon={SWITCH_ICONS[name]}
       title={t(`reader.menu.${name}`)}
-      value={useSetting(name)}
+      value={value}
       onChange={value => saveSettings({ [name]: value })}
     />
   );
@@ -39,13 +39,15 @@ type Props = {
 export function ReadingOptions({ mode = 'verse', children }: Props) {
   const { t, format } = useLocale();
   const tafsir = useTafsirEdition();
+  const showsTranslation = useShowsTranslation();
+  const showsTafsir = useSetting('tafsirShown');
   const size = useSetting('verseSize');
   return (
     <>
       <Card padding="xs" gap="none">
-        <SettingSwitch name="redVowels" />
-        {mode === 'verse' && <SettingSwitch name="translationShown" />}
-        {mode === 'verse' && <SettingSwitch name="tafsirShown" />}
+        <SettingSwitch name="redVowels" value={useSetting('redVowels')} />
+        {mode === 'verse' && <SettingSwitch name="translationShown" value={showsTranslation} />}
+        {mode === 'verse' && <SettingSwitch name="tafsirShown" value={showsTafsir} />}
         {children}
       </Card>
       <Section title={t('reader.menu.paper')}>

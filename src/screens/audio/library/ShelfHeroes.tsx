@@ -1,3 +1,4 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Download from 'lucide-react-native/icons/download';
 import Play from 'lucide-react-native/icons/play';
 import { AppText } from '../../../components/atoms/AppText';
@@ -10,6 +11,8 @@ import { SURAHS } from '../../../features/quran/surahs';
 import { useLocale } from '../../../hooks/useLocale';
 import { useServices } from '../../../hooks/useServices';
 import { reciterName } from '../../../i18n/labels/playingTitles';
+import { useNowPlaying } from '../../../store/audio/nowPlayingStore';
+import { playRange } from '../../../store/audio/recitationStore';
 import { askToConfirm } from '../../../store/dialogStore';
 import { startDownloads } from '../../../store/audio/downloadsStore';
 import { openPath } from '../../../store/navigator';
@@ -36,6 +39,28 @@ function ShelfHero({ overline, title, hint, children }: HeroProps) {
         {children}
       </Row>
     </HeroCard>
+  );
+}
+
+const AL_FATIHAH = { from: { surah: 1, ayah: 1 }, to: { surah: 1, ayah: 7 } };
+
+/** The chosen reciter, with a way to hear the voice when no recitation is playing. */
+export function VoiceHero({ reciter }: { reciter: Reciter }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const isReciting = useNowPlaying(({ playing }) => playing?.kind === 'recitation');
+  return (
+    <ShelfHero overline={t('audio.reciter')} title={reciterName(locale, reciter)}>
+      <Button
+        compact
+        kind="gold"
+        icon={isReciting ? AudioLines : Play}
+        title={t(isReciting ? 'audio.openPlayer' : 'audio.hearSample')}
+        onPress={() =>
+          isReciting ? openPath('/audio/player') : playRange(AL_FATIHAH, { rounds: 1 })
+        }
+      />
+    </ShelfHero>
   );
 }
 

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Platform, type View } from 'react-native';
 import { useDialogs } from '../../../store/dialogStore';
 
@@ -18,21 +17,16 @@ type KeyEvent = { key: string; altKey: boolean; metaKey: boolean; preventDefault
 /** Props for the view around the pages, so that keys turn them in a browser. */
 export function usePageKeys(turnBy: (step: number) => void) {
   const ref = useRef<View>(null);
-  const listens = useDialogs(({ openSheets }) => Platform.OS === 'web' && openSheets === 0);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (listens) ref.current?.focus();
-    }, [listens]),
-  );
+  const isCovered = useDialogs(({ openSheets }) => openSheets > 0);
+  useEffect(() => ref.current?.focus(), []);
 
   function onKeyDown(event: KeyEvent) {
     const step = STEPS[event.key];
-    if (!step || event.altKey || event.metaKey) return;
+    if (!step || isCovered || event.altKey || event.metaKey) return;
     event.preventDefault();
     // A verse that has the focus is about to leave with its page.
     ref.current?.focus();
     turnBy(step);
   }
-  return listens ? ({ ref, tabIndex: -1, onKeyDown } as const) : {};
+  return Platform.OS === 'web' ? ({ ref, tabIndex: -1, onKeyDown } as const) : {};
 }

@@ -8,6 +8,7 @@ import {
   verseKey,
   type VerseRef,
 } from '../../../features/quran';
+import { useShowsTranslation } from '../../../hooks/useMeaning';
 import { useReflectedVerses } from '../useReflectedVerses';
 import { useSetting } from '../../../store/settingsStore';
 import { SPACE, WIDTH } from '../../../theme/metrics';
@@ -57,7 +58,7 @@ export function SurahVerses({
   const reflected = useReflectedVerses();
   const list = useRef<AnchoredListHandle>(null);
 
-  const isSideBySide = useSetting('translationShown') && around.isWide;
+  const isSideBySide = useShowsTranslation() && around.isWide;
   const column = Math.min(room, WIDTH.content) - 2 * (around.isWide ? SPACE.xl : SPACE.sm);
   const width = (column - 2 * ROW_INSET.side) * (isSideBySide ? SCRIPT_SHARE : 1);
   const size = SCRIPT_SIZE[around.isWide ? 'wide' : 'phone'] * textScale;

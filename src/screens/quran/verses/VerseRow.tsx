@@ -12,6 +12,7 @@ import { RecitedMark } from '../../../components/organisms/script/RecitedMark';
 import { QuranText } from '../../../components/organisms/script/QuranText';
 import { hasSajdah, verseKey, type VerseRef } from '../../../features/quran';
 import { useLocale } from '../../../hooks/useLocale';
+import { useShowsTranslation } from '../../../hooks/useMeaning';
 import { openPath } from '../../../store/navigator';
 import { playFromVerse } from '../../../store/audio/recitationStore';
 import { useSetting } from '../../../store/settingsStore';
@@ -48,7 +49,7 @@ export const VerseRow = memo(function VerseRow({
 }: Props) {
   const { t, format } = useLocale();
   const { surfaces, ornament } = useTheme();
-  const showsTranslation = useSetting('translationShown');
+  const showsTranslation = useShowsTranslation();
   const showsTafsir = useSetting('tafsirShown');
   const setBookmark = useSetBookmark();
   const verse = { surah, ayah };
