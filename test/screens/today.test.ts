@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { currentLocale } from '../../src/store/settingsStore';
+import { fixedClock } from '../fakes/fixedClock';
 import { renderApp } from '../support/renderApp';
 
 const PATIENT = { timeout: 30_000 };
@@ -19,4 +20,10 @@ test('a passing second redraws the countdown alone, and a prayer’s time the re
     PATIENT,
   );
   expect(writeTime).toHaveBeenCalled();
+});
+
+test('Eid is named on its day, as the Hijri offset has it', async () => {
+  const clock = fixedClock('2027-03-10T08:00Z');
+  await renderApp('/', { settings: { hijriOffset: -1 }, services: { clock } });
+  expect(await screen.findByTestId('occasion', {}, PATIENT)).toHaveTextContent(/Eid al-Fitr/);
 });

@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { useDialogs } from '../../store/dialogStore';
 import { SPACE, WIDTH } from '../../theme/metrics';
@@ -14,6 +15,18 @@ import { Disc } from '../atoms/Disc';
 import { Row } from '../atoms/Flex';
 import { Icon } from '../atoms/Icon';
 import { SCROLLER } from './scrolling';
+
+const DOUBLE_TAP_MS = 400;
+
+/** Keeps the second half of a double tap from answering what the first half asked. */
+function DoubleTapShield() {
+  const [isUp, setUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
 
 /** Shows what `inform` and `askToConfirm` ask for, one at a time. */
 export function DialogHost() {
@@ -65,6 +78,7 @@ export function DialogHost() {
           </Card>
         </Directed>
       </ScrollView>
+      <DoubleTapShield key={title} />
     </Modal>
   );
 }

@@ -1,3 +1,4 @@
+import type { Dua } from '../texts';
 import { dayNumber, type Day } from '../time/days';
 
 const GOLDEN_SECTION = 0.382;
@@ -6,9 +7,11 @@ const commonDivisor = (a: number, b: number): number => (b === 0 ? a : commonDiv
 
 /**
  * Each day strides a good way on through the deck, so that topics vary. The stride shares no factor
- * with the deck's size, so every card comes up before any comes again.
+ * with the deck's size, so every card comes up before any comes again. Those for an occasion, such as
+ * a burial, are left out.
  */
-export function duaOfDay<Card>(deck: readonly Card[], day: Day): Card {
+export function duaOfDay(duas: Dua[], day: Day): Dua {
+  const deck = duas.filter(dua => dua.suitsAnyTime);
   let stride = Math.ceil(deck.length * GOLDEN_SECTION);
   while (commonDivisor(stride, deck.length) > 1) stride++;
   return deck.at((dayNumber(day) * stride) % deck.length)!;

@@ -40,7 +40,7 @@ export type AzkarSet = { id: AzkarSetId; title: Bilingual; timing: Bilingual; it
 
 export type DuaTopic = { id: string; title: Bilingual };
 
-export type Dua = Remembrance & { topic: DuaTopic['id'] };
+export type Dua = Remembrance & { topic: DuaTopic['id']; suitsAnyTime: boolean };
 
 /** The du'as are in the order of their topics. */
 export type DuaCollection = { topics: DuaTopic[]; duas: Dua[] };

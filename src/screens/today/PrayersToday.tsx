@@ -9,6 +9,7 @@ import { useSetting } from '../../store/settingsStore';
 import { DayTimesList } from '../../components/organisms/prayer/DayTimesList';
 import { FastCountdown } from '../../components/organisms/prayer/FastCountdown';
 import { NextPrayerHero } from '../../components/organisms/prayer/NextPrayerHero';
+import { OccasionToday } from './OccasionToday';
 
 const openTimes = () => openPath('/prayer');
 
@@ -18,10 +19,12 @@ export function PrayersToday({ timetable }: { timetable: Timetable }) {
   return (
     <Column gap="lg">
       <NextPrayerHero testID="next-prayer" timetable={timetable} onPress={openTimes} />
-      {fast && (
+      {fast ? (
         <Card testID="fast" tone="gold" padding="lg" onPress={() => openPath('/prayer/ramadan')}>
           <FastCountdown fast={fast} zone={timetable.zone} />
         </Card>
+      ) : (
+        <OccasionToday today={today} />
       )}
       <DayTimesList timetable={timetable} day={today} onPress={openTimes} />
       <AlertsNotice />
