@@ -51,8 +51,17 @@ runScript(async () => {
 
     for (const [index, path] of (positionals.length ? positionals : SAMPLE_PATHS).entries()) {
       await page.goto(index ? path : launchPath(path, { seed, now: values.now, ...look.options }));
-      await page.getByTestId('app').locator('[role=heading], [role=button]').first().waitFor();
-      await page.getByTestId('loading').first().waitFor({ state: 'hidden' });
+      await page
+        .getByTestId('app')
+        .locator('[role=heading], [role=button]')
+        .filter({ visible: true })
+        .first()
+        .waitFor();
+      await page
+        .getByTestId('loading')
+        .filter({ visible: true })
+        .first()
+        .waitFor({ state: 'detached' });
       await page.waitForLoadState('networkidle');
       await page.evaluate(() => document.fonts.ready);
       const file = `dist/screenshots/${path.slice(1).replace(/\W+/g, '-') || 'today'}.${look.name}.png`;

@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps } from 'react-native';
 import type { Language } from '../../features/values';
 import { useLocale } from '../../hooks/useLocale';
 import type { Ink } from '../../theme/palettes';
@@ -16,6 +16,12 @@ type Props = TextProps & {
   grow?: boolean;
 };
 
+/** Android clips ink that overhangs the ends of a line, as the calligraphic faces' does. */
+const withRoomForInk = (variant: TextVariant, text: React.ReactNode) =>
+  Platform.OS === 'android' && variant.startsWith('scripture') && typeof text === 'string'
+    ? `\u00a0${text}\u00a0`
+    : text;
+
 export function AppText({
   variant = 'body',
   ink = 'text',
@@ -23,12 +29,13 @@ export function AppText({
   language: own,
   grow,
   style,
+  children,
   ...rest
 }: Props) {
   const { language: appLanguage } = useLocale();
   const { textScale } = useTheme();
   const color = useSurface()[ink];
-  const language = (own === 'auto' ? scriptOf(String(rest.children)) : own) ?? appLanguage;
+  const language = (own === 'auto' ? scriptOf(String(children)) : own) ?? appLanguage;
   const flow = FLOW[language];
 
   return (
@@ -51,6 +58,8 @@ export function AppText({
         grow && { flex: 1 },
         style,
       ]}
-    />
+    >
+      {withRoomForInk(variant, children)}
+    </Text>
   );
 }
