@@ -32,5 +32,3 @@ export function useSheet() {
 }
 
 export type SheetControls = ReturnType<typeof useSheet>;
-
-export type SheetState = SheetControls['props'];

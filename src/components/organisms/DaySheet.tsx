@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { daysBetween, monthStart, type Day } from '../../features/time';
+import { daysBetween, FIRST_DAY, LAST_DAY, monthStart, type Day } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
+import type { SheetControls } from '../../hooks/useSheet';
 import { AppText } from '../atoms/AppText';
 import { Disc } from '../atoms/Disc';
 import { Touch } from '../atoms/Touch';
 import { MonthGrid } from '../molecules/MonthGrid';
 import { Pager } from '../molecules/Pager';
-import { Sheet, type SheetProps } from './Sheet';
+import { Sheet } from './Sheet';
 
 type PickerProps = { value: Day; onChange: (day: Day) => void; min?: Day; max?: Day };
 
-function DayPicker({ value, onChange, min = '2010-01-01', max = '2099-12-31' }: PickerProps) {
+function DayPicker({ value, onChange, min = FIRST_DAY, max = LAST_DAY }: PickerProps) {
   const { t, format } = useLocale();
   const [first, setFirst] = useState(monthStart(value));
   const nextFirst = monthStart(first, 1);
@@ -62,17 +63,13 @@ function DayPicker({ value, onChange, min = '2010-01-01', max = '2099-12-31' }: 
   );
 }
 
-type Props = PickerProps & Pick<SheetProps, 'open' | 'onClose' | 'title'>;
+type Props = PickerProps & { sheet: SheetControls; title: string };
 
 /** A month grid in a sheet, which closes when a day is chosen. */
-export function DaySheet({ open, onClose, title, onChange, ...picker }: Props) {
-  function choose(day: Day) {
-    onClose();
-    onChange(day);
-  }
+export function DaySheet({ sheet, title, onChange, ...picker }: Props) {
   return (
-    <Sheet open={open} onClose={onClose} title={title}>
-      <DayPicker {...picker} onChange={choose} />
+    <Sheet {...sheet.props} title={title}>
+      <DayPicker {...picker} onChange={sheet.closing(onChange)} />
     </Sheet>
   );
 }

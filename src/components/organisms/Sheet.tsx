@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
+import type { SheetControls } from '../../hooks/useSheet';
 import { useDialogs } from '../../store/dialogStore';
 import { RADIUS, SPACE, WIDTH } from '../../theme/metrics';
 import { ToneContext, useSurface, useTheme } from '../../theme/useTheme';
@@ -13,12 +14,7 @@ import { Column, Row } from '../atoms/Flex';
 import { IconButton } from '../atoms/IconButton';
 import { SCROLLER } from './scrolling';
 
-export type SheetProps = {
-  open: boolean;
-  /** The user closed it: set `open` to false. */
-  onClose: () => void;
-  /** It has left the screen. Open another screen, sheet or system dialog from here. */
-  onClosed?: () => void;
+type SheetProps = SheetControls['props'] & {
   title: string;
   caption?: string;
   children: React.ReactNode;
@@ -33,7 +29,7 @@ export function Sheet({ open, onClosed, ...sheet }: SheetProps) {
   function finish(byUser: boolean) {
     if (byUser) sheet.onClose();
     setMounted(false);
-    if (byUser || !open) onClosed?.();
+    if (byUser || !open) onClosed();
   }
   return isMounted && <PresentedSheet {...sheet} open={isWanted} onGone={finish} />;
 }
@@ -45,7 +41,7 @@ function PresentedSheet({
   title,
   caption,
   children,
-}: SheetProps & { onGone: (byUser: boolean) => void }) {
+}: Omit<SheetProps, 'onClosed'> & { onGone: (byUser: boolean) => void }) {
   const { NativeSheet } = useServices();
   const { t, language } = useLocale();
   const tone = useTheme().scheme === 'dark' ? 'panel' : 'page';

@@ -1,4 +1,4 @@
-import type { Day, Instant } from '../time';
+import type { Instant } from '../time';
 
 export const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 
@@ -22,10 +22,3 @@ export const sixTimes = <T>(valueOf: (name: TimeName, index: number) => T): SixT
 
 export const areInOrder = ({ fajr, sunrise, dhuhr, asr, maghrib, isha }: SixTimes): boolean =>
   fajr < sunrise && sunrise < dhuhr && dhuhr < asr && asr < maghrib && maghrib < isha;
-
-/** The days that the bundled zone rules cover. */
-export const YEARS = { first: 2010, last: 2099 };
-const FIRST_DAY = `${YEARS.first}-01-01`;
-const LAST_DAY = `${YEARS.last}-12-31`;
-
-export const isCovered = (day: Day): boolean => day >= FIRST_DAY && day <= LAST_DAY;

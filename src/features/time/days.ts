@@ -28,3 +28,10 @@ export const monthStart = (day: Day, months = 0): Day =>
 export const isDay = (text: string): boolean =>
   /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text) &&
   (text.slice(8) <= '28' || addDays(text, 0) === text);
+
+/** The days that the bundled zone rules cover. */
+export const YEARS = { first: 2010, last: 2099 };
+export const FIRST_DAY = `${YEARS.first}-01-01`;
+export const LAST_DAY = `${YEARS.last}-12-31`;
+
+export const isCovered = (day: Day): boolean => day >= FIRST_DAY && day <= LAST_DAY;

@@ -2,7 +2,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import GalleryHorizontal from 'lucide-react-native/icons/gallery-horizontal';
 import List from 'lucide-react-native/icons/list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from '../../components/atoms/IconButton';
@@ -17,6 +16,7 @@ import { joinReads } from '../../hooks/joinReads';
 import { useLocale } from '../../hooks/useLocale';
 import { useParams, useSetParams } from '../../hooks/useParams';
 import { useRecords } from '../../hooks/useRecords';
+import { useSheet } from '../../hooks/useSheet';
 import { useDuas } from '../../hooks/useTexts';
 import { DUA_FAVOURITES } from '../../services/database/tables/dhikr';
 import { readFavouriteDuas } from '../../services/records/duaRecords';
@@ -30,7 +30,7 @@ export function DuasScreen() {
   const column = usePageColumn();
   const { id, list } = useParams();
   const setParams = useSetParams();
-  const [isReminding, setReminding] = useState(false);
+  const sheet = useSheet();
   const duas = useDuas();
   const favourites = useRecords(['favouriteDuas'], [DUA_FAVOURITES], readFavouriteDuas);
 
@@ -46,7 +46,7 @@ export function DuasScreen() {
           onPress={() => setParams({ list: list ? undefined : '1' })}
         />
       )}
-      <IconButton icon={Bell} label={t('dhikr.duas.reminder')} onPress={() => setReminding(true)} />
+      <IconButton icon={Bell} label={t('dhikr.duas.reminder')} onPress={sheet.show} />
       <IconButton
         icon={NotebookPen}
         label={t('worship.tools.mine.title')}
@@ -66,11 +66,7 @@ export function DuasScreen() {
           <Loaded query={joinReads([duas, favourites], undefined)}>{() => null}</Loaded>
         </View>
       )}
-      <Sheet
-        open={isReminding}
-        onClose={() => setReminding(false)}
-        title={t('dhikr.duas.reminder')}
-      >
+      <Sheet {...sheet.props} title={t('dhikr.duas.reminder')}>
         <RowGroup>
           <DailyReminderRows kind="dua" />
         </RowGroup>

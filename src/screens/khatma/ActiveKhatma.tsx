@@ -2,7 +2,6 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
 import { Grid } from '../../components/molecules/Grid';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Notice } from '../../components/molecules/Notice';
@@ -14,6 +13,7 @@ import { PAGES } from '../../features/quran';
 import { addDays } from '../../features/time';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
+import { useSheet } from '../../hooks/useSheet';
 import { askToConfirm } from '../../store/dialogStore';
 import { LastPageRow } from './LastPageRow';
 import { ProgressPanel } from './ProgressPanel';
@@ -24,7 +24,7 @@ export function ActiveKhatma({ khatma }: { khatma: Khatma }) {
   const { t, format } = useLocale();
   const today = useToday();
   const changes = useKhatmaChanges(khatma);
-  const [isChoosingEnd, setChoosingEnd] = useState(false);
+  const daySheet = useSheet();
   const share = shareOn(khatma, today);
   const isOverdue = share.phase === 'overdue';
   const offeredEnd = isOverdue ? endAtPlannedPace(khatma, today) : endDateOf(khatma);
@@ -68,7 +68,7 @@ export function ActiveKhatma({ khatma }: { khatma: Khatma }) {
             icon={CalendarClock}
             title={t('khatma.moveEnd')}
             hint={format.day(endDateOf(khatma), 'full')}
-            onPress={() => setChoosingEnd(true)}
+            onPress={daySheet.show}
           />
           {share.nextPage > share.firstPage && (
             <ListRow
@@ -88,8 +88,7 @@ export function ActiveKhatma({ khatma }: { khatma: Khatma }) {
         </Grid>
       </RowGroup>
       <DaySheet
-        open={isChoosingEnd}
-        onClose={() => setChoosingEnd(false)}
+        sheet={daySheet}
         title={t('khatma.endDate')}
         value={offeredEnd}
         min={earliestEnd}

@@ -15,6 +15,7 @@ import { PAGES } from '../../features/quran';
 import { addDays } from '../../features/time';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
+import { useSheet } from '../../hooks/useSheet';
 import { Figure } from './Figure';
 
 const LENGTHS = [
@@ -30,7 +31,7 @@ export function PlanForm({ onStart }: { onStart: (plan: KhatmaPlan) => Promise<v
   const [days, setDays] = useState<number | null>(30);
   const [startPage, setStartPage] = useState<number | null>(1);
   const [chosenDate, setChosenDate] = useState<string>();
-  const [isChoosingDate, setChoosingDate] = useState(false);
+  const daySheet = useSheet();
   const startDate = chosenDate && chosenDate > today ? chosenDate : today;
   const plan = days && startPage ? { days, startPage, startDate } : null;
 
@@ -57,11 +58,10 @@ export function PlanForm({ onStart }: { onStart: (plan: KhatmaPlan) => Promise<v
           icon={CalendarDays}
           title={t('khatma.form.startDate')}
           value={startDate === today ? t('dates.today') : format.day(startDate)}
-          onPress={() => setChoosingDate(true)}
+          onPress={daySheet.show}
         />
         <DaySheet
-          open={isChoosingDate}
-          onClose={() => setChoosingDate(false)}
+          sheet={daySheet}
           title={t('khatma.form.startDate')}
           value={startDate}
           min={today}

@@ -1,5 +1,4 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
@@ -10,12 +9,13 @@ import { BadLink } from '../../components/organisms/BadLink';
 import { DaySheet } from '../../components/organisms/DaySheet';
 import { Screen } from '../../components/organisms/Screen';
 import { hijriOf } from '../../features/calendar';
-import { isCovered, lastThirdAfter, YEARS, type Timetable } from '../../features/prayer';
-import { addDays, isDay, type Day } from '../../features/time';
+import { lastThirdAfter } from '../../features/prayer';
+import { addDays, isCovered, isDay, YEARS, type Day } from '../../features/time';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useParams, useSetParams } from '../../hooks/useParams';
 import { usePlaceName } from '../../hooks/usePlaceName';
+import { useSheet } from '../../hooks/useSheet';
 import { useSetting } from '../../store/settingsStore';
 import { DayTimesList } from '../../components/organisms/prayer/DayTimesList';
 import { EstimateNotice } from './EstimateNotice';
@@ -23,16 +23,16 @@ import { NextPrayerHero } from '../../components/organisms/prayer/NextPrayerHero
 import { PrayerTiles } from '../../components/organisms/prayer/PrayerTiles';
 import { TimeOfDayRow } from '../../components/organisms/prayer/TimeOfDayRow';
 import { TimesSettings } from './TimesSettings';
-import { WithTimetable } from '../../components/organisms/prayer/WithTimetable';
+import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 
-function DailyTimes({ timetable }: { timetable: Timetable }) {
+function DailyTimes({ timetable }: Located) {
   const { t, format } = useLocale();
   const placeName = usePlaceName();
   const hijriOffset = useSetting('hijriOffset');
   const today = useToday(timetable.zone);
   const { day = today } = useParams();
   const setParams = useSetParams();
-  const [isPicking, setPicking] = useState(false);
+  const daySheet = useSheet();
   if (day !== today && !(isDay(day) && isCovered(day)))
     return <BadLink reason={t('prayer.badDay', YEARS)} />;
 
@@ -48,11 +48,7 @@ function DailyTimes({ timetable }: { timetable: Timetable }) {
       title={t('prayer.title')}
       caption={placeName ?? undefined}
       actions={
-        <IconButton
-          icon={CalendarDays}
-          label={t('prayer.chooseDay')}
-          onPress={() => setPicking(true)}
-        />
+        <IconButton icon={CalendarDays} label={t('prayer.chooseDay')} onPress={daySheet.show} />
       }
     >
       <Grid gap="xl">
@@ -88,13 +84,7 @@ function DailyTimes({ timetable }: { timetable: Timetable }) {
           <TimesSettings />
         </Column>
       </Grid>
-      <DaySheet
-        open={isPicking}
-        onClose={() => setPicking(false)}
-        title={t('prayer.chooseDay')}
-        value={day}
-        onChange={show}
-      />
+      <DaySheet sheet={daySheet} title={t('prayer.chooseDay')} value={day} onChange={show} />
     </Screen>
   );
 }

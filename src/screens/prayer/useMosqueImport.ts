@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { YEARS } from '../../features/prayer';
 import { FileFault } from '../../features/prayer/mosque/fileFault';
 import { LARGEST_CSV_BYTES, readMosqueCsv } from '../../features/prayer/mosque/readMosqueCsv';
-import type { Day } from '../../features/time';
+import { YEARS, type Day } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../store/settingsStore';

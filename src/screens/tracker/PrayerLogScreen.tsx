@@ -13,6 +13,7 @@ import { latestPrayerDay, weekStartOf } from '../../features/tracker/prayerLog';
 import { useClock, useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
+import { useSheet } from '../../hooks/useSheet';
 import { readWeekLog } from '../../services/records/prayerLogRecords';
 import { TRACKER_TABLES } from '../../services/database/tables/tracker';
 import { useTheme } from '../../theme/useTheme';
@@ -26,7 +27,7 @@ function Tracker({ timetable }: Located) {
   const today = useToday(timetable.zone);
   const latest = useClock(now => latestPrayerDay(timetable, now));
   const [picked, setPicked] = useState<Day>();
-  const [isPicking, setPicking] = useState(false);
+  const daySheet = useSheet();
 
   const chosen = picked && picked > today ? today : (picked ?? latest);
   const first = weekStartOf(chosen, firstWeekday);
@@ -43,11 +44,7 @@ function Tracker({ timetable }: Located) {
     <Screen
       title={t('tracker.title')}
       actions={
-        <IconButton
-          icon={CalendarDays}
-          label={t('tracker.chooseDay')}
-          onPress={() => setPicking(true)}
-        />
+        <IconButton icon={CalendarDays} label={t('tracker.chooseDay')} onPress={daySheet.show} />
       }
     >
       <Pager
@@ -79,8 +76,7 @@ function Tracker({ timetable }: Located) {
         )}
       </Loaded>
       <DaySheet
-        open={isPicking}
-        onClose={() => setPicking(false)}
+        sheet={daySheet}
         title={t('tracker.chooseDay')}
         value={chosen}
         max={today}

@@ -1,4 +1,4 @@
-import { isCovered } from '../../../features/prayer';
+import { isCovered } from '../../../features/time';
 import { useToday } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
 import { Notice } from '../../molecules/Notice';

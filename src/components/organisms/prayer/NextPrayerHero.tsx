@@ -52,7 +52,7 @@ export function NextPrayerHero({ timetable, ...card }: Props) {
           </Row>
         </Card>
         <AppText variant="caption" ink="muted" align="center">
-          {smallPrint.filter(Boolean).join(t('common.separator'))}
+          {format.facts(...smallPrint)}
         </AppText>
       </HeroCard>
     </>

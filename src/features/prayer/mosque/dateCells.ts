@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
-import { addDays, daysBetween, monthStart, type Day } from '../../time';
-import { isCovered } from '../prayers';
+import { addDays, daysBetween, isCovered, monthStart, type Day } from '../../time';
 import { dateWords, isMonthWord } from './dateWords';
 import { FileFault } from './fileFault';
 
