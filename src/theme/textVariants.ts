@@ -63,3 +63,6 @@ export function textStyle(name: TextVariant, language: Language, scale: number):
   }
   return style;
 }
+
+/** For figures that change or stand in a column. */
+export const EVEN_DIGITS = { fontVariant: ['tabular-nums' as const] };

@@ -6,8 +6,8 @@ import type { Timetable } from '../../features/prayer';
 import { weekdayOf, type Day } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACE } from '../../theme/metrics';
+import { EVEN_DIGITS } from '../../theme/textVariants';
 import { useTheme } from '../../theme/useTheme';
-import { EVEN_DIGITS } from '../../components/organisms/prayer/Countdown';
 
 const COLUMNS = [
   { name: 'fajr', heading: 'prayer.ramadan.suhoor' },

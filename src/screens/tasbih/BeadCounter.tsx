@@ -1,14 +1,12 @@
 import { memo, useDeferredValue } from 'react';
-import type { TextStyle } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Column, Row } from '../../components/atoms/Flex';
 import { beadAt, tapsOn, type Program } from '../../features/dhikr/tasbih';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useSettings } from '../../store/settingsStore';
+import { EVEN_DIGITS } from '../../theme/textVariants';
 import { BeadPad } from './BeadPad';
-
-const STEADY_WIDTH: TextStyle = { fontVariant: ['tabular-nums'] };
 
 const Goal = memo(function Goal({ goal }: { goal: number }) {
   const { t } = useLocale();
@@ -29,7 +27,7 @@ export function BeadCounter({ program, size }: { program: Program; size: number 
   return (
     <Column align="center">
       <Row gap="sm" align="baseline">
-        <AppText testID="tasbih-count" variant="counter" ink="heading" style={STEADY_WIDTH}>
+        <AppText testID="tasbih-count" variant="counter" ink="heading" style={EVEN_DIGITS}>
           {format.digits(count)}
         </AppText>
         <Goal goal={program.steps[stepIndex]!.count} />

@@ -6,6 +6,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { StyleSheet, View } from 'react-native';
+import { EVEN_DIGITS } from '../../../theme/textVariants';
 import { AppText } from '../../atoms/AppText';
 import { Card } from '../../atoms/Card';
 import { Row } from '../../atoms/Flex';
@@ -16,7 +17,6 @@ import { AlertBell } from '../alerts/AlertBell';
 import { useLocale } from '../../../hooks/useLocale';
 import { SPACE, TARGET } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
-import { EVEN_DIGITS } from './Countdown';
 
 const ICONS = {
   fajr: Haze,
