@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { onAppStateChange } from '../services/appState';
 import type { RecordWriter } from '../services/database/records';
 import { createDraftSaver, type SaveStatus } from '../utils/draftSaver';
 import { useLeaveQuestion } from './useLeaveQuestion';
@@ -38,11 +38,8 @@ export function useAutosave<Draft extends object>(editor: Editor<Draft>) {
     }, setStatus),
   );
 
-  useEffect(() => {
-    // The user may have left to free some space, or be about to close the app.
-    const watch = AppState.addEventListener('change', saver.settle);
-    return () => watch.remove();
-  }, [saver]);
+  // The user may have left to free some space, or be about to close the app.
+  useEffect(() => onAppStateChange(saver.settle), [saver]);
 
   const question = {
     title: t('reflections.autosave.leaveTitle'),

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { dayAt, displayZone, type Day, type Instant, type Zone } from '../features/time';
+import { onAppStateChange } from '../services/appState';
 import { useSettings } from '../store/settingsStore';
 import { useServices } from './useServices';
 
@@ -12,10 +12,10 @@ const tick = () => listeners.forEach(listener => listener());
 function onEachSecond(listener: () => void) {
   if (listeners.size === 0) {
     const timer = setInterval(tick, 1000);
-    const foreground = AppState.addEventListener('change', tick);
+    const stopWatching = onAppStateChange(tick);
     stopTicking = () => {
       clearInterval(timer);
-      foreground.remove();
+      stopWatching();
     };
   }
   listeners.add(listener);

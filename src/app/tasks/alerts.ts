@@ -1,7 +1,7 @@
-import { AppState } from 'react-native';
 import { ALERT_PATHS } from '../../features/alerts/alert';
 import { ALERT_SETTINGS } from '../../features/alerts/settings';
 import type { SettingName } from '../../features/settings';
+import { onForeground } from '../../services/appState';
 import type { Clock } from '../../services/clock';
 import { adhanFile } from '../../services/content/sounds';
 import type { AlertEvent } from '../../services/scheduler';
@@ -61,9 +61,8 @@ export const registerAlertsBackground = (services: Services): void => void liste
 
 export function startAlerts(services: Services): Unsubscribe {
   const refresh = () => void refreshAlerts(services);
-  const foreground = AppState.addEventListener('change', state => state === 'active' && refresh());
   const stops = [
-    () => foreground.remove(),
+    onForeground(refresh),
     alertsOutdated.subscribe(refresh),
     onTimetableChange(refresh),
     onClockChange(services.clock, refresh),

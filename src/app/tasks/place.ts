@@ -1,7 +1,7 @@
-import { AppState } from 'react-native';
 import { hasLostDay, hasTravelled } from '../../features/place/moving';
 import { dayAt } from '../../features/time';
 import { placeName, zoneTitle } from '../../i18n/labels/placeName';
+import { onAppStateChange } from '../../services/appState';
 import { findPresentPlace } from '../../services/presentPlace';
 import { bridgeLostDay } from '../../services/records/wirdRecords';
 import type { Services } from '../../services/services';
@@ -63,9 +63,9 @@ export function startPlace(services: Services): Unsubscribe {
 
   void check();
   const timer = setInterval(check, ZONE_CHECK_MS);
-  const foreground = AppState.addEventListener('change', check);
+  const stopWatching = onAppStateChange(check);
   return () => {
     clearInterval(timer);
-    foreground.remove();
+    stopWatching();
   };
 }

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { onForeground } from '../../services/appState';
 import type { Services } from '../../services/services';
 import { questionOf, refineTimes } from '../../store/refinementStore';
 import { useSettings } from '../../store/settingsStore';
@@ -7,13 +7,13 @@ import type { Unsubscribe } from '../../utils/signal';
 /** Refines the times on launch, on return to the foreground, and when their inputs change. */
 export function startPrayer(services: Services): Unsubscribe {
   const refine = () => void refineTimes(services);
-  const foreground = AppState.addEventListener('change', state => state === 'active' && refine());
+  const stopWaiting = onForeground(refine);
   const stopWatching = useSettings.subscribe((settings, before) => {
     if (questionOf(settings) !== questionOf(before)) refine();
   });
   refine();
   return () => {
-    foreground.remove();
+    stopWaiting();
     stopWatching();
   };
 }

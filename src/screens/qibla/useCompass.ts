@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { easedHeading, guidanceFor, type Guidance } from '../../features/qibla';
 import { useServices } from '../../hooks/useServices';
+import { onAppStateChange } from '../../services/appState';
 import { COMPASS_INTERVAL_MS } from '../../services/compass';
 import { turnBetween } from '../../utils/angles';
 
@@ -12,18 +13,16 @@ export type CompassState = 'starting' | 'reliable' | 'unreliable' | 'missing' | 
 const SILENT_AFTER_MS = 4000;
 const GLIDE = { duration: 2 * COMPASS_INTERVAL_MS, easing: Easing.linear };
 
-function onAppState(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
 /**
  * Follows the true heading while the screen is in view. The heading is a shared value, so the dial
  * turns without a render; only a change of state or of guidance renders.
  */
 export function useCompass(bearing: number, declination: number) {
   const { compass } = useServices();
-  const isInFront = useSyncExternalStore(onAppState, () => AppState.currentState !== 'background');
+  const isInFront = useSyncExternalStore(
+    onAppStateChange,
+    () => AppState.currentState !== 'background',
+  );
   const isInView = useIsFocused() && isInFront;
   const heading = useSharedValue(0);
   const [state, setState] = useState<CompassState>('starting');
