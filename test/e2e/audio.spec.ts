@@ -6,10 +6,9 @@ import {
   PLAYER_TRANSCRIPT,
 } from '../support/audioContracts';
 import { expect } from '../support/browser';
+import { press, shown } from '../support/locators';
 import { test } from '../support/realAudio';
 
-const shown = (page, id) => page.getByTestId(id).filter({ visible: true });
-const press = (within, name) => within.getByRole('button', { name, exact: true }).click();
 const choose = (page, name) => page.getByRole('radio', { name }).click();
 const hears = (audio, src, rest = {}) =>
   expect

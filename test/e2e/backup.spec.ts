@@ -1,9 +1,8 @@
 import { launchPath } from '../../dev/launchOptions';
 import { expect, test } from '../support/browser';
+import { press } from '../support/locators';
 
 const DUA = 'اللهم اشفِ مرضانا <b>&</b> 🤲';
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('acceptance 11: a protected backup carries a du’a and its names to another profile', async ({
   app,

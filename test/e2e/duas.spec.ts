@@ -1,5 +1,5 @@
 import { expect, test } from '../support/browser';
-import { answer, press } from '../support/counting';
+import { answer, press } from '../support/locators';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 

@@ -1,10 +1,10 @@
 import { hafsText } from '../../content/build/quranSources';
 import { expect, test } from '../support/browser';
+import { button } from '../support/locators';
 import { swipe } from '../support/swipe';
 
 test.use({ hasTouch: true, permissions: ['clipboard-read', 'clipboard-write'] });
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const showsPage = (page, number) =>
   expect(page.getByTestId(`mushaf-page-${number}`)).toBeInViewport({ ratio: 0.98 });
 const sheetLeaves = page => expect(page.getByRole('dialog')).toHaveCount(0);

@@ -1,8 +1,7 @@
 import { expect, test } from '../support/browser';
+import { button, shown } from '../support/locators';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const shown = (page, testID) => page.getByTestId(testID).filter({ visible: true });
 
 test('acceptance 3: a khatma of 30 days previews 21 pages a day and its end', async ({
   app,

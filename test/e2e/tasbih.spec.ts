@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser';
-import { answer, press, pulsesOf, tapOrb } from '../support/counting';
+import { pulsesOf, tapOrb } from '../support/counting';
+import { answer, press } from '../support/locators';
 
 test('1,000 quick taps survive a reload, and a tap that cannot be stored says so', async ({
   app,

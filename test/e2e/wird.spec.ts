@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser';
-import { press, pulsesOf, tapOrb } from '../support/counting';
+import { pulsesOf, tapOrb } from '../support/counting';
+import { press } from '../support/locators';
 
 test('acceptance 6: 33 taps tick the tasbih item, and the last is a strong haptic', async ({
   app,

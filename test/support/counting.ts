@@ -8,7 +8,3 @@ export const tapOrb = (page, times) =>
     }, times);
 
 export const pulsesOf = page => page.evaluate(() => munisDev.haptics.pulses);
-
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-export const answer = (page, name) => press(page.getByRole('dialog'), name);

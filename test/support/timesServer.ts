@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { listen } from '../../scripts/serve';
 import { TIME_NAMES, timesForDay } from '../../src/features/prayer';
 import { addDays, daysBetween } from '../../src/features/time';
 import { range } from '../../src/utils/numbers';
@@ -30,7 +29,7 @@ function calendar({ pathname, searchParams: query }, minutesOff) {
 
 /** A prayer-times service on loopback. Set `manner` to change how it answers. */
 export async function startTimesServer() {
-  const server = createServer((request, response) => {
+  const server = await listen((request, response) => {
     const url = new URL(request.url, service.address);
     const { status = 200, body, minutesOff = 0, isSilent } = service.manner;
     service.requests.push(url);
@@ -41,12 +40,12 @@ export async function startTimesServer() {
     });
     response.end(body ?? calendar(url, minutesOff));
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+
   const service = {
-    address: `http://127.0.0.1:${server.address().port}`,
+    address: server.url,
     manner: {},
     requests: [],
-    close: () => server.close().closeAllConnections(),
+    close: server.stop,
   };
   return service;
 }
