@@ -10,6 +10,9 @@ export type Bilingual = Record<Language, string>;
 export const wholeNumber = (min: number, max: number) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
+/** The fields of a stored verse. Check the pair with `isVerse`. */
+export const VERSE_FIELDS = { surah: wholeNumber(1, 114), ayah: wholeNumber(1, 286) };
+
 export const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(100));
 
 export const daySchema = v.pipe(v.string(), v.check(isDay));

@@ -1,3 +1,4 @@
+import { runsForward } from '../quran';
 import { surahRange, verseIndex, type VerseRange, type VerseRef } from '../quran/surahs';
 import { WHOLE_QURAN, type Plan } from './plan';
 
@@ -38,7 +39,7 @@ export function draftOf({ range, rounds, takes }: Plan, verse: VerseRef): Repeat
 }
 
 export const runsBackwards = ({ scope, from, to }: RepeatDraft) =>
-  scope === 'range' && !!from && !!to && verseIndex(from) > verseIndex(to);
+  scope === 'range' && !!from && !!to && !runsForward({ from, to });
 
 /** Null while a field that the scope shows is not valid. */
 export function planOf(draft: RepeatDraft): Plan | null {

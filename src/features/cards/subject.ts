@@ -1,6 +1,5 @@
 import { parseWhole } from '../../utils/digits';
-import { verseKey, type VerseRef } from '../quran';
-import { verseOfKey } from '../reader/position';
+import { verseKey, verseOfKey, type VerseRef } from '../quran';
 import type { Bilingual } from '../values';
 
 export const GREETINGS = ['jumuah', 'ramadan', 'fitr', 'adha'] as const;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { isVerse, verseIndex, type VerseRange } from '../quran';
-import { daySchema, idSchema, wholeNumber } from '../values';
+import { runsForward, type VerseRange } from '../quran';
+import { daySchema, idSchema, VERSE_FIELDS, wholeNumber } from '../values';
 import { LONGEST_INTERVAL } from './settings';
 
 export const RATINGS = [1, 2, 3, 4] as const;
@@ -16,19 +16,16 @@ export const versesOf = (ends: Ends): VerseRange => ({
   to: { surah: ends.toSurah, ayah: ends.toAyah },
 });
 
-export const runsForward = ({ from, to }: VerseRange): boolean =>
-  isVerse(from) && isVerse(to) && verseIndex(from) <= verseIndex(to);
-
 const intervalSchema = wholeNumber(1, LONGEST_INTERVAL);
 const easeSchema = v.pipe(v.number(), v.finite(), v.minValue(LEAST_EASE));
 
 export const portionSchema = v.pipe(
   v.object({
     id: idSchema,
-    fromSurah: wholeNumber(1, 114),
-    fromAyah: wholeNumber(1, 286),
-    toSurah: wholeNumber(1, 114),
-    toAyah: wholeNumber(1, 286),
+    fromSurah: VERSE_FIELDS.surah,
+    fromAyah: VERSE_FIELDS.ayah,
+    toSurah: VERSE_FIELDS.surah,
+    toAyah: VERSE_FIELDS.ayah,
     intervalDays: intervalSchema,
     ease: easeSchema,
     dueDate: daySchema,

@@ -1,5 +1,13 @@
 import { hijriOf, RAMADAN } from '../calendar/hijri';
-import { bundledZone, DAY_MS, dayNumber, MINUTE_MS, type Day, type Instant } from '../time';
+import {
+  bundledZone,
+  DAY_MS,
+  dayNumber,
+  MINUTE_MS,
+  MINUTES_A_DAY,
+  type Day,
+  type Instant,
+} from '../time';
 import { LEVEL_HORIZON, methodOf, type AsrSchool, type CustomAngles } from './methods';
 import { areInOrder, TIME_NAMES, type SixTimes } from './prayers';
 import { publisher } from './publishing';
@@ -55,7 +63,7 @@ export function calculator(calculation: Calculation): (day: Day) => CalculatedDa
   function solarDayOf(day: Day): number {
     const count = dayNumber(day);
     const offset = zone.offsetAt(count * DAY_MS + HALF_DAY_MS);
-    return count - Math.floor(0.5 - lng / 360 + offset / 1440);
+    return count - Math.floor(0.5 - lng / 360 + offset / MINUTES_A_DAY);
   }
 
   function timesBy(sun: SunDay, isRamadan: boolean): SixTimes {

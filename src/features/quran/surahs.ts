@@ -1,4 +1,5 @@
 import divisions from '../../generated/tables/divisions.json';
+import { parseWhole } from '../../utils/digits';
 import { lastAtOrBelow } from '../../utils/numbers';
 import type { Bilingual } from '../values';
 import { SURAH_TITLES } from './surahTitles';
@@ -17,6 +18,9 @@ export type Surah = {
 };
 
 export const VERSE_COUNT = 6236;
+
+/** The first verse, whose words open the other surahs too. */
+export const BASMALA: VerseRef = { surah: 1, ayah: 1 };
 
 export const SURAHS: Surah[] = divisions.surahs.map(({ arabic, verses, meccan }, index) => {
   const [latin, meaning] = SURAH_TITLES[index]!;
@@ -49,3 +53,12 @@ export const surahRange = (surah: number): VerseRange => ({
 
 /** Al-Fatihah's basmala is its first verse, and At-Tawbah has none. */
 export const opensWithBasmala = (surah: number): boolean => surah !== 1 && surah !== 9;
+
+/** The verse that a link names, such as `2:282`, or null. */
+export function verseOfKey(key = ''): VerseRef | null {
+  const [surah, ayah, ...rest] = key.split(':').map(parseWhole);
+  return surah && ayah && rest.length === 0 && isVerse({ surah, ayah }) ? { surah, ayah } : null;
+}
+
+export const runsForward = ({ from, to }: VerseRange): boolean =>
+  isVerse(from) && isVerse(to) && verseIndex(from) <= verseIndex(to);

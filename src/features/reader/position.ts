@@ -1,17 +1,14 @@
 import * as v from 'valibot';
-import { parseWhole } from '../../utils/digits';
 import type { AppPath } from '../links';
 import { isVerse, PAGES, verseKey, type VerseRef } from '../quran';
-import { wholeNumber } from '../values';
+import { VERSE_FIELDS, wholeNumber } from '../values';
 
 const READING_MODES = ['mushaf', 'verse'] as const;
 
 export type ReadingMode = (typeof READING_MODES)[number];
 
-/** The fields of anything stored that points at a verse. */
 export const PLACE_FIELDS = {
-  surah: wholeNumber(1, 114),
-  ayah: wholeNumber(1, 286),
+  ...VERSE_FIELDS,
   page: wholeNumber(1, 604),
 };
 
@@ -28,12 +25,6 @@ export const readingPositionSchema = v.pipe(
 
 export const lastReadingMode = (settings: { readingPosition: { mode: ReadingMode } | null }) =>
   settings.readingPosition?.mode ?? 'mushaf';
-
-/** The verse that a link names, such as `2:282`, or null. */
-export function verseOfKey(key = ''): VerseRef | null {
-  const [surah, ayah, ...rest] = key.split(':').map(parseWhole);
-  return surah && ayah && rest.length === 0 && isVerse({ surah, ayah }) ? { surah, ayah } : null;
-}
 
 /** Opens a verse, marked. Reading `aside` leaves the reading position where it is. */
 export function versePath(mode: ReadingMode, verse: VerseRef, aside = false): AppPath {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { isVerse } from '../quran';
-import { idSchema, momentSchema, wholeNumber } from '../values';
+import { idSchema, momentSchema, VERSE_FIELDS } from '../values';
 
 export const REFLECTION_LIMITS = { text: 50_000, themes: 20, theme: 40 };
 
@@ -12,8 +12,7 @@ export const themesSchema = v.pipe(
 export const reflectionSchema = v.pipe(
   v.object({
     id: idSchema,
-    surah: wholeNumber(1, 114),
-    ayah: wholeNumber(1, 286),
+    ...VERSE_FIELDS,
     text: v.pipe(v.string(), v.maxLength(REFLECTION_LIMITS.text)),
     themes: themesSchema,
     updatedAt: momentSchema,

@@ -6,6 +6,7 @@ export type Instant = number;
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
+export const MINUTES_A_DAY = 1440;
 
 /** Days since 1970-01-01. Day arithmetic goes through this count, which no zone affects. */
 export const dayNumber = (day: Day): number =>

@@ -6,7 +6,7 @@ import { Grid } from '../../components/molecules/Grid';
 import { Pager } from '../../components/molecules/Pager';
 import { TIME_NAMES } from '../../features/prayer';
 import type { MosqueDay } from '../../features/prayer/mosque/mosqueTable';
-import type { Day } from '../../features/time';
+import { MINUTES_A_DAY, type Day } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
 
 const PAGE = 6;
@@ -56,7 +56,7 @@ export function MosquePreview({ days, today }: { days: MosqueDay[]; today: Day }
                   </AppText>
                   <AppText variant="strong" ink="heading">
                     {minutes[name] >= 0
-                      ? format.clock(minutes[name] % 1440)
+                      ? format.clock(minutes[name] % MINUTES_A_DAY)
                       : t('prayer.mosque.calculated')}
                   </AppText>
                 </Column>

@@ -1,6 +1,6 @@
 import { BadLink } from '../../components/organisms/BadLink';
+import { verseOfKey } from '../../features/quran';
 import { themeKey } from '../../features/reflections/themes';
-import { verseOfKey } from '../../features/reader/position';
 import { useLocale } from '../../hooks/useLocale';
 import { useParams } from '../../hooks/useParams';
 import { AllReflections } from './AllReflections';

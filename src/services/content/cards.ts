@@ -6,7 +6,7 @@ import {
   type Role,
   type Subject,
 } from '../../features/cards';
-import { verseIndex, type Translation, type VerseRef } from '../../features/quran';
+import { BASMALA, verseIndex, type Translation, type VerseRef } from '../../features/quran';
 import { citesQuran } from '../../features/texts';
 import type { Language } from '../../features/values';
 import type { Locale } from '../../i18n/locale';
@@ -30,8 +30,6 @@ export async function loadTextGroups(content: ContentSource) {
 }
 
 type Wording = { locale: Locale; isTranslated: boolean; edition: Translation };
-
-const BASMALA = { surah: 1, ayah: 1 };
 
 const said = (role: Role, language: Language, text: string): Passage => ({ role, language, text });
 

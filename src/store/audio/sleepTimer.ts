@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../features/time';
 import { boundServices, useNowPlaying } from './nowPlayingStore';
 import { currentProgramme, isSounding, pausePlayback } from './playback';
 
@@ -20,7 +21,7 @@ export function setSleepTimer(minutes: number | null): void {
   const wasDue = isDue;
   cancel();
   isDue = false;
-  const delay = (minutes ?? 0) * 60_000;
+  const delay = (minutes ?? 0) * MINUTE_MS;
   const sleep = minutes ? { at: boundServices().clock.now() + delay, minutes } : null;
   useNowPlaying.setState({ sleep });
   if (wasDue && isSounding()) currentProgramme()?.onChoices?.();

@@ -1,11 +1,10 @@
 import * as v from 'valibot';
 import { seedReader } from '../../../dev/seeds/reader';
-import { verseIndex } from '../../../src/features/quran';
+import { verseIndex, verseOfKey } from '../../../src/features/quran';
 import {
   placeOf,
   readingPositionSchema,
   resumePath,
-  verseOfKey,
   versePath,
 } from '../../../src/features/reader/position';
 import { quarterOnPage, spreadsOf } from '../../../src/features/reader/spreads';

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { toRadians } from '../../../utils/angles';
 import { range } from '../../../utils/numbers';
 import { addDays, daysBetween, twoDigits, type Day } from '../../time';
 import { daySchema } from '../../values';
@@ -62,7 +63,8 @@ export const mosqueDays = (table: MosqueTable): MosqueDay[] =>
 
 /** A mosque's times are wrong for a user who has travelled, so they hold only near its site. */
 export function holdsAt({ site }: MosqueTable, place: Site): boolean {
-  const east = (place.lng - site.lng) * Math.cos((site.lat * Math.PI) / 180);
+  const east = (place.lng - site.lng) * Math.cos(toRadians(site.lat));
+
   return (
     place.timezone === site.timezone && Math.hypot(place.lat - site.lat, east) <= REACH_DEGREES
   );

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { folded } from '../../../utils/text';
-import { addDays, type Day } from '../../time';
+import { addDays, MINUTES_A_DAY, type Day } from '../../time';
 import type { AsrSchool } from '../methods';
 import { PRAYERS, sixTimes, TIME_NAMES } from '../prayers';
 import { readClockCells, readingsOf } from './clockCells';
@@ -14,7 +14,6 @@ export const LARGEST_CSV_BYTES = 1024 * 1024;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED = 50;
-const MINUTES_A_DAY = 1440;
 
 const HIJRI = /hijr|hicri|islamic|ramad|هجري|رمضان/;
 const DATE = /date|datum|tarih|tarikh|tanggal|تاريخ|ميلادي/;

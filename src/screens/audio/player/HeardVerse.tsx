@@ -3,7 +3,8 @@ import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { RecitedMark } from '../../../components/organisms/script/RecitedMark';
 import { QuranText } from '../../../components/organisms/script/QuranText';
-import { WHOLE_QURAN, type Step } from '../../../features/audio/plan';
+import type { Step } from '../../../features/audio/plan';
+import { BASMALA } from '../../../features/quran';
 import { useLocale } from '../../../hooks/useLocale';
 import { useVersePath } from '../../../hooks/useVersePath';
 import { replacePath } from '../../../store/navigator';
@@ -12,7 +13,7 @@ import { VerseTranslation } from '../../../components/organisms/quran/VerseMeani
 export function HeardVerse({ step: { kind, verse } }: { step: Step }) {
   const { t, isRtl } = useLocale();
   const pathOf = useVersePath();
-  const shown = kind === 'basmala' ? WHOLE_QURAN.from : verse;
+  const shown = kind === 'basmala' ? BASMALA : verse;
 
   return (
     <Card>

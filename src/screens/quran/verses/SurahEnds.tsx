@@ -4,12 +4,10 @@ import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { HeroCard } from '../../../components/molecules/HeroCard';
 import { QuranText } from '../../../components/organisms/script/QuranText';
-import { SURAHS, type VerseRef } from '../../../features/quran';
+import { BASMALA, SURAHS, type VerseRef } from '../../../features/quran';
 import { useLocale } from '../../../hooks/useLocale';
 import { SPACE } from '../../../theme/metrics';
 import { surahFacts } from '../surahFacts';
-
-const FIRST_VERSE = { surah: 1, ayah: 1 };
 
 export const BASMALA_HEIGHT = 88;
 
@@ -19,7 +17,7 @@ export function Basmala({ width }: { width: number }) {
   return (
     <Card tone="panel" radius="pill" padding="none" style={CAPSULE}>
       <QuranText
-        verse={FIRST_VERSE}
+        verse={BASMALA}
         medallion={false}
         align="center"
         fixedSize
