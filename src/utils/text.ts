@@ -46,6 +46,20 @@ export function listSearch<T>(items: readonly T[], textsOf: (item: T) => string[
   };
 }
 
+/** As `listSearch`, but if nothing is spelt as typed, both sides are spelt `loosely`. */
+export function looseSearch<T>(
+  items: readonly T[],
+  loosely: (text: string) => string,
+  textsOf: (item: T) => string[],
+) {
+  const exact = listSearch(items, textsOf);
+  const loose = listSearch(items, item => textsOf(item).map(loosely));
+  return (query: string) => {
+    const found = exact(query);
+    return found.length > 0 ? found : loose(loosely(query));
+  };
+}
+
 /** The script of a text's first letter, or null if it has no letter. */
 export function scriptOf(text: string): 'ar' | 'en' | null {
   const letter = /\p{L}/u.exec(text)?.[0];

@@ -1,5 +1,5 @@
 import { parseWhole } from '../../utils/digits';
-import { folded, listSearch } from '../../utils/text';
+import { folded, looseSearch } from '../../utils/text';
 import { citesQuran, type DivineName, type DuaCollection } from '../texts';
 
 /** Evens out spellings: Raheem and Rahim, Ghafoor and Ghafur, Razaq and Razzaq, السموات and السماوات. */
@@ -10,17 +10,8 @@ const loosely = (text: string) =>
     .replace(/([^ ])[اء]+/g, '$1')
     .replace(/(\S)\1/g, '$1');
 
-function looseSearch<Item>(items: readonly Item[], textsOf: (item: Item) => string[]) {
-  const exact = listSearch(items, textsOf);
-  const loose = listSearch(items, item => textsOf(item).map(loosely));
-  return (query: string) => {
-    const found = exact(query);
-    return found.length > 0 ? found : loose(loosely(query));
-  };
-}
-
 export function nameSearch(names: DivineName[]) {
-  const byWords = looseSearch(names, name => [
+  const byWords = looseSearch(names, loosely, name => [
     name.arabic,
     name.transliteration,
     name.meaning.en,
@@ -40,7 +31,7 @@ const inFullLetters = (verse: string) =>
     .replace(/\u0640\p{M}*\u0654/gu, 'ئ');
 
 export const duaSearch = ({ duas, topics }: DuaCollection) =>
-  looseSearch(duas, ({ title, arabic, source, transliteration, english, topic }) => [
+  looseSearch(duas, loosely, ({ title, arabic, source, transliteration, english, topic }) => [
     arabic,
     citesQuran(source) ? inFullLetters(arabic) : '',
     transliteration,

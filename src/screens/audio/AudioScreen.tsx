@@ -10,7 +10,7 @@ import { SearchField } from '../../components/molecules/SearchField';
 import { ListScreen } from '../../components/organisms/ListScreen';
 import { reciterOrDefault, TALK_KINDS, type Talk } from '../../features/audio/catalogue';
 import { downloadId, type Downloadable } from '../../features/audio/downloads';
-import { findSurahs } from '../../features/reader/findSurahs';
+import { findSurahs } from '../../features/search/findSurahs';
 import { useLocale } from '../../hooks/useLocale';
 import { useParams, useSetParams } from '../../hooks/useParams';
 import { useRecords } from '../../hooks/useRecords';

@@ -6,7 +6,7 @@ import { NoMatches } from '../../components/molecules/NoMatches';
 import { SearchField } from '../../components/molecules/SearchField';
 import { ListScreen } from '../../components/organisms/ListScreen';
 import { pinnedFirst, stationsInOrder, type Station } from '../../features/audio/catalogue';
-import { nameSearch } from '../../features/audio/search';
+import { catalogueSearch } from '../../features/audio/catalogueSearch';
 import { joinReads } from '../../hooks/joinReads';
 import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
@@ -51,7 +51,7 @@ export function RadioScreen() {
   const stations = useContent(['stations'], loadStations);
   const pins = useRecords(['pinned stations'], [RADIO_FAVOURITES], pinnedStations);
   const search = useMemo(
-    () => nameSearch(stationsInOrder(stations.data ?? [], language), ({ name }) => [name]),
+    () => catalogueSearch(stationsInOrder(stations.data ?? [], language), ({ name }) => [name]),
     [stations.data, language],
   );
 

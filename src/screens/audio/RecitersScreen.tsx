@@ -10,7 +10,7 @@ import { RadioRow } from '../../components/molecules/RadioRow';
 import { SearchField } from '../../components/molecules/SearchField';
 import { ListScreen } from '../../components/organisms/ListScreen';
 import { pinnedFirst, type Reciter } from '../../features/audio/catalogue';
-import { nameSearch } from '../../features/audio/search';
+import { catalogueSearch } from '../../features/audio/catalogueSearch';
 import { useLocale } from '../../hooks/useLocale';
 import { useReciters } from '../../hooks/useReciters';
 import { reciterName } from '../../i18n/labels/playingTitles';
@@ -47,7 +47,7 @@ export function RecitersScreen() {
   const { query, chosen } = useReciters();
   const search = useMemo(
     () =>
-      nameSearch(pinnedFirst(query.data ?? [], [first]), reciter => [
+      catalogueSearch(pinnedFirst(query.data ?? [], [first]), reciter => [
         { ...reciter.name, [locale.language]: reciterName(locale, reciter) },
       ]),
     [query.data, first, locale],

@@ -21,8 +21,8 @@ import { useWrite } from '../../hooks/useRecords';
 import { useReturnTo } from '../../hooks/useReturnTo';
 import { useServices } from '../../hooks/useServices';
 import { TASBIH_PROGRAMS } from '../../services/database/tables/dhikr';
-import { shifted } from '../../utils/reorder';
 import { ReorderButtons } from '../../components/molecules/ReorderButtons';
+import { shifted } from '../../utils/lists';
 import { WordsField } from './WordsField';
 
 export function ProgramForm({ stored }: { stored?: OwnProgram }) {

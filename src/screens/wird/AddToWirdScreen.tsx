@@ -7,7 +7,7 @@ import { NoMatches } from '../../components/molecules/NoMatches';
 import { SearchField } from '../../components/molecules/SearchField';
 import { ListScreen } from '../../components/organisms/ListScreen';
 import { duaSearch } from '../../features/dhikr/textSearch';
-import { findSurahs } from '../../features/reader/findSurahs';
+import { findSurahs } from '../../features/search/findSurahs';
 import { WIRD_ITEM_TYPES } from '../../features/texts';
 import { activityKey, isAmong, type Activity } from '../../features/wird/wird';
 import { joinReads } from '../../hooks/joinReads';

@@ -8,8 +8,8 @@ import {
   settleDay,
 } from '../../features/wird/streak';
 import { activityKey, isAmong, type Activity } from '../../features/wird/wird';
+import { shifted } from '../../utils/lists';
 import { range } from '../../utils/numbers';
-import { shifted } from '../../utils/reorder';
 import type { RecordReader, RecordWriter } from '../database/records';
 import { WIRD_DAYS, WIRD_ITEMS } from '../database/tables/dhikr';
 

@@ -1,6 +1,6 @@
 import { pretendAudioFiles } from '../../../dev/standIns/pretendAudioFiles';
 import { pinnedFirst } from '../../../src/features/audio/catalogue';
-import { nameSearch } from '../../../src/features/audio/search';
+import { catalogueSearch } from '../../../src/features/audio/catalogueSearch';
 import { readLibrary } from '../../../src/services/audio/audioLibrary';
 import { pinnedStations, togglePin } from '../../../src/services/records/listeningRecords';
 import {
@@ -118,7 +118,7 @@ test.each([
   ['Mishari', 'alafasy'],
   ['menshawy', 'minshawi'],
 ])('“%s” finds %s', (typed, id) => {
-  expect(nameSearch(reciters, ({ name }) => [name])(typed)[0].id).toBe(id);
+  expect(catalogueSearch(reciters, ({ name }) => [name])(typed)[0].id).toBe(id);
 });
 
 describe('downloads', () => {

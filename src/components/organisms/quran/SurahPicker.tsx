@@ -1,6 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
-import { findSurahs } from '../../../features/reader/findSurahs';
+import { findSurahs } from '../../../features/search/findSurahs';
 import { useLocale } from '../../../hooks/useLocale';
 import { useSheet } from '../../../hooks/useSheet';
 import { ChoiceList } from '../../molecules/ChoiceList';

@@ -5,7 +5,7 @@ import { Grid } from '../../../components/molecules/Grid';
 import { RowGroup } from '../../../components/molecules/Section';
 import { ChoiceRow } from '../../../components/organisms/ChoiceRow';
 import { ownLanguageFirst, type Talk } from '../../../features/audio/catalogue';
-import { nameSearch } from '../../../features/audio/search';
+import { catalogueSearch } from '../../../features/audio/catalogueSearch';
 import { useLocale } from '../../../hooks/useLocale';
 import { groupedBy } from '../../../utils/lists';
 
@@ -34,7 +34,7 @@ export function useTalkFilters(talks: Talk[], kind: string, query: string) {
   const { t, language } = useLocale();
   const search = useMemo(
     () =>
-      nameSearch(ownLanguageFirst(talks, language), talk => [
+      catalogueSearch(ownLanguageFirst(talks, language), talk => [
         talk.title,
         talk.speaker,
         talk.series,

@@ -1,6 +1,6 @@
 import { listSearch } from '../../utils/text';
 import { surahOf, SURAHS, type Surah } from '../quran';
-import { findPlaces } from '../search/places';
+import { findPlaces } from './places';
 
 const containing = listSearch(SURAHS, ({ number, name, meaning }) => [
   `${number}`,
