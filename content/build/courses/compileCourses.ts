@@ -1,4 +1,5 @@
-import type { Claim, Course, Proof, WordsToSay } from '../../../src/features/learn';
+import type { Claim, Course, Proof } from '../../../src/features/learn';
+import type { WordsToSay } from '../../../src/features/texts';
 import { textsIn, type Authored } from '../texts/authored';
 import { resolver } from '../texts/compileTexts';
 import { quranQuotation } from '../texts/quranQuotation';

@@ -1,4 +1,4 @@
-import type { HadithCitation, Quotation, QuranCitation, Remembrance } from '../texts';
+import type { HadithCitation, QuranCitation, WordsToSay } from '../texts';
 import type { Bilingual } from '../values';
 
 /** In the order that a newcomer would take them. */
@@ -28,8 +28,6 @@ export type HadithExcerpt = {
 };
 
 export type Proof = HadithExcerpt | { source: QuranCitation };
-
-export type WordsToSay = Quotation & Pick<Remembrance, 'transliteration' | 'english'>;
 
 export type Claim = {
   kind: (typeof CLAIM_KINDS)[number];

@@ -33,6 +33,8 @@ export type Remembrance = Quotation & {
   evidence: Citation[];
 };
 
+export type WordsToSay = Quotation & Pick<Remembrance, 'transliteration' | 'english'>;
+
 export type Dhikr = Remembrance & { count: number };
 
 /** No text appears twice in one set. */

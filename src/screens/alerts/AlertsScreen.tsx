@@ -5,7 +5,7 @@ import { ListRow } from '../../components/molecules/ListRow';
 import { PlaceNeeded } from '../../components/molecules/PlaceNeeded';
 import { RowGroup } from '../../components/molecules/Section';
 import { AlertsNotice } from '../../components/organisms/alerts/AlertsNotice';
-import { AllPrayersSwitch } from '../../components/organisms/alerts/AlertsOffer';
+import { AllPrayersSwitch } from '../../components/organisms/alerts/AllPrayersSwitch';
 import { DailyReminderRows } from '../../components/organisms/alerts/DailyReminderRows';
 import { FastingReminderGroup } from '../../components/organisms/alerts/FastingReminderGroup';
 import { ReminderLeadRow } from '../../components/organisms/alerts/ReminderLeadRow';

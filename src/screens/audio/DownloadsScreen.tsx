@@ -13,9 +13,10 @@ import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { discardDownload, startDownloads, useDownloads } from '../../store/audio/downloadsStore';
 import { replacePath } from '../../store/navigator';
-import { confirmDelete, DownloadButtons, DownloadStatus } from './library/DownloadParts';
+import { confirmDelete, DownloadButtons } from './library/DownloadButtons';
+import { DownloadStatus } from './library/DownloadStatus';
 import { RecitedSurahRow, TalkRow } from './library/ItemRows';
-import { sizeLabel } from './playingLabels';
+import { sizeLabel } from './library/sizeLabel';
 import { useLibrary } from './library/useLibrary';
 
 const useIdsIn = (...states: string[]) =>

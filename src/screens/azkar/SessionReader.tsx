@@ -7,6 +7,7 @@ import { Row } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
 import { ProgressBar } from '../../components/atoms/ProgressBar';
 import { Tag } from '../../components/atoms/Tag';
+import { RemembranceNotes } from '../../components/organisms/dhikr/RemembranceNotes';
 import { ScreenFrame, usePageColumn } from '../../components/organisms/ScreenFrame';
 import { Sheet } from '../../components/organisms/Sheet';
 import { shownDhikr, textsSaid } from '../../features/dhikr/azkarSession';
@@ -17,10 +18,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { useTheme } from '../../theme/useTheme';
 import { HapticsSwitch } from '../../components/organisms/dhikr/HapticsSwitch';
 import { ReadingPanes } from '../../components/organisms/ReadingPanes';
-import {
-  RemembranceNotes,
-  RemembranceWords,
-} from '../../components/organisms/dhikr/RemembranceBody';
+import { RemembranceWords } from '../../components/organisms/dhikr/RemembranceWords';
 import { shareableText, TextActions } from '../../components/organisms/dhikr/TextActions';
 import { SessionCounter } from './SessionCounter';
 import { SessionOutline } from './SessionOutline';

@@ -10,7 +10,7 @@ import type { Claim, Proof } from '../../features/learn';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACE } from '../../theme/metrics';
 import { useSurface } from '../../theme/useTheme';
-import { RemembranceWords } from '../../components/organisms/dhikr/RemembranceBody';
+import { RemembranceWords } from '../../components/organisms/dhikr/RemembranceWords';
 import { proofLabel } from './proofLabel';
 
 function SourceLink({ proof, onPress }: { proof: Proof; onPress: () => void }) {

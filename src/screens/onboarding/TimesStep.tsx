@@ -3,7 +3,8 @@ import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Flex';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { RowGroup } from '../../components/molecules/Section';
-import { AlertsOffer } from '../../components/organisms/alerts/AlertsOffer';
+import { AlertsNotice } from '../../components/organisms/alerts/AlertsNotice';
+import { AllPrayersSwitch } from '../../components/organisms/alerts/AllPrayersSwitch';
 import { MethodRows } from '../../components/organisms/prayer/MethodRows';
 import { Grid } from '../../components/molecules/Grid';
 import { TIME_NAMES } from '../../features/prayer';
@@ -60,7 +61,8 @@ export function TimesStep({ onBack, onDone }: { onBack: () => void; onDone: () =
         <RowGroup>
           <MethodRows />
         </RowGroup>
-        {!!name && <AlertsOffer />}
+        {!!name && <AllPrayersSwitch />}
+        {!!name && <AlertsNotice />}
       </Column>
     </StepFrame>
   );

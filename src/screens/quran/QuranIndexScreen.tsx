@@ -16,7 +16,8 @@ import { readLatestBookmarks } from '../../services/records/bookmarkRecords';
 import { range } from '../../utils/numbers';
 import { BookmarkEntry, JuzEntry, SurahEntry } from './IndexRows';
 import { ResumeHero } from './ResumeHero';
-import { SearchLink, StudyTiles } from './StudyLinks';
+import { SearchLink } from './SearchLink';
+import { StudyTiles } from './StudyTiles';
 
 const LISTS = ['surahs', 'juz', 'bookmarks'] as const;
 const NUMBERS = { surahs: range(1, SURAHS.length), juz: range(1, JUZ.count) };

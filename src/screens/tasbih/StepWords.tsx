@@ -2,16 +2,14 @@ import Info from 'lucide-react-native/icons/info';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Flex';
+import { RemembranceNotes } from '../../components/organisms/dhikr/RemembranceNotes';
 import { beadAt, tapsOn, type Program } from '../../features/dhikr/tasbih';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useSheet } from '../../hooks/useSheet';
 import { useSettings } from '../../store/settingsStore';
 import { scriptOf } from '../../utils/text';
-import {
-  RemembranceNotes,
-  RemembranceWords,
-} from '../../components/organisms/dhikr/RemembranceBody';
+import { RemembranceWords } from '../../components/organisms/dhikr/RemembranceWords';
 import { shareableText } from '../../components/organisms/dhikr/TextActions';
 import { TextSheet } from '../../components/organisms/dhikr/TextSheet';
 

@@ -8,8 +8,9 @@ import { reciterName } from '../../../i18n/labels/playingTitles';
 import { playFromVerse } from '../../../store/audio/recitationStore';
 import { saveSettings } from '../../../store/settingsStore';
 import { playTalk } from '../../../store/audio/talks';
-import { DownloadButtons, DownloadStatus } from './DownloadParts';
+import { DownloadButtons } from './DownloadButtons';
 import { PlayableRow, type PlayableProps } from '../PlayableRow';
+import { DownloadStatus } from './DownloadStatus';
 
 function DownloadableRow({ item, ...row }: PlayableProps & { item: Downloadable }) {
   const id = downloadId(item);

@@ -15,9 +15,10 @@ import { SPACE, WIDTH } from '../../../theme/metrics';
 import { ThemeContext, useTheme } from '../../../theme/useTheme';
 import { range } from '../../../utils/numbers';
 import { AnchoredList, type AnchoredListHandle } from './AnchoredList';
-import { Basmala, BASMALA_HEIGHT, NextSurah } from './SurahEnds';
+import { Basmala, BASMALA_HEIGHT } from './Basmala';
 import { useBookmarkedVerses } from '../useBookmarks';
 import type { Following } from '../useReading';
+import { NextSurah } from './NextSurah';
 import { ROW_INSET, VerseRow } from './VerseRow';
 
 type Props = VerseRef & {

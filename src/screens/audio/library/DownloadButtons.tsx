@@ -1,20 +1,15 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import DownloadIcon from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import { AppText } from '../../../components/atoms/AppText';
-import { Column, Row } from '../../../components/atoms/Flex';
-import { Icon } from '../../../components/atoms/Icon';
 import { IconButton } from '../../../components/atoms/IconButton';
-import { ProgressBar } from '../../../components/atoms/ProgressBar';
 import type { Downloadable } from '../../../features/audio/downloads';
 import { useLocale } from '../../../hooks/useLocale';
 import { useServices } from '../../../hooks/useServices';
 import type { Locale } from '../../../i18n/locale';
 import { askToConfirm } from '../../../store/dialogStore';
 import { discardDownload, startDownloads, useDownloads } from '../../../store/audio/downloadsStore';
-import { sizeLabel } from '../playingLabels';
+import { sizeLabel } from './sizeLabel';
 
 export const confirmDelete = (locale: Locale, which: 'one' | 'all', bytes: number) =>
   askToConfirm({
@@ -23,32 +18,6 @@ export const confirmDelete = (locale: Locale, which: 'one' | 'all', bytes: numbe
     message: locale.t('audio.confirmDelete.message', { size: sizeLabel(locale, bytes) }),
     action: locale.t('common.delete'),
   });
-
-export function DownloadStatus({ id }: { id: string }) {
-  const locale = useLocale();
-  const download = useDownloads(all => all[id]);
-  if (!download) return null;
-  const { state } = download;
-  const fraction = state === 'running' ? download.percent / 100 : 0;
-  const text = locale.t(`audio.downloadStates.${state}`, {
-    percent: locale.format.percent(fraction),
-    size: state === 'saved' ? sizeLabel(locale, download.bytes) : '',
-  });
-  return (
-    <Column gap="xs" style={{ alignSelf: 'stretch' }}>
-      <Row gap="xs">
-        {state === 'saved' && <Icon icon={CircleCheck} ink="accent" size={14} />}
-        <AppText
-          variant="caption"
-          ink={state === 'offline' || state === 'full' ? 'error' : 'accent'}
-        >
-          {text}
-        </AppText>
-      </Row>
-      {state === 'running' && <ProgressBar height={4} fraction={fraction} label={text} />}
-    </Column>
-  );
-}
 
 type Props = { id: string; name: string; item: Downloadable | null };
 

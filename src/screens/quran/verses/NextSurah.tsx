@@ -1,40 +1,11 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { AppText } from '../../../components/atoms/AppText';
 import { Button } from '../../../components/atoms/Button';
-import { Card } from '../../../components/atoms/Card';
 import { HeroCard } from '../../../components/molecules/HeroCard';
-import { QuranText } from '../../../components/organisms/script/QuranText';
-import { BASMALA, SURAHS, type VerseRef } from '../../../features/quran';
+import { SURAHS, type VerseRef } from '../../../features/quran';
 import { useLocale } from '../../../hooks/useLocale';
 import { SPACE } from '../../../theme/metrics';
 import { surahFacts } from '../surahFacts';
-
-export const BASMALA_HEIGHT = 88;
-
-/** `width` is the room that it has: it shrinks to stay on one line. */
-export function Basmala({ width }: { width: number }) {
-  const inner = Math.min(width - 2 * SPACE.xl, 280);
-  return (
-    <Card tone="panel" radius="pill" padding="none" style={CAPSULE}>
-      <QuranText
-        verse={BASMALA}
-        medallion={false}
-        align="center"
-        fixedSize
-        size={inner / 10}
-        width={inner}
-      />
-    </Card>
-  );
-}
-
-const CAPSULE = {
-  height: BASMALA_HEIGHT - 2 * SPACE.sm,
-  marginVertical: SPACE.sm,
-  paddingHorizontal: SPACE.md,
-  alignSelf: 'center',
-  justifyContent: 'center',
-} as const;
 
 /** Leads from a surah's last verse to the next surah, and from the last surah to the first. */
 export function NextSurah({ after, onOpen }: { after: number; onOpen: (verse: VerseRef) => void }) {

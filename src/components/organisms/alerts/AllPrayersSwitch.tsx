@@ -4,9 +4,7 @@ import { wantsPrayerAlerts } from '../../../features/alerts/wishes';
 import { useAlertSwitch } from '../../../hooks/useAlertSwitch';
 import { useLocale } from '../../../hooks/useLocale';
 import { useSetting, useSettings } from '../../../store/settingsStore';
-import { Column } from '../../atoms/Flex';
 import { SwitchRow } from '../../molecules/SwitchRow';
-import { AlertsNotice } from './AlertsNotice';
 
 /** One switch for the alerts of all five prayers. */
 export function AllPrayersSwitch() {
@@ -22,15 +20,5 @@ export function AllPrayersSwitch() {
       value={useSettings(wantsPrayerAlerts)}
       onChange={on => turn(on, { prayerAlerts: forEachPrayer(prayer => ({ ...all[prayer], on })) })}
     />
-  );
-}
-
-/** Offers a new user the adhan, asks for the permission, and shows what still stands in the way. */
-export function AlertsOffer() {
-  return (
-    <Column gap="md">
-      <AllPrayersSwitch />
-      <AlertsNotice />
-    </Column>
   );
 }

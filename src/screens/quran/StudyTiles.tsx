@@ -1,7 +1,6 @@
 import Brain from 'lucide-react-native/icons/brain';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Search from 'lucide-react-native/icons/search';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
@@ -18,23 +17,6 @@ const TOOLS = [
   { name: 'reflections', icon: NotebookPen, tone: 'deep' },
   { name: 'hifz', icon: Brain, tone: 'deep' },
 ] as const;
-
-/** Looks like the search field that it leads to. */
-export function SearchLink() {
-  const { t } = useLocale();
-  return (
-    <Card
-      tone="panel"
-      radius="row"
-      padding="lg"
-      onPress={() => openPath('/quran/search')}
-      style={styles.across}
-    >
-      <Icon icon={Search} ink="muted" size={20} />
-      <AppText ink="muted">{t('reader.search')}</AppText>
-    </Card>
-  );
-}
 
 export function StudyTiles() {
   const { t } = useLocale();
@@ -78,7 +60,5 @@ export function StudyTiles() {
 }
 
 const styles = StyleSheet.create({
-  across: { width: '100%', flexDirection: 'row', alignItems: 'center' },
-
   tile: { flex: 1, paddingHorizontal: 0, alignItems: 'center', justifyContent: 'center' },
 });
