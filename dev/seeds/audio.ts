@@ -1,5 +1,5 @@
 import { addDays } from '../../src/features/time';
-import { RADIO_FAVOURITES, TALK_POSITIONS } from '../../src/services/database/tables/audio';
+import { RADIO_FAVOURITES, TALK_POSITIONS } from '../../src/services/database/tables';
 import { range } from '../../src/utils/numbers';
 import type { Seeder } from './seeder';
 

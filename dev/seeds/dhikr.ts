@@ -6,7 +6,7 @@ import {
   TASBIH_PROGRAMS,
   WIRD_DAYS,
   WIRD_ITEMS,
-} from '../../src/services/database/tables/dhikr';
+} from '../../src/services/database/tables';
 import { range } from '../../src/utils/numbers';
 import type { Seeder } from './seeder';
 

@@ -1,5 +1,5 @@
 import { addDays } from '../../src/features/time';
-import { LESSON_PROGRESS } from '../../src/services/database/tables/learn';
+import { LESSON_PROGRESS } from '../../src/services/database/tables';
 import type { Seeder } from './seeder';
 
 const FINISHED = [

@@ -1,7 +1,7 @@
 import { VERSE_COUNT, verseAt, verseIndex } from '../../src/features/quran';
 import { placeOf } from '../../src/features/reader/position';
 import { addDays } from '../../src/features/time';
-import { BOOKMARKS } from '../../src/services/database/tables/reader';
+import { BOOKMARKS } from '../../src/services/database/tables';
 import { range } from '../../src/utils/numbers';
 import type { Seeder } from './seeder';
 

@@ -5,7 +5,7 @@ import { abandoned, beginKhatma, readUpTo } from '../../src/features/khatma/prog
 import { PAGES, surahRange, VERSE_COUNT, verseAt } from '../../src/features/quran';
 import type { Reflection } from '../../src/features/reflections/reflection';
 import { addDays, type Day } from '../../src/features/time';
-import { HIFZ_PORTIONS, KHATMAS, REFLECTIONS } from '../../src/services/database/tables/study';
+import { HIFZ_PORTIONS, KHATMAS, REFLECTIONS } from '../../src/services/database/tables';
 import { range } from '../../src/utils/numbers';
 import type { Seeder } from './seeder';
 

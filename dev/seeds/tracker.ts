@@ -1,7 +1,7 @@
 import { PRAYERS } from '../../src/features/prayer/prayers';
 import { addDays } from '../../src/features/time';
 import type { Outcome } from '../../src/features/tracker/prayerLog';
-import { EXCUSED_DAYS, PRAYER_LOG } from '../../src/services/database/tables/tracker';
+import { EXCUSED_DAYS, PRAYER_LOG } from '../../src/services/database/tables';
 import { range } from '../../src/utils/numbers';
 import type { Seeder } from './seeder';
 

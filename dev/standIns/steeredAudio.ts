@@ -1,5 +1,6 @@
 import type { AudioPlayer } from '../../src/services/audio/audioPlayer';
 import type { Services } from '../../src/services/services';
+import { allOf } from '../../src/utils/signal';
 import type { Panel } from '../panel';
 import { withEvenTimings } from './evenTimings';
 import { DOWNLOAD_OUTCOMES, pretendAudioFiles } from './pretendAudioFiles';
@@ -41,7 +42,7 @@ export function steeredAudio(panel: Panel, real: Services) {
     setSpeed: speed => both.forEach(each => each.setSpeed(speed)),
     subscribe(listener) {
       const stops = both.map(each => each.subscribe(listener));
-      return () => stops.forEach(stop => stop());
+      return allOf(stops);
     },
   });
 

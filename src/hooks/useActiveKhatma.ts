@@ -1,4 +1,4 @@
-import { KHATMAS } from '../services/database/tables/study';
+import { KHATMAS } from '../services/database/tables';
 import { readActiveKhatma } from '../services/records/khatmaRecords';
 import { useRecords } from './useRecords';
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { programOfGuide, type Program } from '../features/dhikr/tasbih';
 import { loadGuidedPrograms } from '../services/content/texts';
+import { TASBIH_PROGRAMS } from '../services/database/tables';
 import { readOwnPrograms } from '../services/records/tasbihRecords';
-import { TASBIH_PROGRAMS } from '../services/database/tables/dhikr';
 import { joinReads } from './joinReads';
 import { useContent } from './useContent';
 import { useLocale } from './useLocale';

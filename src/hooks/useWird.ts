@@ -1,6 +1,6 @@
 import { dayAt, type Day } from '../features/time';
 import type { RecordWriter } from '../services/database/records';
-import { WIRD_DAYS, WIRD_ITEMS } from '../services/database/tables/dhikr';
+import { WIRD_DAYS, WIRD_ITEMS } from '../services/database/tables';
 import { readWird } from '../services/records/wirdRecords';
 import { useToday } from './useClock';
 import { useRecords, useWrite } from './useRecords';

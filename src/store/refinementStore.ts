@@ -3,11 +3,7 @@ import { calculationOf } from '../features/prayer/calculationOf';
 import type { Settings } from '../features/settings';
 import { addDays, dayAt, displayZone } from '../features/time';
 import { SERVICE_TIMEOUT_MS } from '../services/prayerTimes/prayerTimesSource';
-import {
-  readRefinedCache,
-  writeRefinedCache,
-  type RefinedCache,
-} from '../services/prayerTimes/refinedCache';
+import { REFINED_CACHE, type RefinedCache } from '../services/prayerTimes/refinedCache';
 import type { Services } from '../services/services';
 import type { KeyValueStore } from '../services/settingsStorage';
 import { loadedOnce } from '../utils/async';
@@ -27,7 +23,7 @@ export function questionOf(settings: Settings): string | null {
 
 /** Brings back the days that were kept for offline use. It never fails. */
 export const loadRefinedDays = loadedOnce(async (keyValue: KeyValueStore) =>
-  useRefinement.setState({ cache: await readRefinedCache(keyValue), status: 'idle' }),
+  useRefinement.setState({ cache: await REFINED_CACHE.read(keyValue), status: 'idle' }),
 );
 
 const inTime = <T>(work: Promise<T>) =>
@@ -49,7 +45,7 @@ export async function refineTimes(
   await loadRefinedDays(keyValue);
   const keep = (cache: RefinedCache | null) => {
     useRefinement.setState({ cache, status: 'idle' });
-    return writeRefinedCache(keyValue, cache);
+    return REFINED_CACHE.write(keyValue, cache);
   };
   const settings = useSettings.getState();
   const question = questionOf(settings);

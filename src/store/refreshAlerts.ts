@@ -2,7 +2,7 @@ import type { Alert } from '../features/alerts/alert';
 import { planAlerts, type Reach } from '../features/alerts/planAlerts';
 import { alertWords } from '../i18n/labels/alertWords';
 import { placeName } from '../i18n/labels/placeName';
-import { readArmedAdhans, writeArmedAdhans } from '../services/armedAdhans';
+import { ARMED_ADHANS } from '../services/armedAdhans';
 import { adhanFile } from '../services/content/sounds';
 import { isPermitted } from '../services/scheduler';
 import type { Services } from '../services/services';
@@ -13,7 +13,7 @@ import { currentTimetable } from './timetable';
 
 async function schedulePlan(services: Services): Promise<Reach | null> {
   const { scheduler, clock, keyValue, content } = services;
-  const armed = await readArmedAdhans(keyValue);
+  const armed = (await ARMED_ADHANS.read(keyValue)) ?? [];
   const timetable = await currentTimetable(services);
   const settings = useSettings.getState();
   const locale = currentLocale();
@@ -39,7 +39,7 @@ async function schedulePlan(services: Services): Promise<Reach | null> {
 
   if (alerts.length === 0) await scheduler.cancelAll();
   else await scheduler.schedule(alerts, locale.t('alerts.sounds', { returnObjects: true }));
-  await writeArmedAdhans(keyValue, plan.armed);
+  await ARMED_ADHANS.write(keyValue, plan.armed.length > 0 ? plan.armed : null);
   return plan.reach;
 }
 

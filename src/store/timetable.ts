@@ -3,7 +3,7 @@ import { createTimetable, type Timetable } from '../features/prayer';
 import { calculationOf } from '../features/prayer/calculationOf';
 import { displayZone, type Zone } from '../features/time';
 import type { Services } from '../services/services';
-import type { Unsubscribe } from '../utils/signal';
+import { allOf, type Unsubscribe } from '../utils/signal';
 import { loadRefinedDays, questionOf, useRefinement } from './refinementStore';
 import { useSettings } from './settingsStore';
 
@@ -49,7 +49,7 @@ export function onTimetableChange(listener: () => void): Unsubscribe {
     listener();
   }
   const stops = [useSettings.subscribe(compare), useRefinement.subscribe(compare)];
-  return () => stops.forEach(stop => stop());
+  return allOf(stops);
 }
 
 /** The times outside React. The settings must have been loaded, as `boot` does. */

@@ -1,5 +1,10 @@
 export type Unsubscribe = () => void;
 
+export const allOf =
+  (stops: Unsubscribe[]): Unsubscribe =>
+  () =>
+    stops.forEach(stop => stop());
+
 export function createSignal<T = void>() {
   const listeners = new Set<(value: T) => void>();
   return {

@@ -2,9 +2,9 @@ import { AppState } from 'react-native';
 import { ONBOARDED_IN_LONDON } from '../../dev/seeds/london';
 import { boot } from '../../src/app/boot';
 import { registerAlertsBackground, startAlerts } from '../../src/app/tasks/alerts';
-import { startAudio } from '../../src/app/tasks/audio';
 import { writeSettings } from '../../src/services/settingsStorage';
 import { askForAlerts, useAlertStatus } from '../../src/store/alertStatusStore';
+import { bindAudio } from '../../src/store/audio/nowPlayingStore';
 import { bindNavigator } from '../../src/store/navigator';
 import { loadSettings, saveSettings } from '../../src/store/settingsStore';
 import { recordingScheduler } from '../fakes/recordingScheduler';
@@ -27,7 +27,7 @@ async function installed(settings = ALL_ADHANS, system = {}, hasRecordings = tru
 async function launched(...options) {
   const services = await installed(...options);
   await boot(services);
-  startAudio(services);
+  bindAudio(services);
   stop = startAlerts(services);
   await settle();
   return services;

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { REFLECTIONS } from '../../src/services/database/tables/study';
+import { REFLECTIONS } from '../../src/services/database/tables';
 import { renderApp } from '../support/renderApp';
 
 test('leaving the editor in the middle of a write keeps the last letter', async () => {

@@ -13,7 +13,7 @@ import { refreshAlerts } from '../../store/refreshAlerts';
 import { useSettings } from '../../store/settingsStore';
 import { onTimetableChange } from '../../store/timetable';
 import { loadedOnce } from '../../utils/async';
-import type { Unsubscribe } from '../../utils/signal';
+import { allOf, type Unsubscribe } from '../../utils/signal';
 import { boot } from '../boot';
 
 const CLOCK_CHECK_MS = 2000;
@@ -72,5 +72,5 @@ export function startAlerts(services: Services): Unsubscribe {
   ];
   registerAlertsBackground(services);
   refresh();
-  return () => stops.forEach(stop => stop());
+  return allOf(stops);
 }

@@ -3,7 +3,7 @@ import { MOST_PENDING, type Alert } from './alert';
 import { occurrencesOn, type AlertSources, type Occurrence } from './occurrences';
 import { wantsAlerts } from './wishes';
 
-export type ArmedAdhan = Pick<Alert, 'id' | 'at'>;
+type ArmedAdhan = Pick<Alert, 'id' | 'at'>;
 
 type PlanInput = AlertSources & {
   now: Instant;

@@ -18,7 +18,7 @@ import { useParams, useSetParams } from '../../hooks/useParams';
 import { useRecords } from '../../hooks/useRecords';
 import { useSheet } from '../../hooks/useSheet';
 import { useDuas } from '../../hooks/useTexts';
-import { DUA_FAVOURITES } from '../../services/database/tables/dhikr';
+import { DUA_FAVOURITES } from '../../services/database/tables';
 import { readFavouriteDuas } from '../../services/records/duaRecords';
 import { openPath } from '../../store/navigator';
 import { useTheme } from '../../theme/useTheme';

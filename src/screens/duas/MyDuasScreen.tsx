@@ -15,7 +15,7 @@ import { withQuery } from '../../features/links';
 import { useGrowingLimit } from '../../hooks/useGrowingLimit';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
-import { PERSONAL_DUAS } from '../../services/database/tables/dhikr';
+import { PERSONAL_DUAS } from '../../services/database/tables';
 import { readPersonalDuas } from '../../services/records/duaRecords';
 import { openPath } from '../../store/navigator';
 

@@ -5,7 +5,7 @@ import type { PersonalDua } from '../../features/dhikr/personalDua';
 import { useLocale } from '../../hooks/useLocale';
 import { useParams } from '../../hooks/useParams';
 import { useRecords } from '../../hooks/useRecords';
-import { PERSONAL_DUAS } from '../../services/database/tables/dhikr';
+import { PERSONAL_DUAS } from '../../services/database/tables';
 import { readPersonalDua } from '../../services/records/duaRecords';
 import { DuaEditor } from './DuaEditor';
 

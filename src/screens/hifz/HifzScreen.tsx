@@ -19,7 +19,7 @@ import { useGrowingLimit } from '../../hooks/useGrowingLimit';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
 import { versesLabel } from '../../i18n/labels/rangeLabel';
-import { HIFZ_PORTIONS } from '../../services/database/tables/study';
+import { HIFZ_PORTIONS } from '../../services/database/tables';
 import { readSchedule } from '../../services/records/hifzRecords';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';

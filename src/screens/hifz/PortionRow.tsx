@@ -11,7 +11,7 @@ import { useRemoveRecord } from '../../hooks/useRemoveRecord';
 import { dayLabel } from '../../i18n/labels/dayLabel';
 import type { Locale } from '../../i18n/locale';
 import { pagesLabel, versesLabel } from '../../i18n/labels/rangeLabel';
-import { HIFZ_PORTIONS } from '../../services/database/tables/study';
+import { HIFZ_PORTIONS } from '../../services/database/tables';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 import { ListenButton } from './ListenButton';

@@ -12,7 +12,7 @@ import { useWrite } from '../../hooks/useRecords';
 import { useReturnTo } from '../../hooks/useReturnTo';
 import { useServices } from '../../hooks/useServices';
 import { dayLabel } from '../../i18n/labels/dayLabel';
-import { HIFZ_PORTIONS } from '../../services/database/tables/study';
+import { HIFZ_PORTIONS } from '../../services/database/tables';
 import { showToast } from '../../store/toastStore';
 import { useSetting } from '../../store/settingsStore';
 import { SPACE } from '../../theme/metrics';

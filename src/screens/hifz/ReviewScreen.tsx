@@ -4,7 +4,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useParams } from '../../hooks/useParams';
 import { useRecords } from '../../hooks/useRecords';
 import { useQuranText } from '../../hooks/useTexts';
-import { HIFZ_PORTIONS } from '../../services/database/tables/study';
+import { HIFZ_PORTIONS } from '../../services/database/tables';
 import { readPortion } from '../../services/records/hifzRecords';
 import { Review } from './Review';
 

@@ -13,7 +13,7 @@ import { useToday } from '../../hooks/useClock';
 import { useGrowingLimit } from '../../hooks/useGrowingLimit';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
-import { KHATMAS } from '../../services/database/tables/study';
+import { KHATMAS } from '../../services/database/tables';
 import { readActiveKhatma, readPastKhatmas } from '../../services/records/khatmaRecords';
 import { openPath } from '../../store/navigator';
 import { ActiveKhatma } from './ActiveKhatma';

@@ -7,7 +7,7 @@ import { pagesInPlan, type Khatma } from '../../features/khatma/khatma';
 import { daysBetween } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
 import { useRemoveRecord } from '../../hooks/useRemoveRecord';
-import { KHATMAS } from '../../services/database/tables/study';
+import { KHATMAS } from '../../services/database/tables';
 
 export function PastKhatmaRow({ khatma }: { khatma: Khatma }) {
   const { t, format } = useLocale();

@@ -3,7 +3,7 @@ import { joinReads } from '../../hooks/joinReads';
 import { useContent } from '../../hooks/useContent';
 import { useRecords } from '../../hooks/useRecords';
 import { loadCourses } from '../../services/content/courses';
-import { LESSON_PROGRESS } from '../../services/database/tables/learn';
+import { LESSON_PROGRESS } from '../../services/database/tables';
 import { finishedLessons } from '../../services/records/lessonRecords';
 
 export type Studies = { courses: Course[]; finished: Finished };

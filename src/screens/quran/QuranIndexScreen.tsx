@@ -11,7 +11,7 @@ import type { Bookmark } from '../../features/reader/bookmark';
 import { useGrowingLimit } from '../../hooks/useGrowingLimit';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
-import { BOOKMARKS } from '../../services/database/tables/reader';
+import { BOOKMARKS } from '../../services/database/tables';
 import { readLatestBookmarks } from '../../services/records/bookmarkRecords';
 import { range } from '../../utils/numbers';
 import { BookmarkEntry, JuzEntry, SurahEntry } from './IndexRows';

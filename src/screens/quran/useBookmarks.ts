@@ -6,7 +6,7 @@ import { momentOf } from '../../features/values';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords, useWrite } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { BOOKMARKS } from '../../services/database/tables/reader';
+import { BOOKMARKS } from '../../services/database/tables';
 import {
   putBookmark,
   readBookmarkedVerses,

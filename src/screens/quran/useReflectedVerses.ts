@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { REFLECTIONS } from '../../services/database/tables/study';
+import { REFLECTIONS } from '../../services/database/tables';
 import { readReflectedVerses } from '../../services/records/reflectionRecords';
 import { useRecords } from '../../hooks/useRecords';
 

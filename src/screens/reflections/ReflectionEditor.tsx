@@ -22,7 +22,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useSetParams } from '../../hooks/useParams';
 import { useRemoveRecord } from '../../hooks/useRemoveRecord';
 import { useServices } from '../../hooks/useServices';
-import { REFLECTIONS } from '../../services/database/tables/study';
+import { REFLECTIONS } from '../../services/database/tables';
 import { storeReflection } from '../../services/records/reflectionRecords';
 import { goBack } from '../../store/navigator';
 import { ThemeField } from './ThemeField';

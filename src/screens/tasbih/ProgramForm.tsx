@@ -20,8 +20,8 @@ import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
 import { useReturnTo } from '../../hooks/useReturnTo';
 import { useServices } from '../../hooks/useServices';
-import { TASBIH_PROGRAMS } from '../../services/database/tables/dhikr';
 import { ReorderButtons } from '../../components/molecules/ReorderButtons';
+import { TASBIH_PROGRAMS } from '../../services/database/tables';
 import { shifted } from '../../utils/lists';
 import { WordsField } from './WordsField';
 

@@ -14,8 +14,8 @@ import { useClock, useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
 import { useSheet } from '../../hooks/useSheet';
+import { EXCUSED_DAYS, PRAYER_LOG } from '../../services/database/tables';
 import { readWeekLog } from '../../services/records/prayerLogRecords';
-import { TRACKER_TABLES } from '../../services/database/tables/tracker';
 import { useTheme } from '../../theme/useTheme';
 import { DayLog } from './DayLog';
 import { WeekCounts } from './WeekCounts';
@@ -35,7 +35,7 @@ function Tracker({ timetable }: Located) {
   const isThisWeek = last >= today;
   const week = useRecords(
     ['prayerLog', first],
-    TRACKER_TABLES,
+    [PRAYER_LOG, EXCUSED_DAYS],
     records => readWeekLog(records, first),
     { keepPrevious: true },
   );

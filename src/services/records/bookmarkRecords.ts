@@ -1,7 +1,7 @@
 import { verseKey, type VerseRef } from '../../features/quran';
 import type { Bookmark } from '../../features/reader/bookmark';
 import type { RecordReader, RecordWriter } from '../database/records';
-import { BOOKMARKS } from '../database/tables/reader';
+import { BOOKMARKS } from '../database/tables';
 
 const AT_VERSE = 'WHERE surah = ? AND ayah = ?';
 

@@ -1,6 +1,6 @@
 import type { PersonalDua } from '../../features/dhikr/personalDua';
 import type { RecordReader, RecordWriter } from '../database/records';
-import { DUA_FAVOURITES, PERSONAL_DUAS } from '../database/tables/dhikr';
+import { DUA_FAVOURITES, PERSONAL_DUAS } from '../database/tables';
 import { readById, removeById } from './byId';
 
 export const readFavouriteDuas = async (records: RecordReader) =>

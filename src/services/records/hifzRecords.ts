@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { Portion } from '../../features/hifz/portion';
 import type { Day } from '../../features/time';
 import type { RecordReader, RecordWriter } from '../database/records';
-import { HIFZ_PORTIONS } from '../database/tables/study';
+import { HIFZ_PORTIONS } from '../database/tables';
 import { readById } from './byId';
 
 /** `dueOn` in SQL. Its parameter is the ceiling in days. */

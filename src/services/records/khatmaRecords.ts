@@ -1,6 +1,6 @@
 import type { Khatma } from '../../features/khatma/khatma';
 import type { RecordReader, RecordWriter } from '../database/records';
-import { KHATMAS } from '../database/tables/study';
+import { KHATMAS } from '../database/tables';
 
 export async function readActiveKhatma(records: RecordReader): Promise<Khatma | null> {
   const [active] = await records.all(KHATMAS, 'WHERE endedOn IS NULL ORDER BY startDate LIMIT 1');

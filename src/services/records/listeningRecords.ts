@@ -1,7 +1,7 @@
 import type { Instant } from '../../features/time';
 import { momentOf } from '../../features/values';
 import type { RecordReader, RecordWriter } from '../database/records';
-import { RADIO_FAVOURITES, TALK_POSITIONS } from '../database/tables/audio';
+import { RADIO_FAVOURITES, TALK_POSITIONS } from '../database/tables';
 
 export const pinnedStations = async (records: RecordReader) =>
   (await records.all(RADIO_FAVOURITES, 'ORDER BY pinnedAt')).map(({ stationId }) => stationId);

@@ -2,7 +2,7 @@ import type { Timetable } from '../../features/prayer';
 import { addDays, type Day, type Instant } from '../../features/time';
 import { hasBegun, outcomeAfter, type Slot, type WeekLog } from '../../features/tracker/prayerLog';
 import type { RecordReader, RecordWriter } from '../database/records';
-import { EXCUSED_DAYS, PRAYER_LOG } from '../database/tables/tracker';
+import { EXCUSED_DAYS, PRAYER_LOG } from '../database/tables';
 
 const IN_WEEK = 'WHERE date BETWEEN ? AND ?';
 const IN_SLOT = 'WHERE date = ? AND prayer = ?';

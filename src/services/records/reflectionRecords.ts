@@ -5,7 +5,7 @@ import { themesSchema, type Reflection } from '../../features/reflections/reflec
 import { themeGroups, type ThemeGroup } from '../../features/reflections/themes';
 import { listSearch } from '../../utils/text';
 import type { RecordReader, RecordWriter } from '../database/records';
-import { REFLECTIONS } from '../database/tables/study';
+import { REFLECTIONS } from '../database/tables';
 import { readById, removeById } from './byId';
 
 const NEWEST_FIRST = 'ORDER BY updatedAt DESC';

@@ -1,6 +1,6 @@
 import type { Day } from '../../features/time';
 import type { RecordReader, RecordWriter } from '../database/records';
-import { TASBIH_PROGRAMS } from '../database/tables/dhikr';
+import { TASBIH_PROGRAMS } from '../database/tables';
 import { removeById } from './byId';
 import { removeFromWird } from './wirdRecords';
 

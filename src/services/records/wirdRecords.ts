@@ -11,7 +11,7 @@ import { activityKey, isAmong, type Activity } from '../../features/wird/wird';
 import { shifted } from '../../utils/lists';
 import { range } from '../../utils/numbers';
 import type { RecordReader, RecordWriter } from '../database/records';
-import { WIRD_DAYS, WIRD_ITEMS } from '../database/tables/dhikr';
+import { WIRD_DAYS, WIRD_ITEMS } from '../database/tables';
 
 const readItems = (records: RecordReader) => records.all(WIRD_ITEMS, 'ORDER BY "order"');
 

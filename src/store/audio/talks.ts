@@ -4,8 +4,8 @@ import { isHeardThrough, JUMP_SECONDS, type PlayedTime } from '../../features/au
 import { momentOf } from '../../features/values';
 import { playingTitles } from '../../i18n/labels/playingTitles';
 import { urlIfSaved } from '../../services/audio/audioFiles';
+import { TALK_POSITIONS } from '../../services/database/tables';
 import { talkPosition } from '../../services/records/listeningRecords';
-import { TALK_POSITIONS } from '../../services/database/tables/audio';
 import { boundServices, showPlayedTime, useNowPlaying } from './nowPlayingStore';
 import { seekTo, startProgramme, stopPlayback } from './playback';
 import { currentLocale, reportFailedSave } from '../settingsStore';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { seedDhikr } from '../../../dev/seeds/dhikr';
 import { addDays, bundledZone, dayAt } from '../../../src/features/time';
-import { TASBIH_PROGRAMS, WIRD_DAYS } from '../../../src/services/database/tables/dhikr';
+import { TASBIH_PROGRAMS, WIRD_DAYS } from '../../../src/services/database/tables';
 import { deleteOwnProgram } from '../../../src/services/records/tasbihRecords';
 import {
   addToWird,

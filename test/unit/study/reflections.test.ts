@@ -1,6 +1,6 @@
 import { limitPassed, writtenOf } from '../../../src/features/reflections/draft';
 import { suggestedThemes, withThemes } from '../../../src/features/reflections/themes';
-import { REFLECTIONS } from '../../../src/services/database/tables/study';
+import { REFLECTIONS } from '../../../src/services/database/tables';
 import {
   readInGroup,
   readOnVerse,
