@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -19,6 +20,7 @@ const LAYERS = [
   'features',
   'utils',
 ];
+const SCREEN_AREAS = readdirSync(new URL('src/screens', import.meta.url));
 const PURE_LAYERS = ['i18n', 'features', 'utils'];
 
 const BANNED_IMPORTS = [
@@ -38,6 +40,10 @@ const layerRules = LAYERS.map((layer, index) => ({
           index > 0 && {
             regex: `^(\\.\\./)+(${LAYERS.slice(0, index).join('|')})(/|$)`,
             message: 'Imports run one way: see docs/architecture.md.',
+          },
+          layer === 'screens' && {
+            regex: `^(\\.\\./)+(${SCREEN_AREAS.join('|')})/`,
+            message: 'A part that several areas use belongs in components.',
           },
           PURE_LAYERS.includes(layer) && {
             regex: '^(react|expo|@react|node:)',
