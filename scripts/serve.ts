@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 import { inProject } from './project';
 
-export type Served = { url: string; stop: () => Promise<void> };
+type Served = { url: string; stop: () => Promise<void> };
 
 /** An HTTP server on a free loopback port. */
 export async function listen(handler: RequestListener): Promise<Served> {

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../src/features/time';
 
-export const SOUND_NAMES = { adhan: 'Adhan', tone: 'Tone', silent: 'Silent' };
+const SOUND_NAMES = { adhan: 'Adhan', tone: 'Tone', silent: 'Silent' };
 
 export const alertIn = (minutes, id, more = {}) => ({
   id,

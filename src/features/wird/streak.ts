@@ -11,7 +11,7 @@ export const wirdDaySchema = v.object({
   run: wholeNumber(0, 100_000),
 });
 
-export type WirdDay = v.InferOutput<typeof wirdDaySchema>;
+type WirdDay = v.InferOutput<typeof wirdDaySchema>;
 
 const recordOf = (days: WirdDay[], date: Day): WirdDay =>
   days.find(day => day.date === date) ?? { date, done: [], run: 0 };

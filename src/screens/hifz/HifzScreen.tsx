@@ -1,15 +1,14 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Plus from 'lucide-react-native/icons/plus';
 import { AppText } from '../../components/atoms/AppText';
-import { Button } from '../../components/atoms/Button';
 import { Row } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { HowItWorks } from '../../components/molecules/HowItWorks';
 import { Loaded } from '../../components/molecules/Loaded';
+import { OnwardButton } from '../../components/molecules/OnwardButton';
 import { Section } from '../../components/molecules/Section';
 import { ListScreen } from '../../components/organisms/ListScreen';
 import { versesOf, type Portion } from '../../features/hifz/portion';
@@ -52,10 +51,7 @@ function NextUp({ next, due }: { next?: Portion; due: number }) {
       </AppText>
       {state !== 'rested' && (
         <Row>
-          <Button
-            kind="gold"
-            icon={ArrowRight}
-            mirrors
+          <OnwardButton
             title={t(next ? 'hifz.hero.start' : 'hifz.add')}
             onPress={() => (next ? openReview(next) : addOne())}
           />

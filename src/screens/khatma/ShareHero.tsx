@@ -1,4 +1,3 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Check from 'lucide-react-native/icons/check';
 import { AppText } from '../../components/atoms/AppText';
@@ -7,6 +6,7 @@ import { Column, Row } from '../../components/atoms/Flex';
 import { ProgressBar } from '../../components/atoms/ProgressBar';
 import { Tag } from '../../components/atoms/Tag';
 import { HeroCard } from '../../components/molecules/HeroCard';
+import { OnwardButton } from '../../components/molecules/OnwardButton';
 import type { Khatma } from '../../features/khatma/khatma';
 import type { Share } from '../../features/khatma/progress';
 import { PAGES } from '../../features/quran';
@@ -50,10 +50,7 @@ export function ShareHero({ khatma, share }: { khatma: Khatma; share: Share }) {
           <AppText variant="small" ink="muted">
             {read > 0 ? soFar : t('khatma.notBegun')}
           </AppText>
-          <Button
-            kind="gold"
-            icon={ArrowRight}
-            mirrors
+          <OnwardButton
             title={t('khatma.readFrom', { page: nextPage })}
             onPress={() => openPath(`/quran/page/${nextPage}?aside=1`)}
           />

@@ -1,8 +1,8 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Flex';
 import { Notice } from '../../components/molecules/Notice';
+import { OnwardButton } from '../../components/molecules/OnwardButton';
 import {
   lessonNumber,
   lessonPath,
@@ -40,10 +40,7 @@ export function LessonEnd({ course, lesson, studies: { courses, finished } }: Pr
   return (
     <Column gap="sm">
       {next ? (
-        <Button
-          kind="gold"
-          icon={ArrowRight}
-          mirrors
+        <OnwardButton
           title={t('learn.continueTo', { lesson: next.lesson.title[language] })}
           onPress={() => replacePath(lessonPath(next.course, next.lesson))}
         />

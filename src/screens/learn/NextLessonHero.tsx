@@ -1,8 +1,7 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { AppText } from '../../components/atoms/AppText';
-import { Button } from '../../components/atoms/Button';
 import { Column, Row } from '../../components/atoms/Flex';
 import { HeroCard } from '../../components/molecules/HeroCard';
+import { OnwardButton } from '../../components/molecules/OnwardButton';
 import { lessonNumber, lessonPath, type Course, type Lesson } from '../../features/learn';
 import { useLocale } from '../../hooks/useLocale';
 import { openPath } from '../../store/navigator';
@@ -38,10 +37,7 @@ export function NextLessonHero({ next, isFirst }: Props) {
       </Column>
       {next && (
         <Row>
-          <Button
-            kind="gold"
-            icon={ArrowRight}
-            mirrors
+          <OnwardButton
             title={t(isFirst ? 'learn.start' : 'learn.continue')}
             onPress={() => openPath(lessonPath(next.course, next.lesson))}
           />

@@ -1,7 +1,7 @@
 /** The package ships no types. This is the part of it that Munis uses. */
 declare module 'opentype.js' {
   type Glyph = {
-    path: { commands: import('../../features/mushaf').OutlineStep[] };
+    path: { commands: import('../../features/mushaf/outlines').OutlineStep[] };
     /** Known once `path` has been read. */
     components?: { glyphIndex: number }[];
   };

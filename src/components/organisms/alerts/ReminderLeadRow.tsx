@@ -6,14 +6,14 @@ import { useLocale } from '../../../hooks/useLocale';
 import { useSheet } from '../../../hooks/useSheet';
 import { useSetting, useSettings } from '../../../store/settingsStore';
 import { Chips } from '../../molecules/Choices';
-import { ListRow, type ListRowProps } from '../../molecules/ListRow';
+import { ListRow } from '../../molecules/ListRow';
 import { NumberForm } from '../../molecules/NumberForm';
 import { Sheet } from '../Sheet';
 
 const USUAL_LEADS = [0, 5, 10, 15, 30];
 
 /** How many minutes before each prayer its reminder comes. */
-export function ReminderLeadRow({ tone }: Pick<ListRowProps, 'tone'>) {
+export function ReminderLeadRow() {
   const { t } = useLocale();
   const lead = useSetting('reminderLead');
   const hasBell = useSettings(wantsPrayerAlerts);
@@ -27,7 +27,6 @@ export function ReminderLeadRow({ tone }: Pick<ListRowProps, 'tone'>) {
   return (
     <>
       <ListRow
-        tone={tone}
         icon={AlarmClock}
         title={t('alerts.lead.title')}
         hint={lead > 0 && !hasBell ? t('alerts.lead.needsBell') : undefined}

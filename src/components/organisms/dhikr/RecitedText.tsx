@@ -1,12 +1,10 @@
 import { citesQuran, type Quotation } from '../../../features/texts';
 import { FONTS } from '../../../theme/fonts';
-import type { Ink } from '../../../theme/palettes';
 import { AppText } from '../../atoms/AppText';
 
 type Props = {
   text: Quotation;
   variant?: 'scripture' | 'scriptureTitle';
-  ink?: Ink;
   align?: 'start' | 'center';
   numberOfLines?: number;
 };
@@ -17,7 +15,6 @@ const HAFS = { fontFamily: FONTS.hafs };
 export function RecitedText({
   text,
   variant = 'scripture',
-  ink = 'heading',
   align = 'center',
   numberOfLines,
 }: Props) {
@@ -25,7 +22,7 @@ export function RecitedText({
     <AppText
       variant={variant}
       language="ar"
-      ink={ink}
+      ink="heading"
       align={align}
       numberOfLines={numberOfLines}
       style={citesQuran(text.source) && HAFS}

@@ -13,7 +13,6 @@ type Props = {
   label: string;
   value: number;
   onChange: (surah: number) => void;
-  testID?: string;
 };
 
 function SurahChoices(choice: Props) {
@@ -32,7 +31,7 @@ function SurahChoices(choice: Props) {
 }
 
 /** A form's row for a surah, which opens a list that can be searched. */
-export function SurahPicker({ label, value, onChange, testID }: Props) {
+export function SurahPicker({ label, value, onChange }: Props) {
   const { format } = useLocale();
   const sheet = useSheet();
 
@@ -43,7 +42,7 @@ export function SurahPicker({ label, value, onChange, testID }: Props) {
         icon={BookOpen}
         title={label}
         value={format.surah(value)}
-        testID={testID}
+
         onPress={sheet.show}
       />
       <Sheet {...sheet.props} title={label}>

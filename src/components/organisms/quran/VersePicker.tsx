@@ -11,18 +11,17 @@ type Props = {
   value: VerseRef | null;
   /** Gets null while the typed ayah is not one of the surah's, as `NumberField` does. */
   onChange: (verse: VerseRef | null) => void;
-  testID?: string;
 };
 
 /** A form's field for a surah and an ayah. Choosing another surah starts at its first ayah. */
-export function VersePicker({ label, value, onChange, testID }: Props) {
+export function VersePicker({ label, value, onChange }: Props) {
   const { t } = useLocale();
   const [surah, setSurah] = useState(value?.surah ?? 1);
   if (value && value.surah !== surah) setSurah(value.surah);
   const named = (part: string) => (label ? `${label}: ${part}` : part);
 
   return (
-    <Column gap="md" testID={testID}>
+    <Column gap="md">
       <SurahPicker
         label={named(t('reader.surah'))}
         value={surah}

@@ -1,7 +1,6 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { AppText } from '../../../components/atoms/AppText';
-import { Button } from '../../../components/atoms/Button';
 import { HeroCard } from '../../../components/molecules/HeroCard';
+import { OnwardButton } from '../../../components/molecules/OnwardButton';
 import { SURAHS, type VerseRef } from '../../../features/quran';
 import { useLocale } from '../../../hooks/useLocale';
 import { SPACE } from '../../../theme/metrics';
@@ -23,10 +22,7 @@ export function NextSurah({ after, onOpen }: { after: number; onOpen: (verse: Ve
       <AppText variant="small" ink="muted" align="center">
         {surahFacts(surah, locale)}
       </AppText>
-      <Button
-        kind="gold"
-        icon={ArrowRight}
-        mirrors
+      <OnwardButton
         title={t('reader.readSurah', { name: format.surah(surah) })}
         onPress={() => onOpen({ surah, ayah: 1 })}
       />
