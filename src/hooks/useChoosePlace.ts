@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { Place } from '../features/place/settings';
-import { useServices } from './useServices';
 import { changePlace } from '../store/changePlace';
+import { useServices } from './useServices';
 
 /** Gives a function that saves a place and then calls `onSaved`, once even for a double tap. */
 export function useChoosePlace(onSaved: () => void) {

@@ -1,5 +1,5 @@
-import { useLocale } from './useLocale';
 import { useSetting } from '../store/settingsStore';
+import { useLocale } from './useLocale';
 import { useMomentFormat } from './useMomentFormat';
 
 export function useLastBackup(): string {

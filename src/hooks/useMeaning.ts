@@ -1,10 +1,10 @@
 import { tafsirToShow } from '../features/reader/tafsir';
-import { useContent } from './useContent';
-import { useLocale } from './useLocale';
-import { useServices } from './useServices';
 import { loadTranslation } from '../services/content/quranText';
 import { bundledTafsirs, loadTafsir } from '../services/content/tafsir';
 import { useSetting } from '../store/settingsStore';
+import { useContent } from './useContent';
+import { useLocale } from './useLocale';
+import { useServices } from './useServices';
 
 export function useShowsTranslation(): boolean {
   const { language } = useLocale();

@@ -1,9 +1,9 @@
 import type { Claim, Course, Proof } from '../../../src/features/learn';
 import type { WordsToSay } from '../../../src/features/texts';
+import { expectDistinct, idsOf, refuse } from '../expectations';
 import { textsIn, type Authored } from '../texts/authored';
 import { resolver } from '../texts/compileTexts';
 import { quranQuotation } from '../texts/quranQuotation';
-import { expectDistinct, idsOf, refuse } from '../expectations';
 import type { AuthoredClaim, AuthoredCourses } from './authoredCourses';
 
 /** The courses with each source written in. Throws on a claim that has none, or an unknown one. */

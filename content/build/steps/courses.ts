@@ -1,9 +1,9 @@
 import { COURSES_FOLDER, readCourses } from '../courses/authoredCourses';
 import { compileCourses } from '../courses/compileCourses';
+import { expectAtLeast } from '../expectations';
 import { hafsText } from '../quranSources';
 import type { ContentStep } from '../step';
 import { readAuthored, TEXTS_FOLDER } from '../texts/authored';
-import { expectAtLeast } from '../expectations';
 
 export const step: ContentStep = {
   inputs: [COURSES_FOLDER, TEXTS_FOLDER],

@@ -1,9 +1,9 @@
 import { AZKAR_SET_IDS, citesQuran, type AzkarSetId } from '../../../src/features/texts';
+import { expectAtLeast, expectEqual } from '../expectations';
 import { hafsText } from '../quranSources';
 import type { ContentStep } from '../step';
 import { readAuthored, TEXTS_FOLDER, textsIn } from '../texts/authored';
 import { compileTexts } from '../texts/compileTexts';
-import { expectAtLeast, expectEqual } from '../expectations';
 
 const LEAST_AZKAR: Record<AzkarSetId, number> = {
   morning: 14,

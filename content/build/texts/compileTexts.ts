@@ -9,9 +9,9 @@ import type {
   Remembrance,
   WirdTemplate,
 } from '../../../src/features/texts';
+import { expectDistinct, idsOf, refuse } from '../expectations';
 import { textsIn, type Authored, type AuthoredText, type TextUse } from './authored';
 import { quranQuotation } from './quranQuotation';
-import { expectDistinct, idsOf, refuse } from '../expectations';
 
 type CompiledTexts = {
   sets: AzkarSet[];

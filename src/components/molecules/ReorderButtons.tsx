@@ -1,9 +1,9 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
+import { useLocale } from '../../hooks/useLocale';
 import { Row } from '../atoms/Flex';
 import { IconButton } from '../atoms/IconButton';
-import { useLocale } from '../../hooks/useLocale';
 
 type Props = {
   /** Names the entry for screen readers. */

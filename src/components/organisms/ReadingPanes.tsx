@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
 import { Column, Row } from '../atoms/Flex';
 import { usePageColumn } from './ScreenFrame';
 import { SCROLLER } from './scrolling';
-import { SPACE } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
 
 type Props = {
   /** Another text starts at its top. */

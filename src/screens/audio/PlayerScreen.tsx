@@ -16,14 +16,14 @@ import { Screen } from '../../components/organisms/Screen';
 import type { Playing } from '../../features/audio/playing';
 import { useLocale } from '../../hooks/useLocale';
 import { playingTitles } from '../../i18n/labels/playingTitles';
-import { goBack, openPath, replacePath } from '../../store/navigator';
 import { useNowPlaying } from '../../store/audio/nowPlayingStore';
 import { stopPlayback } from '../../store/audio/playback';
+import { goBack, openPath, replacePath } from '../../store/navigator';
 import { HeardVerse } from './player/HeardVerse';
 import { PlayerChoices } from './player/PlayerChoices';
-import { KIND_ICONS } from './playingLabels';
 import { TalkPosition, VersePosition } from './player/Positions';
 import { Transport } from './player/Transport';
+import { KIND_ICONS } from './playingLabels';
 
 function Controls({ playing }: { playing: Playing }) {
   const locale = useLocale();

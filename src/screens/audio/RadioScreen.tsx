@@ -12,9 +12,9 @@ import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords, useWrite } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
+import { loadStations } from '../../services/content/audioCatalogues';
 import { RADIO_FAVOURITES } from '../../services/database/tables';
 import { pinnedStations, togglePin } from '../../services/records/listeningRecords';
-import { loadStations } from '../../services/content/audioCatalogues';
 import { playStation } from '../../store/audio/radio';
 import { PlayableRow } from './PlayableRow';
 

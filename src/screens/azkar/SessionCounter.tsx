@@ -7,10 +7,10 @@ import { AppText } from '../../components/atoms/AppText';
 import { Row } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
 import { IconButton } from '../../components/atoms/IconButton';
+import { CountOrb } from '../../components/organisms/dhikr/CountOrb';
 import { afterUnsaying, shownDhikr, timesSaid } from '../../features/dhikr/azkarSession';
 import { useLocale } from '../../hooks/useLocale';
 import { WIDTH } from '../../theme/metrics';
-import { CountOrb } from '../../components/organisms/dhikr/CountOrb';
 import type { SessionProps } from './useSessionControls';
 
 const BAR = { width: '100%', maxWidth: WIDTH.dialog, alignSelf: 'center' } as const;

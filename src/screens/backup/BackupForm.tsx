@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
+import { PassphraseField } from '../../components/organisms/backup/PassphraseField';
 import { MOST_BACKUP_MEGABYTES } from '../../features/backup/envelope';
 import { BackupRefusal } from '../../features/backup/refusal';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { saveBackup } from '../../store/backupActions';
 import { showToast } from '../../store/toastStore';
-import { PassphraseField } from '../../components/organisms/backup/PassphraseField';
 
 export function BackupForm() {
   const services = useServices();

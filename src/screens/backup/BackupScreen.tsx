@@ -1,13 +1,13 @@
 import { AppText } from '../../components/atoms/AppText';
+import { Card } from '../../components/atoms/Card';
 import { Grid } from '../../components/molecules/Grid';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { Section } from '../../components/molecules/Section';
-import { Card } from '../../components/atoms/Card';
+import { RestoreForm } from '../../components/organisms/backup/RestoreForm';
 import { Screen } from '../../components/organisms/Screen';
+import { useLastBackup } from '../../hooks/useLastBackup';
 import { useLocale } from '../../hooks/useLocale';
 import { BackupForm } from './BackupForm';
-import { RestoreForm } from '../../components/organisms/backup/RestoreForm';
-import { useLastBackup } from '../../hooks/useLastBackup';
 
 export function BackupScreen() {
   const { t } = useLocale();

@@ -5,10 +5,10 @@ import { Column, Row } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { RemembranceNotes } from '../../components/organisms/dhikr/RemembranceNotes';
-import type { Dua, DuaTopic } from '../../features/texts';
-import { useLocale } from '../../hooks/useLocale';
 import { RemembranceWords } from '../../components/organisms/dhikr/RemembranceWords';
 import { shareableText, TextActions } from '../../components/organisms/dhikr/TextActions';
+import type { Dua, DuaTopic } from '../../features/texts';
+import { useLocale } from '../../hooks/useLocale';
 
 type Props = {
   dua: Dua;

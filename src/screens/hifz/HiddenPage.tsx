@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { ScriptMarks } from '../../components/organisms/script/ScriptMarks';
 import { MushafPage } from '../../components/organisms/script/MushafPage';
+import { ScriptMarks } from '../../components/organisms/script/ScriptMarks';
 import { isStillHidden, shownAfterVerse, type WordPlace } from '../../features/hifz/pages';
 import { PAGE_PROPORTION } from '../../features/mushaf';
 import { verseIndex, type VerseRef } from '../../features/quran';

@@ -13,8 +13,8 @@ import { useReturnTo } from '../../hooks/useReturnTo';
 import { useServices } from '../../hooks/useServices';
 import { dayLabel } from '../../i18n/labels/dayLabel';
 import { HIFZ_PORTIONS } from '../../services/database/tables';
-import { showToast } from '../../store/toastStore';
 import { useSetting } from '../../store/settingsStore';
+import { showToast } from '../../store/toastStore';
 import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 

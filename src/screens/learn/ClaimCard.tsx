@@ -5,12 +5,12 @@ import { Card } from '../../components/atoms/Card';
 import { Column, Row } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
 import { Touch } from '../../components/atoms/Touch';
+import { RemembranceWords } from '../../components/organisms/dhikr/RemembranceWords';
 import { SourceNote } from '../../components/organisms/dhikr/SourceNote';
 import type { Claim, Proof } from '../../features/learn';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACE } from '../../theme/metrics';
 import { useSurface } from '../../theme/useTheme';
-import { RemembranceWords } from '../../components/organisms/dhikr/RemembranceWords';
 import { proofLabel } from './proofLabel';
 
 function SourceLink({ proof, onPress }: { proof: Proof; onPress: () => void }) {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Column } from '../../components/atoms/Flex';
 import { Pager } from '../../components/molecules/Pager';
+import { ReadingPanes } from '../../components/organisms/ReadingPanes';
 import { ScreenFrame } from '../../components/organisms/ScreenFrame';
 import { TextIndex } from '../../components/organisms/TextIndex';
 import { lessonNumber, type Course, type Lesson, type Proof } from '../../features/learn';
 import { useLocale } from '../../hooks/useLocale';
 import { useSetParams } from '../../hooks/useParams';
 import { useSheet } from '../../hooks/useSheet';
-import { ReadingPanes } from '../../components/organisms/ReadingPanes';
 import { ClaimCard } from './ClaimCard';
 import { CourseProgress } from './CourseProgress';
 import { LessonEnd } from './LessonEnd';

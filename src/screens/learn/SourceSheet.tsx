@@ -3,8 +3,9 @@ import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Column, Row } from '../../components/atoms/Flex';
 import { Tag } from '../../components/atoms/Tag';
-import { QuranText } from '../../components/organisms/script/QuranText';
 import { RecitedText } from '../../components/organisms/dhikr/RecitedText';
+import { VerseTafsir, VerseTranslation } from '../../components/organisms/quran/VerseMeaning';
+import { QuranText } from '../../components/organisms/script/QuranText';
 import { Sheet } from '../../components/organisms/Sheet';
 import type { HadithExcerpt, Proof } from '../../features/learn';
 import type { QuranCitation } from '../../features/texts';
@@ -14,7 +15,6 @@ import { useVersePath } from '../../hooks/useVersePath';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 import { range } from '../../utils/numbers';
-import { VerseTafsir, VerseTranslation } from '../../components/organisms/quran/VerseMeaning';
 import { proofLabel } from './proofLabel';
 
 type Shown = { title: string; sheet: SheetControls };

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Flex';
 import { Notice } from '../../components/molecules/Notice';
-import { useLocale } from '../../hooks/useLocale';
-import type { LocatorProblem } from '../../services/locator';
 import { LocateButton } from '../../components/organisms/place/LocateButton';
 import { PlaceFinder } from '../../components/organisms/place/PlaceFinder';
 import { useChoosePlace } from '../../hooks/useChoosePlace';
+import { useLocale } from '../../hooks/useLocale';
+import type { LocatorProblem } from '../../services/locator';
 import { Assurance } from './Assurance';
 import { StepFrame } from './StepFrame';
 

@@ -1,6 +1,6 @@
 import { Card } from '../../components/atoms/Card';
-import { useLocale } from '../../hooks/useLocale';
 import { RestoreForm } from '../../components/organisms/backup/RestoreForm';
+import { useLocale } from '../../hooks/useLocale';
 import { StepFrame } from './StepFrame';
 
 /** A backup holds a finished set-up, so restoring one ends this one. */

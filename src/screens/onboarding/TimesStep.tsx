@@ -1,12 +1,12 @@
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Flex';
+import { Grid } from '../../components/molecules/Grid';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { RowGroup } from '../../components/molecules/Section';
 import { AlertsNotice } from '../../components/organisms/alerts/AlertsNotice';
 import { AllPrayersSwitch } from '../../components/organisms/alerts/AllPrayersSwitch';
 import { MethodRows } from '../../components/organisms/prayer/MethodRows';
-import { Grid } from '../../components/molecules/Grid';
 import { TIME_NAMES } from '../../features/prayer';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';

@@ -7,17 +7,17 @@ import { Column, Row } from '../../components/atoms/Flex';
 import { Tag } from '../../components/atoms/Tag';
 import { Grid } from '../../components/molecules/Grid';
 import { Notice } from '../../components/molecules/Notice';
+import { LocateButton } from '../../components/organisms/place/LocateButton';
+import { PlaceFinder } from '../../components/organisms/place/PlaceFinder';
 import { Screen } from '../../components/organisms/Screen';
 import type { Place } from '../../features/place/settings';
+import { useChoosePlace } from '../../hooks/useChoosePlace';
 import { useLocale } from '../../hooks/useLocale';
 import { coordinatesLabel, placeName, zoneTitle } from '../../i18n/labels/placeName';
 import type { LocatorProblem } from '../../services/locator';
 import { goBack } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 import { useTheme } from '../../theme/useTheme';
-import { LocateButton } from '../../components/organisms/place/LocateButton';
-import { PlaceFinder } from '../../components/organisms/place/PlaceFinder';
-import { useChoosePlace } from '../../hooks/useChoosePlace';
 
 function PresentPlace({ place }: { place: Place }) {
   const locale = useLocale();

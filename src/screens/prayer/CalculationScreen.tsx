@@ -5,6 +5,7 @@ import { Grid } from '../../components/molecules/Grid';
 import { NumberField } from '../../components/molecules/NumberField';
 import { RowGroup, Section } from '../../components/molecules/Section';
 import { MethodRows } from '../../components/organisms/prayer/MethodRows';
+import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 import { Screen } from '../../components/organisms/Screen';
 import { methodOf, PRAYERS } from '../../features/prayer';
 import { LARGEST_OFFSET, NIGHT_RULES, PRAYER_SETTINGS } from '../../features/prayer/settings';
@@ -12,7 +13,6 @@ import { nightRuleAt } from '../../features/prayer/twilight';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { saveSettings, useSetting } from '../../store/settingsStore';
-import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 
 function NightRuleChoice({ lat }: { lat: number }) {
   const { t } = useLocale();

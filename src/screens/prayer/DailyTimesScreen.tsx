@@ -7,6 +7,11 @@ import { Pager } from '../../components/molecules/Pager';
 import { AlertsNotice } from '../../components/organisms/alerts/AlertsNotice';
 import { BadLink } from '../../components/organisms/BadLink';
 import { DaySheet } from '../../components/organisms/DaySheet';
+import { DayTimesList } from '../../components/organisms/prayer/DayTimesList';
+import { NextPrayerHero } from '../../components/organisms/prayer/NextPrayerHero';
+import { PrayerTiles } from '../../components/organisms/prayer/PrayerTiles';
+import { TimeOfDayRow } from '../../components/organisms/prayer/TimeOfDayRow';
+import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 import { Screen } from '../../components/organisms/Screen';
 import { hijriOf } from '../../features/calendar';
 import { lastThirdAfter } from '../../features/prayer';
@@ -17,13 +22,8 @@ import { useParams, useSetParams } from '../../hooks/useParams';
 import { usePlaceName } from '../../hooks/usePlaceName';
 import { useSheet } from '../../hooks/useSheet';
 import { useSetting } from '../../store/settingsStore';
-import { DayTimesList } from '../../components/organisms/prayer/DayTimesList';
 import { EstimateNotice } from './EstimateNotice';
-import { NextPrayerHero } from '../../components/organisms/prayer/NextPrayerHero';
-import { PrayerTiles } from '../../components/organisms/prayer/PrayerTiles';
-import { TimeOfDayRow } from '../../components/organisms/prayer/TimeOfDayRow';
 import { TimesSettings } from './TimesSettings';
-import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 
 function DailyTimes({ timetable }: Located) {
   const { t, format } = useLocale();

@@ -4,6 +4,7 @@ import { Button } from '../../components/atoms/Button';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Grid } from '../../components/molecules/Grid';
 import { Notice } from '../../components/molecules/Notice';
+import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 import { Screen } from '../../components/organisms/Screen';
 import { holdsAt, mosqueDays, siteOf } from '../../features/prayer/mosque/mosqueTable';
 import { useToday } from '../../hooks/useClock';
@@ -13,7 +14,6 @@ import { MosqueDraft } from './MosqueDraft';
 import { MosquePreview } from './MosquePreview';
 import { MosqueSummary } from './MosqueSummary';
 import { useMosqueImport } from './useMosqueImport';
-import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 
 function Mosque({ timetable, place }: Located) {
   const { t } = useLocale();

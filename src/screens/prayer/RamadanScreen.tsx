@@ -2,6 +2,11 @@ import { AppText } from '../../components/atoms/AppText';
 import { Grid } from '../../components/molecules/Grid';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { Notice } from '../../components/molecules/Notice';
+import { ClockNotice } from '../../components/organisms/prayer/ClockNotice';
+import { FastCountdown } from '../../components/organisms/prayer/FastCountdown';
+import { SourceTags } from '../../components/organisms/prayer/SourceTags';
+import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
+import { ZoneNote } from '../../components/organisms/prayer/ZoneNote';
 import { Screen } from '../../components/organisms/Screen';
 import { comingRamadan, fastIn } from '../../features/prayer';
 import { daysBetween } from '../../features/time';
@@ -12,12 +17,7 @@ import { usePlaceName } from '../../hooks/usePlaceName';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 import { inChunks } from '../../utils/lists';
-import { ClockNotice } from '../../components/organisms/prayer/ClockNotice';
-import { FastCountdown } from '../../components/organisms/prayer/FastCountdown';
 import { RamadanTable } from './RamadanTable';
-import { SourceTags } from '../../components/organisms/prayer/SourceTags';
-import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
-import { ZoneNote } from '../../components/organisms/prayer/ZoneNote';
 
 const HALF_MONTH = 15;
 

@@ -8,6 +8,7 @@ import { HowItWorks } from '../../components/molecules/HowItWorks';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ListScreen } from '../../components/organisms/ListScreen';
+import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 import { calculationOf } from '../../features/prayer/calculationOf';
 import { rejectedDifferences } from '../../features/prayer/refinement';
 import { MINUTE_MS } from '../../features/time';
@@ -16,7 +17,6 @@ import { useRefinement } from '../../store/refinementStore';
 import { useSettings } from '../../store/settingsStore';
 import { RefinementStatus } from './RefinementStatus';
 import { ServiceAddressForm } from './ServiceAddressForm';
-import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 
 const POINTS = [
   ['month', CalendarDays],

@@ -12,10 +12,10 @@ import { useCopy } from '../../hooks/useCopy';
 import { useLocale } from '../../hooks/useLocale';
 import type { SheetControls } from '../../hooks/useSheet';
 import { useQuranText } from '../../hooks/useTexts';
-import { openPath } from '../../store/navigator';
-import { useReflectedVerses } from './useReflectedVerses';
 import { playFromVerse } from '../../store/audio/recitationStore';
+import { openPath } from '../../store/navigator';
 import { useBookmarkedVerses, useSetBookmark } from './useBookmarks';
+import { useReflectedVerses } from './useReflectedVerses';
 
 const GROW = { flexGrow: 1 };
 

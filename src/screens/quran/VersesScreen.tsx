@@ -6,15 +6,15 @@ import { ScreenFrame } from '../../components/organisms/ScreenFrame';
 import { surahOf, SURAHS, verseKey, verseOfKey, type VerseRef } from '../../features/quran';
 import { useBox } from '../../hooks/useBox';
 import { useLocale } from '../../hooks/useLocale';
+import { useIsMeaningLoading } from '../../hooks/useMeaning';
 import { useParams, useSetParams } from '../../hooks/useParams';
 import { useScript } from '../../hooks/useScript';
 import { ReaderMenu } from './ReaderMenu';
 import { ReadingRoom } from './ReadingRoom';
 import { surahFacts } from './surahFacts';
-import { SurahVerses } from './verses/SurahVerses';
-import { useIsMeaningLoading } from '../../hooks/useMeaning';
 import { useReading, type Following } from './useReading';
 import { useVerseSheet } from './useVerseSheet';
+import { SurahVerses } from './verses/SurahVerses';
 
 function OpenSurah({ linked }: { linked: VerseRef }) {
   const locale = useLocale();

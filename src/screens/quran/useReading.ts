@@ -3,8 +3,8 @@ import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import type { VerseRef } from '../../features/quran';
 import { placeOf, versePath, type ReadingMode } from '../../features/reader/position';
 import { useParams } from '../../hooks/useParams';
-import { replacePath } from '../../store/navigator';
 import { useRecited } from '../../store/audio/recitationStore';
+import { replacePath } from '../../store/navigator';
 import { saveSettings } from '../../store/settingsStore';
 
 export type Following = {

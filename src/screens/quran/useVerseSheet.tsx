@@ -1,12 +1,12 @@
 import { useCallback, useState } from 'react';
 import { Section } from '../../components/molecules/Section';
+import { VerseTafsir, VerseTranslation } from '../../components/organisms/quran/VerseMeaning';
 import { Sheet } from '../../components/organisms/Sheet';
 import { JUZ, PAGES, type VerseRef } from '../../features/quran';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
-import { useSetting } from '../../store/settingsStore';
 import { useSheet } from '../../hooks/useSheet';
-import { VerseTafsir, VerseTranslation } from '../../components/organisms/quran/VerseMeaning';
+import { useSetting } from '../../store/settingsStore';
 import { VerseActions } from './VerseActions';
 
 /** The sheet of a verse's actions and meaning. `hold` opens it, and `held` is its verse meanwhile. */

@@ -1,5 +1,5 @@
-import { Button } from '../../components/atoms/Button';
 import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
 import { Column, Row } from '../../components/atoms/Flex';
 import { Loaded } from '../../components/molecules/Loaded';
 import { ListScreen } from '../../components/organisms/ListScreen';

@@ -1,11 +1,11 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { AppText } from '../../components/atoms/AppText';
+import { Segmented } from '../../components/molecules/Choices';
 import { Grid } from '../../components/molecules/Grid';
 import { Loaded } from '../../components/molecules/Loaded';
 import { NoMatches } from '../../components/molecules/NoMatches';
 import { Notice } from '../../components/molecules/Notice';
 import { SearchField } from '../../components/molecules/SearchField';
-import { Segmented } from '../../components/molecules/Choices';
 import { ListScreen } from '../../components/organisms/ListScreen';
 import { LONGEST_QUERY } from '../../features/search/hits';
 import { useLocale } from '../../hooks/useLocale';

@@ -11,15 +11,15 @@ import { ListRow, type ListRowProps } from '../../components/molecules/ListRow';
 import { RowGroup } from '../../components/molecules/Section';
 import { HijriOffsetRow } from '../../components/organisms/prayer/HijriOffsetRow';
 import { MethodRows } from '../../components/organisms/prayer/MethodRows';
+import { ReadingOptions } from '../../components/organisms/quran/ReadingOptions';
 import { ReciterRow } from '../../components/organisms/quran/ReciterRow';
 import { Sheet } from '../../components/organisms/Sheet';
 import type { AppPath } from '../../features/links';
+import { useLastBackup } from '../../hooks/useLastBackup';
 import { useLocale } from '../../hooks/useLocale';
 import { usePlaceName } from '../../hooks/usePlaceName';
 import { useSheet } from '../../hooks/useSheet';
 import { openPath } from '../../store/navigator';
-import { useLastBackup } from '../../hooks/useLastBackup';
-import { ReadingOptions } from '../../components/organisms/quran/ReadingOptions';
 
 function LinkRow({ to, ...row }: ListRowProps & { to: AppPath }) {
   return <ListRow {...row} onPress={() => openPath(to)} />;

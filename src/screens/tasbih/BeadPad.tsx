@@ -7,10 +7,10 @@ import { AppText } from '../../components/atoms/AppText';
 import { Column, Row } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
 import { IconButton } from '../../components/atoms/IconButton';
+import { CountOrb } from '../../components/organisms/dhikr/CountOrb';
 import { beadAt, type Program } from '../../features/dhikr/tasbih';
 import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../theme/useTheme';
-import { CountOrb } from '../../components/organisms/dhikr/CountOrb';
 import { useTally } from './useTally';
 
 type Props = { program: Program; taps: number; size: number };

@@ -5,6 +5,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { NumberField } from '../../components/molecules/NumberField';
+import { ReorderButtons } from '../../components/molecules/ReorderButtons';
 import { Section } from '../../components/molecules/Section';
 import { Screen } from '../../components/organisms/Screen';
 import {
@@ -20,7 +21,6 @@ import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
 import { useReturnTo } from '../../hooks/useReturnTo';
 import { useServices } from '../../hooks/useServices';
-import { ReorderButtons } from '../../components/molecules/ReorderButtons';
 import { TASBIH_PROGRAMS } from '../../services/database/tables';
 import { shifted } from '../../utils/lists';
 import { WordsField } from './WordsField';

@@ -16,9 +16,9 @@ import { FREE_COUNT, roundLength, type Program } from '../../features/dhikr/tasb
 import { withQuery } from '../../features/links';
 import { useLocale } from '../../hooks/useLocale';
 import { usePrograms } from '../../hooks/usePrograms';
+import { programSummary } from '../../i18n/labels/programSummary';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
-import { programSummary } from '../../i18n/labels/programSummary';
 import { useTheme } from '../../theme/useTheme';
 import { useDeleteProgram } from './useDeleteProgram';
 

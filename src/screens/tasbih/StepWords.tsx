@@ -3,15 +3,15 @@ import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Flex';
 import { RemembranceNotes } from '../../components/organisms/dhikr/RemembranceNotes';
+import { RemembranceWords } from '../../components/organisms/dhikr/RemembranceWords';
+import { shareableText } from '../../components/organisms/dhikr/TextActions';
+import { TextSheet } from '../../components/organisms/dhikr/TextSheet';
 import { beadAt, tapsOn, type Program } from '../../features/dhikr/tasbih';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useSheet } from '../../hooks/useSheet';
 import { useSettings } from '../../store/settingsStore';
 import { scriptOf } from '../../utils/text';
-import { RemembranceWords } from '../../components/organisms/dhikr/RemembranceWords';
-import { shareableText } from '../../components/organisms/dhikr/TextActions';
-import { TextSheet } from '../../components/organisms/dhikr/TextSheet';
 
 /** What is being said now. It renders again when the step changes, and not at each tap. */
 export function StepWords({ program }: { program: Program }) {

@@ -1,13 +1,13 @@
-import { duaOfDay } from '../../features/dhikr/duaOfDay';
-import { useToday } from '../../hooks/useClock';
-import { useLocale } from '../../hooks/useLocale';
-import { useDuas } from '../../hooks/useTexts';
-import { openPath } from '../../store/navigator';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { Loaded } from '../../components/molecules/Loaded';
 import { RecitedText } from '../../components/organisms/dhikr/RecitedText';
 import { SourceNote } from '../../components/organisms/dhikr/SourceNote';
+import { duaOfDay } from '../../features/dhikr/duaOfDay';
+import { useToday } from '../../hooks/useClock';
+import { useLocale } from '../../hooks/useLocale';
+import { useDuas } from '../../hooks/useTexts';
+import { openPath } from '../../store/navigator';
 
 export function DuaOfTheDay() {
   const { t, language } = useLocale();

@@ -1,13 +1,13 @@
 import BookOpenCheck from 'lucide-react-native/icons/book-open-check';
+import { ProgressBar } from '../../components/atoms/ProgressBar';
+import { Tag } from '../../components/atoms/Tag';
+import { Tile } from '../../components/molecules/Tile';
 import { fractionRead, shareOn } from '../../features/khatma/progress';
 import { useActiveKhatma } from '../../hooks/useActiveKhatma';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { pagesLabel } from '../../i18n/labels/rangeLabel';
 import { openPath } from '../../store/navigator';
-import { ProgressBar } from '../../components/atoms/ProgressBar';
-import { Tag } from '../../components/atoms/Tag';
-import { Tile } from '../../components/molecules/Tile';
 
 /** The active khatma at a glance, or nothing if there is none. */
 export function KhatmaProgress() {

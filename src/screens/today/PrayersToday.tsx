@@ -1,14 +1,14 @@
 import { Card } from '../../components/atoms/Card';
 import { Column } from '../../components/atoms/Flex';
 import { AlertsNotice } from '../../components/organisms/alerts/AlertsNotice';
+import { DayTimesList } from '../../components/organisms/prayer/DayTimesList';
+import { FastCountdown } from '../../components/organisms/prayer/FastCountdown';
+import { NextPrayerHero } from '../../components/organisms/prayer/NextPrayerHero';
 import { fastIn, type Timetable } from '../../features/prayer';
 import { useToday } from '../../hooks/useClock';
 import { usePeriod } from '../../hooks/usePeriod';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
-import { DayTimesList } from '../../components/organisms/prayer/DayTimesList';
-import { FastCountdown } from '../../components/organisms/prayer/FastCountdown';
-import { NextPrayerHero } from '../../components/organisms/prayer/NextPrayerHero';
 import { OccasionToday } from './OccasionToday';
 
 const openTimes = () => openPath('/prayer');

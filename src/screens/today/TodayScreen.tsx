@@ -2,15 +2,15 @@ import { Column } from '../../components/atoms/Flex';
 import { Grid } from '../../components/molecules/Grid';
 import { PlaceNeeded } from '../../components/molecules/PlaceNeeded';
 import { AzkarSuggestion } from '../../components/organisms/dhikr/AzkarSuggestion';
-import { DuaOfTheDay } from './DuaOfTheDay';
-import { KhatmaProgress } from './KhatmaProgress';
 import { WirdProgress } from '../../components/organisms/dhikr/WirdProgress';
+import { PrayerTiles } from '../../components/organisms/prayer/PrayerTiles';
 import { Screen } from '../../components/organisms/Screen';
 import { useHasPainted } from '../../hooks/useHasPainted';
 import { useLocale } from '../../hooks/useLocale';
 import { useTimetable } from '../../hooks/useTimetable';
-import { PrayerTiles } from '../../components/organisms/prayer/PrayerTiles';
 import { BothDates } from './BothDates';
+import { DuaOfTheDay } from './DuaOfTheDay';
+import { KhatmaProgress } from './KhatmaProgress';
 import { Masthead } from './Masthead';
 import { PrayersToday } from './PrayersToday';
 

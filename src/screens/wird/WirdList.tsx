@@ -6,6 +6,7 @@ import { ProgressBar } from '../../components/atoms/ProgressBar';
 import { Touch } from '../../components/atoms/Touch';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Loaded } from '../../components/molecules/Loaded';
+import { ReorderButtons } from '../../components/molecules/ReorderButtons';
 import { activityKey } from '../../features/wird/wird';
 import { useLocale } from '../../hooks/useLocale';
 import { useWriteToday } from '../../hooks/useWird';
@@ -21,7 +22,6 @@ import { openPath } from '../../store/navigator';
 import { showToast } from '../../store/toastStore';
 import { ACTIVITY_ICONS } from '../../theme/activityIcons';
 import { SPACE } from '../../theme/metrics';
-import { ReorderButtons } from '../../components/molecules/ReorderButtons';
 import { TickMark } from './TickMark';
 import { useActivities } from './useActivities';
 

@@ -7,8 +7,8 @@ import { joinReads } from '../../hooks/joinReads';
 import { useLocale } from '../../hooks/useLocale';
 import { usePrograms } from '../../hooks/usePrograms';
 import { useAzkarSets, useDuas } from '../../hooks/useTexts';
-import { useSettings } from '../../store/settingsStore';
 import { programSummary } from '../../i18n/labels/programSummary';
+import { useSettings } from '../../store/settingsStore';
 
 export type NamedActivity = Activity & {
   title: string;

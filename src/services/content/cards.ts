@@ -9,8 +9,8 @@ import {
 import { BASMALA, verseIndex, type Translation, type VerseRef } from '../../features/quran';
 import { citesQuran } from '../../features/texts';
 import type { Language } from '../../features/values';
-import type { Locale } from '../../i18n/locale';
 import { sourceLabel } from '../../i18n/labels/sourceLabel';
+import type { Locale } from '../../i18n/locale';
 import { packReader, type ContentSource } from './contentSource';
 import { loadTranslation } from './quranText';
 import { loadScript } from './script';

@@ -1,8 +1,8 @@
 import type { ContentSource } from '../../services/content/contentSource';
-import { useNowPlaying } from './nowPlayingStore';
-import { playAdhan, stopPlayback } from './playback';
 import { currentLocale } from '../settingsStore';
 import { showToast } from '../toastStore';
+import { useNowPlaying } from './nowPlayingStore';
+import { playAdhan, stopPlayback } from './playback';
 
 const titleOf = ({ playing }: ReturnType<typeof useNowPlaying.getState>) =>
   playing?.kind === 'adhan' ? playing.title : null;

@@ -6,9 +6,9 @@ import type {
 } from '../../services/audio/audioPlayer';
 import { clamp } from '../../utils/numbers';
 import type { Unsubscribe } from '../../utils/signal';
+import { currentLocale, useSettings } from '../settingsStore';
 import { boundServices, showPlayedTime, useNowPlaying, usePlayedTime } from './nowPlayingStore';
 import type { Programme } from './programme';
-import { currentLocale, useSettings } from '../settingsStore';
 
 /** Players wait for a dead connection far longer than a listener does. */
 const PATIENCE_MS = 20_000;

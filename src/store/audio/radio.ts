@@ -1,8 +1,8 @@
 import type { Station } from '../../features/audio/catalogue';
 import { playingTitles } from '../../i18n/labels/playingTitles';
+import { currentLocale } from '../settingsStore';
 import { useNowPlaying } from './nowPlayingStore';
 import { failTrack, startProgramme } from './playback';
-import { currentLocale } from '../settingsStore';
 
 /** A stream that breaks off after this long is worth connecting to again. */
 const STEADY_SECONDS = 10;

@@ -9,11 +9,11 @@ import {
 import { isTooShort, runsInto } from '../../features/audio/spans';
 import { wordAt } from '../../features/audio/timings';
 import type { VerseRef } from '../../features/quran/surahs';
+import { useSettings } from '../settingsStore';
 import { boundServices, useNowPlaying } from './nowPlayingStore';
 import { cue, failTrack, hold, isSounding, playTrack, queueTrack, stopPlayback } from './playback';
 import type { Programme } from './programme';
 import { createCues, type Cue } from './recitationCues';
-import { useSettings } from '../settingsStore';
 import { isSleepDue } from './sleepTimer';
 
 export type RecitationProgramme = Programme<Cue> & {

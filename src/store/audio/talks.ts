@@ -6,9 +6,9 @@ import { playingTitles } from '../../i18n/labels/playingTitles';
 import { urlIfSaved } from '../../services/audio/audioFiles';
 import { TALK_POSITIONS } from '../../services/database/tables';
 import { talkPosition } from '../../services/records/listeningRecords';
+import { currentLocale, reportFailedSave } from '../settingsStore';
 import { boundServices, showPlayedTime, useNowPlaying } from './nowPlayingStore';
 import { seekTo, startProgramme, stopPlayback } from './playback';
-import { currentLocale, reportFailedSave } from '../settingsStore';
 
 const SAVE_EVERY_SECONDS = 10;
 

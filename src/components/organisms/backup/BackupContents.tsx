@@ -1,9 +1,9 @@
-import { AppText } from '../../atoms/AppText';
-import { Card } from '../../atoms/Card';
-import { Row } from '../../atoms/Flex';
 import { useLocale } from '../../../hooks/useLocale';
 import type { Snapshot } from '../../../services/backup/snapshot';
 import { groupedBy } from '../../../utils/lists';
+import { AppText } from '../../atoms/AppText';
+import { Card } from '../../atoms/Card';
+import { Row } from '../../atoms/Flex';
 
 /** How many records of each kind a file holds. Kinds with no name of their own are added up. */
 export function BackupContents({ snapshot }: { snapshot: Snapshot }) {

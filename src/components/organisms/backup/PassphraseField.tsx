@@ -1,9 +1,9 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
+import { useLocale } from '../../../hooks/useLocale';
 import { IconButton } from '../../atoms/IconButton';
 import { TextField, type TextFieldProps } from '../../atoms/TextField';
-import { useLocale } from '../../../hooks/useLocale';
 
 /** Showing the text also matters for Arabic: an iPhone offers only Latin keys while it is hidden. */
 export function PassphraseField(props: TextFieldProps) {

@@ -1,11 +1,11 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
+import { MOST_BACKUP_MEGABYTES } from '../../../features/backup/envelope';
+import { useLocale } from '../../../hooks/useLocale';
 import { useMomentFormat } from '../../../hooks/useMomentFormat';
 import { AppText } from '../../atoms/AppText';
 import { Button } from '../../atoms/Button';
 import { Notice } from '../../molecules/Notice';
-import { MOST_BACKUP_MEGABYTES } from '../../../features/backup/envelope';
-import { useLocale } from '../../../hooks/useLocale';
 import { BackupContents } from './BackupContents';
 import { PassphraseField } from './PassphraseField';
 import { useRestore } from './useRestore';

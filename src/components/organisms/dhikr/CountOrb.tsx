@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-import { Disc } from '../../atoms/Disc';
-import { Touch } from '../../atoms/Touch';
 import { MOTION, RADIUS } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
+import { Disc } from '../../atoms/Disc';
+import { Touch } from '../../atoms/Touch';
 
 type Props = {
   size: number;

@@ -1,8 +1,8 @@
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import VibrateOff from 'lucide-react-native/icons/vibrate-off';
-import { IconButton } from '../../atoms/IconButton';
 import { useLocale } from '../../../hooks/useLocale';
 import { saveSettings, useSetting } from '../../../store/settingsStore';
+import { IconButton } from '../../atoms/IconButton';
 
 export function HapticsSwitch() {
   const { t } = useLocale();

@@ -1,11 +1,11 @@
-import { AppText } from '../../atoms/AppText';
-import { Card } from '../../atoms/Card';
-import { Column } from '../../atoms/Flex';
-import { SourceNote } from './SourceNote';
 import type { Remembrance } from '../../../features/texts';
 import { useLocale } from '../../../hooks/useLocale';
 import { sourceLabel } from '../../../i18n/labels/sourceLabel';
 import { useSurface } from '../../../theme/useTheme';
+import { AppText } from '../../atoms/AppText';
+import { Card } from '../../atoms/Card';
+import { Column } from '../../atoms/Flex';
+import { SourceNote } from './SourceNote';
 
 export function RemembranceNotes({ text }: { text: Remembrance }) {
   const locale = useLocale();

@@ -1,8 +1,8 @@
 import type { WordsToSay } from '../../../features/texts';
+import { useLocale } from '../../../hooks/useLocale';
 import { AppText } from '../../atoms/AppText';
 import { Column } from '../../atoms/Flex';
 import { RecitedText } from './RecitedText';
-import { useLocale } from '../../../hooks/useLocale';
 
 /** A phrase of up to this many words fits a line in the large face. */
 const MOST_LARGE_WORDS = 4;

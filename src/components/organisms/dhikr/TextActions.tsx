@@ -1,14 +1,14 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Image from 'lucide-react-native/icons/image';
-import { Button } from '../../atoms/Button';
-import { Row } from '../../atoms/Flex';
 import { withQuery, type AppPath } from '../../../features/links';
 import type { Remembrance } from '../../../features/texts';
 import { useCopy } from '../../../hooks/useCopy';
 import { useLocale } from '../../../hooks/useLocale';
-import type { Locale } from '../../../i18n/locale';
 import { sourceLabel } from '../../../i18n/labels/sourceLabel';
+import type { Locale } from '../../../i18n/locale';
 import { openPath } from '../../../store/navigator';
+import { Button } from '../../atoms/Button';
+import { Row } from '../../atoms/Flex';
 
 export type Shareable = { plainText: string; cardPath: AppPath };
 

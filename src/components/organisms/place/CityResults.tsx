@@ -2,9 +2,6 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo } from 'react';
-import { EmptyState } from '../../molecules/EmptyState';
-import { ListRow } from '../../molecules/ListRow';
-import { Section } from '../../molecules/Section';
 import { largestInZone, searchCities } from '../../../features/place/citySearch';
 import type { CityTable } from '../../../features/place/cityTable';
 import { readCoordinates } from '../../../features/place/coordinates';
@@ -12,6 +9,9 @@ import type { Place } from '../../../features/place/settings';
 import { useClock } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
 import { coordinatesLabel } from '../../../i18n/labels/placeName';
+import { EmptyState } from '../../molecules/EmptyState';
+import { ListRow } from '../../molecules/ListRow';
+import { Section } from '../../molecules/Section';
 
 type Props = {
   table: CityTable;

@@ -1,10 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState } from 'react';
-import { Button } from '../../atoms/Button';
-import { TextField } from '../../atoms/TextField';
-import { ListRow } from '../../molecules/ListRow';
-import { NumberField } from '../../molecules/NumberField';
-import { RowGroup } from '../../molecules/Section';
 import type { CityTable } from '../../../features/place/cityTable';
 import { readCoordinates } from '../../../features/place/coordinates';
 import { placeAt } from '../../../features/place/placeAt';
@@ -12,6 +7,11 @@ import { ELEVATION, type Place } from '../../../features/place/settings';
 import { useLocale } from '../../../hooks/useLocale';
 import { coordinatesLabel } from '../../../i18n/labels/placeName';
 import { useSetting } from '../../../store/settingsStore';
+import { Button } from '../../atoms/Button';
+import { TextField } from '../../atoms/TextField';
+import { ListRow } from '../../molecules/ListRow';
+import { NumberField } from '../../molecules/NumberField';
+import { RowGroup } from '../../molecules/Section';
 import { ZoneRow } from './ZoneRow';
 
 type Shared = { table: CityTable; onChoose: (place: Place) => unknown };

@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useCallback, useRef, useState } from 'react';
-import { Button } from '../../atoms/Button';
 import type { Place } from '../../../features/place/settings';
 import { useLocale } from '../../../hooks/useLocale';
 import { useServices } from '../../../hooks/useServices';
 import type { LocatorProblem } from '../../../services/locator';
 import { findPresentPlace } from '../../../services/presentPlace';
+import { Button } from '../../atoms/Button';
 
 type Props = { onChoose: (place: Place) => unknown; onProblem: (problem: LocatorProblem) => void };
 

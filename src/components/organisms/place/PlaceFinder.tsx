@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { Column } from '../../atoms/Flex';
-import { Segmented } from '../../molecules/Choices';
-import { Loaded } from '../../molecules/Loaded';
-import { SearchField } from '../../molecules/SearchField';
 import type { Place } from '../../../features/place/settings';
 import { useContent } from '../../../hooks/useContent';
 import { useLocale } from '../../../hooks/useLocale';
 import { loadCities } from '../../../services/content/cities';
 import { useSetting } from '../../../store/settingsStore';
+import { Column } from '../../atoms/Flex';
+import { Segmented } from '../../molecules/Choices';
+import { Loaded } from '../../molecules/Loaded';
+import { SearchField } from '../../molecules/SearchField';
 import { CityResults } from './CityResults';
 import { CoordinatesForm } from './CoordinatesForm';
 

@@ -1,17 +1,17 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useSheet } from '../../../hooks/useSheet';
-import { ChoiceList } from '../../molecules/ChoiceList';
-import { ListRow } from '../../molecules/ListRow';
-import { NoMatches } from '../../molecules/NoMatches';
-import { SearchField } from '../../molecules/SearchField';
-import { Sheet } from '../Sheet';
 import type { CityTable } from '../../../features/place/cityTable';
 import { searchZones } from '../../../features/place/zoneSearch';
 import { bundledZone, isZoneName } from '../../../features/time';
 import { useLocale } from '../../../hooks/useLocale';
 import { useServices } from '../../../hooks/useServices';
+import { useSheet } from '../../../hooks/useSheet';
 import { zoneTitle } from '../../../i18n/labels/placeName';
+import { ChoiceList } from '../../molecules/ChoiceList';
+import { ListRow } from '../../molecules/ListRow';
+import { NoMatches } from '../../molecules/NoMatches';
+import { SearchField } from '../../molecules/SearchField';
+import { Sheet } from '../Sheet';
 
 type Props = { table: CityTable; value: string; onChange: (zone: string) => void };
 

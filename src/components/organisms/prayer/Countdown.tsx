@@ -1,8 +1,8 @@
-import { EVEN_DIGITS } from '../../../theme/textVariants';
-import { AppText } from '../../atoms/AppText';
 import { twoDigits, type Instant } from '../../../features/time';
 import { useClock } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
+import { EVEN_DIGITS } from '../../../theme/textVariants';
+import { AppText } from '../../atoms/AppText';
 
 /** The only part that renders each second. It keeps its hours, or 12:08 would pass for a time. */
 export function Countdown({ until }: { until: Instant }) {

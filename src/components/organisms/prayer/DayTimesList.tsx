@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Column } from '../../atoms/Flex';
 import { TIME_NAMES, type TimeName, type Timetable } from '../../../features/prayer';
 import { dayAt, type Day } from '../../../features/time';
 import { useLocale } from '../../../hooks/useLocale';
 import { usePeriod } from '../../../hooks/usePeriod';
+import { Column } from '../../atoms/Flex';
 import { SourceTags } from './SourceTags';
 import { TimeOfDayRow } from './TimeOfDayRow';
 import { ZoneNote } from './ZoneNote';

@@ -1,8 +1,8 @@
-import { AppText } from '../../atoms/AppText';
-import { Column, Row } from '../../atoms/Flex';
 import type { RamadanFast } from '../../../features/prayer';
 import type { Zone } from '../../../features/time';
 import { useLocale } from '../../../hooks/useLocale';
+import { AppText } from '../../atoms/AppText';
+import { Column, Row } from '../../atoms/Flex';
 import { Countdown } from './Countdown';
 
 /** The wait for the end of suhoor or for iftar, over both times. It takes its card's inks. */

@@ -1,14 +1,14 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { AppText } from '../../atoms/AppText';
-import { Card } from '../../atoms/Card';
-import { Column, Row } from '../../atoms/Flex';
-import { Icon } from '../../atoms/Icon';
-import { HeroCard } from '../../molecules/HeroCard';
 import { METHOD_NAMES, type Timetable } from '../../../features/prayer';
 import { useLocale } from '../../../hooks/useLocale';
 import { usePeriod } from '../../../hooks/usePeriod';
 import { useSetting } from '../../../store/settingsStore';
 import { SPACE } from '../../../theme/metrics';
+import { AppText } from '../../atoms/AppText';
+import { Card } from '../../atoms/Card';
+import { Column, Row } from '../../atoms/Flex';
+import { Icon } from '../../atoms/Icon';
+import { HeroCard } from '../../molecules/HeroCard';
 import { ClockNotice } from './ClockNotice';
 import { Countdown } from './Countdown';
 

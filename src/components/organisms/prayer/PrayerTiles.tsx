@@ -1,9 +1,9 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MoonStar from 'lucide-react-native/icons/moon-star';
-import { Grid } from '../../molecules/Grid';
-import { Tile } from '../../molecules/Tile';
 import { useLocale } from '../../../hooks/useLocale';
 import { openPath } from '../../../store/navigator';
+import { Grid } from '../../molecules/Grid';
+import { Tile } from '../../molecules/Tile';
 
 export function PrayerTiles() {
   const { t } = useLocale();

@@ -2,12 +2,12 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { AppText } from '../../atoms/AppText';
-import { Row } from '../../atoms/Flex';
-import { Tag } from '../../atoms/Tag';
 import type { DayTimes } from '../../../features/prayer';
 import { useLocale } from '../../../hooks/useLocale';
 import { useRefinement } from '../../../store/refinementStore';
+import { AppText } from '../../atoms/AppText';
+import { Row } from '../../atoms/Flex';
+import { Tag } from '../../atoms/Tag';
 
 const ICONS = { device: Smartphone, online: CloudCheck, mosque: MoonStar };
 

@@ -6,7 +6,10 @@ import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../../hooks/useLocale';
+import { SPACE, TARGET } from '../../../theme/metrics';
 import { EVEN_DIGITS } from '../../../theme/textVariants';
+import { useTheme } from '../../../theme/useTheme';
 import { AppText } from '../../atoms/AppText';
 import { Card } from '../../atoms/Card';
 import { Row } from '../../atoms/Flex';
@@ -14,9 +17,6 @@ import { Icon } from '../../atoms/Icon';
 import { Tag } from '../../atoms/Tag';
 import { Touch } from '../../atoms/Touch';
 import { AlertBell } from '../alerts/AlertBell';
-import { useLocale } from '../../../hooks/useLocale';
-import { SPACE, TARGET } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/useTheme';
 
 const ICONS = {
   fajr: Haze,

@@ -1,10 +1,10 @@
 import type { ComponentType } from 'react';
-import { PlaceNeeded } from '../../molecules/PlaceNeeded';
-import { Screen } from '../Screen';
 import type { Place } from '../../../features/place/settings';
 import type { Timetable } from '../../../features/prayer';
 import { useTimetable } from '../../../hooks/useTimetable';
 import { useSetting } from '../../../store/settingsStore';
+import { PlaceNeeded } from '../../molecules/PlaceNeeded';
+import { Screen } from '../Screen';
 
 export type Located = { timetable: Timetable; place: Place };
 

@@ -1,9 +1,9 @@
-import { usePlaceName } from '../../../hooks/usePlaceName';
-import { zoneTitle } from '../../../i18n/labels/placeName';
-import { AppText } from '../../atoms/AppText';
 import type { Instant, Zone } from '../../../features/time';
 import { useClock } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
+import { usePlaceName } from '../../../hooks/usePlaceName';
+import { zoneTitle } from '../../../i18n/labels/placeName';
+import { AppText } from '../../atoms/AppText';
 
 /** Names the zone of the times, unless it is the phone's own. */
 export function ZoneNote({ zone, at }: { zone: Zone; at: Instant }) {

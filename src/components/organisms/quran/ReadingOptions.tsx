@@ -1,18 +1,18 @@
 import Baseline from 'lucide-react-native/icons/baseline';
 import Languages from 'lucide-react-native/icons/languages';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { Card } from '../../atoms/Card';
-import { Chips, Segmented } from '../../molecules/Choices';
-import { Section } from '../../molecules/Section';
-import { SwitchRow } from '../../molecules/SwitchRow';
 import { TRANSLATIONS } from '../../../features/quran';
 import type { ReadingMode } from '../../../features/reader/position';
 import { PAPER_CHOICES } from '../../../features/reader/settings';
 import { tafsirLanguage } from '../../../features/reader/tafsir';
 import { TEXT_SIZES } from '../../../features/settings/generalSettings';
 import { useLocale } from '../../../hooks/useLocale';
-import { saveSettings, useSetting } from '../../../store/settingsStore';
 import { useShowsTranslation, useTafsirEdition } from '../../../hooks/useMeaning';
+import { saveSettings, useSetting } from '../../../store/settingsStore';
+import { Card } from '../../atoms/Card';
+import { Chips, Segmented } from '../../molecules/Choices';
+import { Section } from '../../molecules/Section';
+import { SwitchRow } from '../../molecules/SwitchRow';
 
 const SWITCH_ICONS = { redVowels: Baseline, translationShown: Languages, tafsirShown: ScrollText };
 

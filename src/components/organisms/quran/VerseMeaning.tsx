@@ -1,11 +1,11 @@
-import { AppText } from '../../atoms/AppText';
-import { Card } from '../../atoms/Card';
-import { Loaded } from '../../molecules/Loaded';
 import { verseIndex, type VerseRef } from '../../../features/quran';
 import { tafsirLanguage } from '../../../features/reader/tafsir';
 import { useLocale } from '../../../hooks/useLocale';
-import { useSurface } from '../../../theme/useTheme';
 import { useTafsir, useTranslated } from '../../../hooks/useMeaning';
+import { useSurface } from '../../../theme/useTheme';
+import { AppText } from '../../atoms/AppText';
+import { Card } from '../../atoms/Card';
+import { Loaded } from '../../molecules/Loaded';
 
 export function VerseTranslation({ verse }: { verse: VerseRef }) {
   return (

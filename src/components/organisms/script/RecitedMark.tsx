@@ -1,7 +1,7 @@
-import { ScriptMarks } from './ScriptMarks';
 import type { SetLine } from '../../../features/mushaf';
 import { verseIndex } from '../../../features/quran';
 import { useRecited } from '../../../store/audio/recitationStore';
+import { ScriptMarks } from './ScriptMarks';
 
 /** Underlines the word being recited, or marks its verse where the word is not known. */
 export function RecitedMark({ lines }: { lines: SetLine[] }) {

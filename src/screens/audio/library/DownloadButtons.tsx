@@ -7,8 +7,8 @@ import type { Downloadable } from '../../../features/audio/downloads';
 import { useLocale } from '../../../hooks/useLocale';
 import { useServices } from '../../../hooks/useServices';
 import type { Locale } from '../../../i18n/locale';
-import { askToConfirm } from '../../../store/dialogStore';
 import { discardDownload, startDownloads, useDownloads } from '../../../store/audio/downloadsStore';
+import { askToConfirm } from '../../../store/dialogStore';
 import { sizeLabel } from './sizeLabel';
 
 export const confirmDelete = (locale: Locale, which: 'one' | 'all', bytes: number) =>

@@ -3,13 +3,13 @@ import { downloadId, type Downloadable } from '../../../features/audio/downloads
 import { isHeardThrough, type PlayedTime } from '../../../features/audio/playing';
 import { surahOf } from '../../../features/quran/surahs';
 import { useLocale } from '../../../hooks/useLocale';
-import type { Locale } from '../../../i18n/locale';
 import { reciterName } from '../../../i18n/labels/playingTitles';
+import type { Locale } from '../../../i18n/locale';
 import { playFromVerse } from '../../../store/audio/recitationStore';
-import { saveSettings } from '../../../store/settingsStore';
 import { playTalk } from '../../../store/audio/talks';
-import { DownloadButtons } from './DownloadButtons';
+import { saveSettings } from '../../../store/settingsStore';
 import { PlayableRow, type PlayableProps } from '../PlayableRow';
+import { DownloadButtons } from './DownloadButtons';
 import { DownloadStatus } from './DownloadStatus';
 
 function DownloadableRow({ item, ...row }: PlayableProps & { item: Downloadable }) {

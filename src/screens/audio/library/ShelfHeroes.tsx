@@ -11,12 +11,12 @@ import { SURAHS } from '../../../features/quran/surahs';
 import { useLocale } from '../../../hooks/useLocale';
 import { useServices } from '../../../hooks/useServices';
 import { reciterName } from '../../../i18n/labels/playingTitles';
+import { startDownloads } from '../../../store/audio/downloadsStore';
 import { useNowPlaying } from '../../../store/audio/nowPlayingStore';
 import { playRange } from '../../../store/audio/recitationStore';
-import { askToConfirm } from '../../../store/dialogStore';
-import { startDownloads } from '../../../store/audio/downloadsStore';
-import { openPath } from '../../../store/navigator';
 import { playTalk } from '../../../store/audio/talks';
+import { askToConfirm } from '../../../store/dialogStore';
+import { openPath } from '../../../store/navigator';
 import { talkTimeLabel } from './ItemRows';
 
 type HeroProps = { overline: string; title: string; hint?: string; children: React.ReactNode };

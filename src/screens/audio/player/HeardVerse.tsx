@@ -1,14 +1,14 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
-import { RecitedMark } from '../../../components/organisms/script/RecitedMark';
+import { VerseTranslation } from '../../../components/organisms/quran/VerseMeaning';
 import { QuranText } from '../../../components/organisms/script/QuranText';
+import { RecitedMark } from '../../../components/organisms/script/RecitedMark';
 import type { Step } from '../../../features/audio/plan';
 import { BASMALA } from '../../../features/quran';
 import { useLocale } from '../../../hooks/useLocale';
 import { useVersePath } from '../../../hooks/useVersePath';
 import { replacePath } from '../../../store/navigator';
-import { VerseTranslation } from '../../../components/organisms/quran/VerseMeaning';
 
 export function HeardVerse({ step: { kind, verse } }: { step: Step }) {
   const { t, isRtl } = useLocale();

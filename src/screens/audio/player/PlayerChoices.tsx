@@ -14,8 +14,8 @@ import { useClock } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
 import { useSheet, type SheetControls } from '../../../hooks/useSheet';
 import { useNowPlaying } from '../../../store/audio/nowPlayingStore';
-import { saveSettings, useSetting } from '../../../store/settingsStore';
 import { setSleepTimer } from '../../../store/audio/sleepTimer';
+import { saveSettings, useSetting } from '../../../store/settingsStore';
 import { planSummary } from '../playingLabels';
 import { RepeatSheet } from './RepeatSheet';
 

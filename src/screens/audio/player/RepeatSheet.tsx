@@ -5,8 +5,8 @@ import { Notice } from '../../../components/molecules/Notice';
 import { NumberField } from '../../../components/molecules/NumberField';
 import { Section } from '../../../components/molecules/Section';
 import { SwitchRow } from '../../../components/molecules/SwitchRow';
-import { Sheet } from '../../../components/organisms/Sheet';
 import { VersePicker } from '../../../components/organisms/quran/VersePicker';
+import { Sheet } from '../../../components/organisms/Sheet';
 import type { Recitation } from '../../../features/audio/playing';
 import {
   draftOf,

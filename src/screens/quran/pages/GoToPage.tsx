@@ -3,8 +3,8 @@ import { NumberForm } from '../../../components/molecules/NumberForm';
 import { Sheet } from '../../../components/organisms/Sheet';
 import { PAGES } from '../../../features/quran';
 import { useLocale } from '../../../hooks/useLocale';
-import { useTheme } from '../../../theme/useTheme';
 import { useSheet } from '../../../hooks/useSheet';
+import { useTheme } from '../../../theme/useTheme';
 
 type Props = { page: number; onGo: (page: number) => void };
 

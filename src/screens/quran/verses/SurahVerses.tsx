@@ -9,15 +9,15 @@ import {
   type VerseRef,
 } from '../../../features/quran';
 import { useShowsTranslation } from '../../../hooks/useMeaning';
-import { useReflectedVerses } from '../useReflectedVerses';
 import { useSetting } from '../../../store/settingsStore';
 import { SPACE, WIDTH } from '../../../theme/metrics';
 import { ThemeContext, useTheme } from '../../../theme/useTheme';
 import { range } from '../../../utils/numbers';
-import { AnchoredList, type AnchoredListHandle } from './AnchoredList';
-import { Basmala, BASMALA_HEIGHT } from './Basmala';
 import { useBookmarkedVerses } from '../useBookmarks';
 import type { Following } from '../useReading';
+import { useReflectedVerses } from '../useReflectedVerses';
+import { AnchoredList, type AnchoredListHandle } from './AnchoredList';
+import { Basmala, BASMALA_HEIGHT } from './Basmala';
 import { NextSurah } from './NextSurah';
 import { ROW_INSET, VerseRow } from './VerseRow';
 
