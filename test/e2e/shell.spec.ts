@@ -20,7 +20,7 @@ test('acceptance 12: Arabic mirrors lists and navigation', async ({ app, page })
   await expect(page.getByRole('heading', { name: 'الإعدادات' })).toBeVisible();
 });
 
-test('a sheet takes a choice, closes on Escape, and opens again', async ({ app, page }) => {
+test('a sheet takes a choice, and the focus follows sheets and screens', async ({ app, page }) => {
   await app.launch('/settings');
   const row = page.getByRole('button', { name: /^Clock/ });
   await row.click();
@@ -30,8 +30,16 @@ test('a sheet takes a choice, closes on Escape, and opens again', async ({ app, 
 
   await row.click();
   await expect(page.getByRole('radio', { name: '12 hours' })).toBeChecked();
+  await expect(page.getByRole('dialog')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(row).toBeFocused();
+
+  const about = page.getByRole('button', { name: 'About and privacy' });
+  await about.press('Enter');
+  await expect(page.getByRole('heading', { name: 'About and privacy' })).toBeFocused();
+  await page.getByRole('button', { name: 'Back', exact: true }).press('Enter');
+  await expect(about).toBeFocused();
 });
 
 test('a setting that cannot be written is reported and taken back', async ({ app, page }) => {

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TARGET } from '../../theme/metrics';
+import { isStrayTap } from './strayTap';
 
 export type TouchProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   onPress?: () => void;
@@ -35,7 +36,7 @@ export function Touch({ label, role = 'button', style, disabled, onPress, ...res
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={event => isStrayTap(event) || onPress?.()}
       {...(needsSpaceBar && spaceBar(onPress))}
       {...rest}
       style={({ pressed }) => [

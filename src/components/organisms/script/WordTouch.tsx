@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { tokenAt, type Frame, type SetLine } from '../../../features/mushaf';
 import { verseAt, type VerseRef } from '../../../features/quran';
+import { isStrayTap } from '../../atoms/strayTap';
 
 /** `word` counts from 1, and is 0 for a medallion or a quarter sign. */
 type WordHandler = (verse: VerseRef, word: number) => void;
@@ -55,7 +56,7 @@ export function WordTouch({
       {...(!onActivate && FOR_POINTERS_ONLY)}
       {...rest}
       onPressIn={start}
-      onPress={finish(onWordPress)}
+      onPress={event => finish(isStrayTap(event) ? undefined : onWordPress)(event)}
       onLongPress={onWordLongPress && finish(onWordLongPress)}
       style={frame ? { position: 'absolute', ...frame } : StyleSheet.absoluteFill}
     />
