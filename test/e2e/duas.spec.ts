@@ -78,7 +78,7 @@ test('a personal du’a keeps its words and names through editing, until deleted
   await card.click();
   await press(page, 'Remove: Yusuf');
   await text.fill('x'.repeat(20_001));
-  await expect(page.getByRole('alert')).toContainText('20000 characters');
+  await expect(page.getByRole('alert')).toContainText('20,000 characters');
   await press(page, 'Done');
   await answer(page, 'Cancel');
   await text.fill('Guide them');

@@ -158,6 +158,7 @@ test('a service refines the times through the real client, or shows Offline', as
     await app.open('/');
     await expect(page.getByTestId('time-fajr')).toHaveText('06:04');
     await expect(page.getByTestId('times-source')).toHaveText('refined online');
+    await expect(page.getByTestId('both-dates')).toContainText('29 Rajab 1448');
     expect(server.requests).toHaveLength(2);
 
     await app.steer('Prayer-times service', 'refuse');
@@ -165,6 +166,7 @@ test('a service refines the times through the real client, or shows Offline', as
     await expect(shownText(page, /^Offline$/)).toBeVisible();
     await expect(page.getByTestId('times-source')).toHaveText('device');
     await expect(page.getByTestId('time-fajr')).toHaveText('06:02');
+    await expect(page.getByTestId('both-dates')).toContainText('29 Rajab 1448');
   } finally {
     server.close();
   }

@@ -3,7 +3,9 @@ import { AppState } from 'react-native';
 import { ONBOARDED_IN_LONDON } from '../../dev/seeds/london';
 import { addToWird, markActivity, readWird } from '../../src/services/records/wirdRecords';
 import { restoreBackup } from '../../src/store/backupActions';
+import { askToConfirm } from '../../src/store/dialogStore';
 import { openPath } from '../../src/store/navigator';
+import { showToast } from '../../src/store/toastStore';
 import { fixedClock } from '../fakes/fixedClock';
 import { ALL_ADHANS } from '../support/alertSettings';
 import { renderApp } from '../support/renderApp';
@@ -33,6 +35,19 @@ test('a reader that was open in another tab does not write over a restore', asyn
   await act(() => restoreBackup(services, backup));
   await press('tab', 'Quran');
   expect(await act(() => storedIn(services))).toEqual(backup);
+});
+
+test('a question and an Undo are out of a double tap’s reach, and then within it', async () => {
+  await renderApp('/settings');
+  const shields = () => screen.queryAllByTestId('double-tap-shield');
+  act(() => {
+    void askToConfirm({ title: 'Replace all data?', message: '', action: 'Replace' });
+    showToast('Removed', () => {});
+  });
+  expect(shields()).toHaveLength(2);
+  await waitFor(() => expect(shields()).toHaveLength(0), PATIENT);
+  await press('button', 'Cancel');
+  await press('button', 'Undo');
 });
 
 test('from Jakarta to Makassar, the new place is offered and no Jakarta alert stays', async () => {

@@ -1,8 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { useDialogs } from '../../store/dialogStore';
 import { SPACE, WIDTH } from '../../theme/metrics';
@@ -12,21 +11,10 @@ import { Button } from '../atoms/Button';
 import { Card } from '../atoms/Card';
 import { Directed } from '../atoms/Directed';
 import { Disc } from '../atoms/Disc';
+import { DoubleTapShield } from '../atoms/DoubleTapShield';
 import { Row } from '../atoms/Flex';
 import { Icon } from '../atoms/Icon';
 import { SCROLLER } from './scrolling';
-
-const DOUBLE_TAP_MS = 400;
-
-/** Keeps the second half of a double tap from answering what the first half asked. */
-function DoubleTapShield() {
-  const [isUp, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
-}
 
 /** Shows what `inform` and `askToConfirm` ask for, one at a time. */
 export function DialogHost() {

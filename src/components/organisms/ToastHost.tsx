@@ -6,6 +6,7 @@ import { SPACE } from '../../theme/metrics';
 import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
 import { Card } from '../atoms/Card';
+import { DoubleTapShield } from '../atoms/DoubleTapShield';
 
 const SHOWN_MS = 3000;
 const SHOWN_WITH_UNDO_MS = 10_000;
@@ -33,6 +34,7 @@ export function ToastHost() {
             {toast.message}
           </AppText>
           {toast.undo && <Button compact kind="gold" title={t('common.undo')} onPress={undo} />}
+          {toast.undo && <DoubleTapShield key={toast.message} />}
         </Card>
       )}
     </View>

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
+import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { IconButton } from '../../components/atoms/IconButton';
 import { TextField } from '../../components/atoms/TextField';
@@ -23,7 +24,7 @@ import { askToConfirm } from '../../store/dialogStore';
 import { PeopleField } from './PeopleField';
 
 export function DuaEditor({ stored }: { stored?: PersonalDua }) {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { clock } = useServices();
   const write = useWrite();
   const leave = useReturnTo('/duas/mine');
@@ -44,6 +45,11 @@ export function DuaEditor({ stored }: { stored?: PersonalDua }) {
     if (await discardWith(() => write(records => deletePersonalDua(records, dua.id)))) leave();
   }
 
+  const lengthFault =
+    draft.text.length > DUA_LIMITS.text
+      ? t('dhikr.tooLong', { most: format.grouped(DUA_LIMITS.text) })
+      : null;
+
   return (
     <Screen
       narrow
@@ -53,16 +59,24 @@ export function DuaEditor({ stored }: { stored?: PersonalDua }) {
           <IconButton icon={Trash} label={t('common.delete')} onPress={remove} />
         )
       }
-      footer={<Button title={t('common.done')} onPress={leave} />}
+      footer={
+        <>
+          {/* Under so long a text, the field's own message is out of sight. */}
+          {lengthFault && (
+            <AppText aria-hidden variant="small" ink="error" align="center">
+              {lengthFault}
+            </AppText>
+          )}
+          <Button title={t('common.done')} onPress={leave} />
+        </>
+      }
     >
       <TextField
         multiline
         label={t('dhikr.mine.text')}
         value={draft.text}
         onChangeText={text => change({ text })}
-        error={
-          draft.text.length > DUA_LIMITS.text ? t('dhikr.tooLong', { most: DUA_LIMITS.text }) : null
-        }
+        error={lengthFault}
       />
       <PeopleField people={draft.people} typed={draft.typed} onChange={change} />
       <SaveState status={status} retry={retry} />
