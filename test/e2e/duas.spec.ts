@@ -27,6 +27,12 @@ test('the deck opens on the du’a of the day, swipes, filters and searches', as
   await press(page, 'Previous');
   await expect(card).toContainText('Du’a of the day');
 
+  const upright = page.viewportSize();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByRole('tab', { name: 'Settings' })).toBeInViewport({ ratio: 0.99 });
+  await expect(page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 0.99 });
+  await page.setViewportSize(upright);
+
   await favourites.click();
   await expect(page.getByText('No favourites yet')).toBeVisible();
   await favourites.click();

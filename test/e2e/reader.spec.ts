@@ -18,8 +18,8 @@ async function inMenu(page, act) {
   await sheetLeaves(page);
 }
 
-async function hold(page, verse) {
-  await page.getByTestId(`verse-${verse}`).hover();
+async function hold(page, verse, position) {
+  await page.getByTestId(`verse-${verse}`).hover({ position });
   await page.mouse.down();
   await page.getByRole('dialog').waitFor();
   await page.mouse.up();
@@ -159,6 +159,7 @@ test('a held verse is copied and bookmarked, and opens marked in either mode', a
   await page.getByTestId('verse-2:282').press('Enter');
   await button(page, 'Bookmark').click();
   await expect(page.getByTestId('badge-2:282')).toBeVisible();
+  await expect(page.getByTestId('verse-2:282')).toBeFocused();
 
   await page.goto('/quran');
   await page.getByRole('radio', { name: 'Bookmarks' }).click();
@@ -207,6 +208,29 @@ test('verse mode holds its place as text grows, and Continue returns to it', asy
   await app.open('/quran/verse/113/5');
   await button(page, 'Read An-Nas').click();
   await expect(page.getByTestId('verse-114:1')).toBeInViewport();
+});
+
+test('in Arabic with the largest text, the menu fits and verse mode is one tap away', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const settings = { textSize: 200, tafsirShown: true };
+  await app.launch('/quran/page/3', { lang: 'ar', settings });
+  await hold(page, '2:6', { x: 4, y: 16 });
+  for (const name of ['إغلاق', 'استمع من هنا', 'وضع علامة', 'تدبّر', 'بطاقة', 'نسخ'])
+    await expect(button(page, name)).toBeInViewport({ ratio: 0.99 });
+  await button(page, 'إغلاق').click();
+  await sheetLeaves(page);
+
+  await button(page, 'عرض الآيات').click();
+  await standsAtTop(page, '2:6');
+  const verse = page.getByTestId('verse-2:6');
+  expect((await verse.getByTestId('letters').first().boundingBox()).height).toBeGreaterThan(40);
+  await expect(verse.getByTestId('tafsir')).toHaveCSS('direction', 'rtl');
+  await expect(verse.getByTestId('translation')).toHaveCount(0);
+  await page.evaluate(() => munisDev.app.saveSettings({ translationShown: true }));
+  await expect(verse.getByTestId('translation')).toHaveCSS('direction', 'ltr');
 });
 
 test('a tap recites, and both modes follow unless the reader has moved away', async ({

@@ -75,6 +75,11 @@ test('acceptance 5: a portion at 4 days that is rated 1 is due tomorrow', async 
   await expect(button(page, '3 Good. Next revision: 17 Jan')).toBeVisible();
   await button(page, '1 Forgot. Next revision: Tomorrow').click();
   await expect(portion).toContainText('Due tomorrow');
+  // The second half of a double tap falls on the dock, which is now under the finger.
+  await page.getByRole('tablist').waitFor();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await expect(portion).toBeVisible();
 
   await portion.click();
   await button(page, '3 Good. Next revision: 17 Jan').click();

@@ -117,6 +117,8 @@ const styles = StyleSheet.create({
   },
   multiline: {
     minHeight: 160,
+    // Past this it scrolls, so that its error stays near.
+    maxHeight: 360,
     paddingVertical: SPACE.md,
     verticalAlign: 'top',
     // Phones grow a field with its text unasked.

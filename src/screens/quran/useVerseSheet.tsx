@@ -11,7 +11,7 @@ import { VerseActions } from './VerseActions';
 
 /** The sheet of a verse's actions and meaning. `hold` opens it, and `held` is its verse meanwhile. */
 export function useVerseSheet() {
-  const { t, format } = useLocale();
+  const { t, format, language } = useLocale();
   const { haptics } = useServices();
   const edition = useSetting('translationEdition');
   const [verse, setVerse] = useState<VerseRef>();
@@ -37,10 +37,11 @@ export function useVerseSheet() {
       )}
     >
       <VerseActions verse={verse} sheet={controls} />
+      {language === 'ar' && <VerseTafsir verse={verse} />}
       <Section title={t(`reader.translations.${edition}`)}>
         <VerseTranslation verse={verse} />
       </Section>
-      <VerseTafsir verse={verse} />
+      {language === 'en' && <VerseTafsir verse={verse} />}
     </Sheet>
   );
   return { hold, held: props.open ? verse : undefined, sheet };

@@ -43,7 +43,7 @@ export function StreakHero({ wird: { streak, best, week } }: { wird: Wird }) {
             <Disc size={30} tone={isComplete ? 'bright' : 'veil'}>
               {isComplete && <Icon icon={Check} size={16} />}
             </Disc>
-            <AppText variant="cell" ink="muted">
+            <AppText variant="weekday" ink="muted">
               {format.weekday(weekdayOf(date), 'short')}
             </AppText>
           </Column>
