@@ -11,12 +11,15 @@ export const loadScript = loadedOnce(async (content: ContentSource): Promise<Scr
   ]);
   const { glyphs } = parse(file.slice().buffer, { lowMemory: true });
   const outlines: Paths[] = [];
+  // The 286 medallions have the same gilding, which would be over half of all the outlines.
+  const gildings = new Map<string, string>();
 
   function read(glyph: number): Paths {
     const outline = relativeOutline(glyphs.get(glyph).path.commands, pack.layers[glyph]);
     // A parsed glyph is many times the size of its outline, and is parsed again if it is needed.
     delete glyphs.glyphs[glyph];
-    return outline;
+    if (!gildings.has(outline.signs)) gildings.set(outline.signs, outline.signs);
+    return { ...outline, signs: gildings.get(outline.signs)! };
   }
   return { ...pack, outline: glyph => (outlines[glyph] ??= read(glyph)) };
 });
