@@ -1,38 +1,50 @@
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { AppText } from '../../components/atoms/AppText';
 import { Column, Row } from '../../components/atoms/Flex';
 import { beadAt, tapsOn, type Program } from '../../features/dhikr/tasbih';
+import type { Day } from '../../features/time';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useSettings } from '../../store/settingsStore';
 import { EVEN_DIGITS } from '../../theme/textVariants';
 import { BeadPad } from './BeadPad';
 
-const Goal = memo(function Goal({ goal }: { goal: number }) {
-  const { t } = useLocale();
-  return (
-    <AppText testID="tasbih-goal" variant="cellFigure" ink="muted">
-      {t('dhikr.ofGoal', { goal })}
-    </AppText>
-  );
-});
+type Props = { program: Program; today: Day };
 
-/** A tap draws the number first. The orb, which costs more, follows it. */
-export function BeadCounter({ program, size }: { program: Program; size: number }) {
+/** Renders its caller again only when what it picks from the taps has changed. */
+const useTaps = ({ program, today }: Props, pick: (taps: number) => number) =>
+  useSettings(({ tasbihTallies }) => pick(tapsOn(today, tasbihTallies, program)));
+
+function Count(props: Props) {
   const { format } = useLocale();
-  const today = useToday();
-  const taps = useSettings(({ tasbihTallies }) => tapsOn(today, tasbihTallies, program));
-  const { stepIndex, count } = beadAt(program, taps);
+  return format.digits(useTaps(props, taps => beadAt(props.program, taps).count));
+}
 
+function Goal(props: Props) {
+  const { t } = useLocale();
+  const step = useTaps(props, taps => beadAt(props.program, taps).stepIndex);
+  return t('dhikr.ofGoal', { goal: props.program.steps[step]!.count });
+}
+
+function FollowingPad({ size, ...props }: Props & { size: number }) {
+  const taps = useDeferredValue(useTaps(props, all => all));
+  return <BeadPad program={props.program} taps={taps} size={size} />;
+}
+
+/** A tap changes only the digits at first. The orb, which costs more, follows them. */
+export function BeadCounter({ program, size }: { program: Program; size: number }) {
+  const counted = { program, today: useToday() };
   return (
     <Column align="center">
       <Row gap="sm" align="baseline">
         <AppText testID="tasbih-count" variant="counter" ink="heading" style={EVEN_DIGITS}>
-          {format.digits(count)}
+          <Count {...counted} />
         </AppText>
-        <Goal goal={program.steps[stepIndex]!.count} />
+        <AppText testID="tasbih-goal" variant="cellFigure" ink="muted">
+          <Goal {...counted} />
+        </AppText>
       </Row>
-      <BeadPad program={program} taps={useDeferredValue(taps)} size={size} />
+      <FollowingPad {...counted} size={size} />
     </Column>
   );
 }
