@@ -1,5 +1,5 @@
 import type { SetLine, Token } from './lines';
-import { EM, LAYERS, unpacked, type Layer, type MushafPack } from './pack';
+import { EM, LAYERS, packedAt, type Layer, type MushafPack } from './pack';
 
 /** A step of a TrueType outline, in font units with y upwards. */
 export type OutlineStep =
@@ -63,10 +63,11 @@ export function linePaths(
   const paths = { letters: '', vowels: '', signs: '' };
   for (const token of line.tokens) {
     const isShown = !isHidden?.(token);
-    const [, start, ...pieces] = unpacked(script.shapes[token.shape]!);
-    let pen = token.x + start!;
-    for (const piece of pieces) {
-      const [glyph, dx, dy, advance] = script.pieces[piece]!;
+    const shape = script.shapes[token.shape]!;
+    let pen = token.x + packedAt(shape, 1);
+    // This runs a thousand times a page, so it makes no lists or iterators.
+    for (let at = 2; at < shape.length; at++) {
+      const { 0: glyph, 1: dx, 2: dy, 3: advance } = script.pieces[packedAt(shape, at)]!;
       const { letters, vowels, signs } = script.outline(glyph);
       const move = `M${pair((pen + dx) * HALVES, -dy * HALVES)}`;
       if (letters && isShown) paths.letters += move + letters;
@@ -78,8 +79,10 @@ export function linePaths(
   return paths;
 }
 
-/** The SVG transform that takes a line's paths to its place. */
-export function lineTransform({ left, baseline, size, stretch }: SetLine): string {
+type Matrix = [number, number, number, number, number, number];
+
+/** The SVG matrix that takes a line's paths to its place. */
+export function lineMatrix({ left, baseline, size, stretch }: SetLine): Matrix {
   const scale = size / EM / HALVES;
-  return `matrix(${[scale * stretch, 0, 0, scale, left, baseline].map(part => part.toFixed(7)).join(' ')})`;
+  return [scale * stretch, 0, 0, scale, left, baseline];
 }

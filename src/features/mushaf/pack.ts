@@ -39,14 +39,19 @@ const FIRST_CODE = 35;
 export const packed = (numbers: number[]): string =>
   String.fromCharCode(...numbers.map(number => number + FIRST_CODE));
 
-export const unpacked = (text: string): number[] =>
-  text.split('').map(char => char.charCodeAt(0) - FIRST_CODE);
+export const packedAt = (text: string, at: number): number => text.charCodeAt(at) - FIRST_CODE;
+
+export function unpacked(text: string): number[] {
+  const numbers = [];
+  for (let at = 0; at < text.length; at++) numbers.push(packedAt(text, at));
+  return numbers;
+}
 
 /** Above this, `packed` would write halves of surrogate pairs. */
 export const MOST_PACKED = 0xd7ff - FIRST_CODE;
 
 export const shapeWidth = ({ shapes }: MushafPack, shape: number): number =>
-  shapes[shape]!.charCodeAt(0) - FIRST_CODE;
+  packedAt(shapes[shape]!, 0);
 
 export const QUARTER_SIGN = '۞';
 

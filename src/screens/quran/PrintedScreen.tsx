@@ -1,11 +1,8 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/atoms/AppText';
-import { Directed } from '../../components/atoms/Directed';
 import { Row } from '../../components/atoms/Flex';
-import { IconButton } from '../../components/atoms/IconButton';
+import { Unhurried } from '../../components/atoms/Unhurried';
 import { BackButton } from '../../components/molecules/BackButton';
 import { BadLink } from '../../components/organisms/BadLink';
 import { PAGES, verseIndex, verseOfKey, type VerseRef } from '../../features/quran';
@@ -20,6 +17,7 @@ import { clamp } from '../../utils/numbers';
 import { GoToPage } from './pages/GoToPage';
 import { isTooLow, Leaf } from './pages/Leaf';
 import { LeafPager } from './pages/LeafPager';
+import { PageArrows } from './pages/PageArrows';
 import { ReaderMenu } from './ReaderMenu';
 import { ReadingRoom } from './ReadingRoom';
 import { usePageKeys } from './pages/usePageKeys';
@@ -64,18 +62,20 @@ function OpenMushaf({ page, linked }: { page: number; linked: VerseRef | null })
 
   return (
     <View {...keys} style={[styles.screen, { paddingTop: top }]}>
-      <AppText role="heading" aria-live="polite" style={styles.unseen}>
-        {t('common.page', { page })}
-      </AppText>
-      <Row gap="none" style={styles.bar}>
-        <Row grow>
-          <BackButton />
+      <Unhurried>
+        <AppText role="heading" aria-live="polite" style={styles.unseen}>
+          {t('common.page', { page })}
+        </AppText>
+        <Row gap="none" style={styles.bar}>
+          <Row grow>
+            <BackButton />
+          </Row>
+          <GoToPage page={page} onGo={goTo} />
+          <Row grow gap="none" justify="flex-end" style={styles.menu}>
+            <ReaderMenu mode="mushaf" verse={verse} onSwitchMode={switchMode} />
+          </Row>
         </Row>
-        <GoToPage page={page} onGo={goTo} />
-        <Row grow gap="none" justify="flex-end" style={styles.menu}>
-          <ReaderMenu mode="mushaf" verse={verse} onSwitchMode={switchMode} />
-        </Row>
-      </Row>
+      </Unhurried>
       <View testID="reading-area" onLayout={onLayout} style={styles.pages}>
         {width > 0 && (
           <LeafPager count={spreads.count} current={spread} onTurn={turnTo} {...{ width, height }}>
@@ -91,22 +91,7 @@ function OpenMushaf({ page, linked }: { page: number; linked: VerseRef | null })
             }}
           </LeafPager>
         )}
-        <Directed language="en" style={styles.corners}>
-          <IconButton
-            icon={ChevronLeft}
-            ink="muted"
-            label={t('reader.page.next')}
-            disabled={spread === spreads.count}
-            onPress={() => turnBy(1)}
-          />
-          <IconButton
-            icon={ChevronRight}
-            ink="muted"
-            label={t('reader.page.previous')}
-            disabled={spread === 1}
-            onPress={() => turnBy(-1)}
-          />
-        </Directed>
+        <PageArrows isFirst={spread === 1} isLast={spread === spreads.count} onStep={turnBy} />
       </View>
       {sheet}
     </View>
@@ -135,13 +120,4 @@ const styles = StyleSheet.create({
   pages: { flex: 1, overflow: 'hidden' },
   spread: { flex: 1, flexDirection: 'row-reverse', justifyContent: 'center' },
   spine: { width: 1, marginVertical: SPACE.xxl, marginHorizontal: SPACE.sm },
-  corners: {
-    position: 'absolute',
-    bottom: 0,
-    width: '100%',
-    paddingHorizontal: SPACE.sm,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
 });

@@ -1,5 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import { memo, useDeferredValue } from 'react';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Column, Row } from '../../components/atoms/Flex';
@@ -7,15 +8,15 @@ import { Icon } from '../../components/atoms/Icon';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { JUZ } from '../../features/quran';
 import { placeOf, resumePath } from '../../features/reader/position';
+import type { Settings } from '../../features/settings';
 import { useLocale } from '../../hooks/useLocale';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 
 const BEGINNING = { mode: 'mushaf', surah: 1, ayah: 1 } as const;
 
-export function ResumeHero() {
+const Hero = memo(function Hero({ saved }: { saved: Settings['readingPosition'] }) {
   const { t, format } = useLocale();
-  const saved = useSetting('readingPosition');
   const position = saved ?? BEGINNING;
   return (
     <HeroCard testID="resume" style={{ flexGrow: 1, justifyContent: 'space-between' }}>
@@ -44,4 +45,7 @@ export function ResumeHero() {
       </Row>
     </HeroCard>
   );
-}
+});
+
+/** It lies under the reader, where it must not hold back a page that is turned. */
+export const ResumeHero = () => <Hero saved={useDeferredValue(useSetting('readingPosition'))} />;

@@ -10,7 +10,7 @@ import {
   type Role,
   type TextLine,
 } from '../../features/cards';
-import { EM, linePaths, lineTransform, setLine, shapeWidth } from '../../features/mushaf';
+import { EM, lineMatrix, linePaths, setLine, shapeWidth } from '../../features/mushaf';
 import { FONTS } from '../fonts';
 import { MARK } from '../mark';
 import { starPath } from '../shapes';
@@ -98,7 +98,7 @@ function quranBlock({ script, words }: Exclude<Passage, { text: string }>, inks:
         .map(([layer, d]) => ({
           d,
           paint: layer === 'signs' ? inks.accent : inks.text,
-          transform: lineTransform(line),
+          transform: `matrix(${lineMatrix(line).join(' ')})`,
         }));
     },
   };

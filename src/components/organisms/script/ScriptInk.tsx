@@ -1,10 +1,11 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import {
   LAYERS,
+  lineMatrix,
   linePaths,
-  lineTransform,
+  type Layer,
   type Script,
   type SetLine,
   type Token,
@@ -28,6 +29,26 @@ const BLEED = 0.25;
 /** Android keeps a drawing as one bitmap and crashes past 100 MB, which a long verse can reach. */
 const MOST_LINES_A_DRAWING = 15;
 
+type LineProps = Pick<Props, 'script' | 'isHidden' | 'color'> & {
+  line: SetLine;
+  inks: Record<Layer, string>;
+};
+
+/** A component of its own, so that drawing ahead can stop for a frame between any two lines. */
+function LineInk({ script, line, isHidden, color, inks }: LineProps) {
+  const paths = useMemo(() => linePaths(script, line, isHidden), [script, line, isHidden]);
+  const matrix = lineMatrix(line);
+  return LAYERS.filter(layer => paths[layer]).map(layer => (
+    <Path
+      key={layer}
+      testID={layer}
+      d={paths[layer]}
+      transform={matrix}
+      fill={color ?? inks[layer]}
+    />
+  ));
+}
+
 /** The glyphs of some lines. What moves over them is a sibling, so that they are drawn once. */
 export const ScriptInk = memo(function ScriptInk({
   script,
@@ -39,12 +60,8 @@ export const ScriptInk = memo(function ScriptInk({
 }: Props) {
   const { text, error, accent } = useSurface();
   const inks = { letters: text, vowels: useSetting('redVowels') ? error : text, signs: accent };
-  const drawn = useMemo(
-    () => lines.map(line => ({ line, path: linePaths(script, line, isHidden) })),
-    [script, lines, isHidden],
-  );
-  const bands = inChunks(drawn, MOST_LINES_A_DRAWING);
-  const edges = [0, ...bands.slice(1).map(band => band[0]!.line.top), height].map(Math.ceil);
+  const bands = inChunks(lines, MOST_LINES_A_DRAWING);
+  const edges = [0, ...bands.slice(1).map(band => band[0]!.top), height].map(Math.ceil);
   const bleed = Math.ceil((lines[0]?.size ?? 0) * BLEED);
 
   return bands.map((band, index) => {
@@ -53,12 +70,8 @@ export const ScriptInk = memo(function ScriptInk({
     return (
       <View key={index} aria-hidden style={[styles.ink, { left: -bleed, top }]}>
         <Svg {...outer} viewBox={`${-bleed} ${top} ${outer.width} ${outer.height}`}>
-          {band.map(({ line, path }, at) => (
-            <G key={at} transform={lineTransform(line)}>
-              {LAYERS.filter(layer => path[layer]).map(layer => (
-                <Path key={layer} testID={layer} d={path[layer]} fill={color ?? inks[layer]} />
-              ))}
-            </G>
+          {band.map((line, at) => (
+            <LineInk key={at} {...{ script, line, isHidden, color, inks }} />
           ))}
         </Svg>
       </View>

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { AfterFirstFrame } from '../../../components/atoms/AfterFirstFrame';
 import { AppText } from '../../../components/atoms/AppText';
 import { Row } from '../../../components/atoms/Flex';
 import { RecitedMark } from '../../../components/organisms/script/RecitedMark';
@@ -64,7 +65,9 @@ export const Leaf = memo(function Leaf({ page, marked, onHold, ...box }: Props) 
           <>
             <ScriptMarks lines={lines} covers={token => token.verse === marked} />
             <RecitedMark lines={lines} />
-            <VerseBadges page={page} lines={lines} />
+            <AfterFirstFrame>
+              <VerseBadges page={page} lines={lines} />
+            </AfterFirstFrame>
           </>
         )}
       />

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import {
   Platform,
   ScrollView,
@@ -6,7 +6,7 @@ import {
   type NativeScrollEvent,
   type PointerEvent,
 } from 'react-native';
-import { Directed } from '../../../components/atoms/Directed';
+import { FLOW } from '../../../components/atoms/direction';
 import { clamp, range } from '../../../utils/numbers';
 
 type Props = {
@@ -22,6 +22,9 @@ type Props = {
 /** Leaves kept drawn on each side, so that a swipe has nothing to do but move. */
 const KEPT = 2;
 
+const keptAround = (current: number, leaves: number[]) =>
+  leaves.filter(leaf => Math.abs(leaf - current) <= KEPT);
+
 /** Empty places beyond those, which a quick run of swipes can stop at. */
 const SPARE = 2;
 
@@ -35,6 +38,12 @@ const ONE_AT_A_TIME = Platform.select({
   web: { scrollSnapAlign: 'start', scrollSnapStop: 'always' },
 });
 
+/** In a browser `Directed` renders every view in it again whenever it renders, here five pages. */
+const LEFT_TO_RIGHT = Platform.select<object>({
+  web: { writingDirection: FLOW.en.direction },
+  default: FLOW.en.style,
+});
+
 /** Leaves that turn from right to left in both languages. */
 export function LeafPager({ count, current, onTurn, width, height, children }: Props) {
   const scroller = useRef<ScrollView>(null);
@@ -44,6 +53,7 @@ export function LeafPager({ count, current, onTurn, width, height, children }: P
   const offset = (count - current) * width;
   const [contentOffset] = useState({ x: offset, y: 0 });
   const [drawn, setDrawn] = useState([current]);
+  if (!drawn.includes(current)) setDrawn(last => [...keptAround(current, last), current]);
 
   const within = (reach: number) =>
     range(Math.max(1, current - reach), Math.min(count, current + reach)).reverse();
@@ -51,13 +61,12 @@ export function LeafPager({ count, current, onTurn, width, height, children }: P
   const places = within(KEPT + SPARE);
   const nextToDraw = within(KEPT)
     .sort((a, b) => distance(a) - distance(b))
-    .find(leaf => leaf !== current && !drawn.includes(leaf));
+    .find(leaf => !drawn.includes(leaf));
 
   useEffect(() => {
     if (!nextToDraw) return;
-    const isKept = (leaf: number) => leaf !== current && Math.abs(leaf - current) <= KEPT;
     const timer = setTimeout(
-      () => setDrawn(last => [...last.filter(isKept), current, nextToDraw]),
+      () => startTransition(() => setDrawn(last => [...keptAround(current, last), nextToDraw])),
       DRAW_AHEAD_MS,
     );
     return () => clearTimeout(timer);
@@ -78,9 +87,10 @@ export function LeafPager({ count, current, onTurn, width, height, children }: P
   function notice({ contentOffset: { x }, layoutMeasurement }: NativeScrollEvent) {
     const nearest = clamp(count - Math.round(x / width), 1, count);
     const rest = (count - nearest) * width;
-    const isResizing = Math.abs(layoutMeasurement.width - width) > 1;
     const hasArrived = Math.abs(x - rest) < 2 || distance(nearest) > 1;
-    if (nearest === current || isResizing || !hasArrived || !places.includes(nearest)) return;
+    if (nearest === current || !hasArrived || !places.includes(nearest)) return;
+    const isResizing = Math.abs(layoutMeasurement.width - width) > 1;
+    if (isResizing) return;
     swipedTo.current = rest;
     onTurn(nearest);
   }
@@ -97,11 +107,10 @@ export function LeafPager({ count, current, onTurn, width, height, children }: P
   }
 
   return (
-    <Directed
-      language="en"
+    <View
       onPointerDown={grab}
       onPointerUp={release}
-      style={{ position: 'absolute', width, height }}
+      style={{ position: 'absolute', width, height, ...LEFT_TO_RIGHT }}
     >
       <ScrollView
         ref={scroller}
@@ -122,10 +131,10 @@ export function LeafPager({ count, current, onTurn, width, height, children }: P
             collapsable={false}
             style={{ width, height, ...ONE_AT_A_TIME }}
           >
-            {(leaf === current || drawn.includes(leaf)) && children(leaf)}
+            {drawn.includes(leaf) && children(leaf)}
           </View>
         ))}
       </ScrollView>
-    </Directed>
+    </View>
   );
 }

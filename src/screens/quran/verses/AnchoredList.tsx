@@ -58,7 +58,7 @@ type SlotProps = {
 
 const Slot = memo(function Slot({ row, height, minHeight, renderRow, onMeasured }: SlotProps) {
   return (
-    <View collapsable={false} style={{ height, overflow: 'hidden' }}>
+    <View collapsable={false} style={{ height, overflow: renderRow && 'hidden' }}>
       {renderRow && (
         <View
           style={{ minHeight }}

@@ -1,0 +1,5 @@
+import { useHasPainted } from '../../hooks/useHasPainted';
+
+/** Its children join their surroundings once those are drawn. */
+export const AfterFirstFrame = ({ children }: { children: React.ReactNode }) =>
+  useHasPainted() && children;

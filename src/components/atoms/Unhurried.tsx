@@ -1,0 +1,5 @@
+import { useDeferredValue } from 'react';
+
+/** Its children take a change only once the rest of the screen has shown it. */
+export const Unhurried = ({ children }: { children: React.ReactNode }) =>
+  useDeferredValue(children);
