@@ -1,5 +1,5 @@
 import { parse } from 'opentype.js';
-import { LAYERS, type Layer } from '../../../src/features/mushaf';
+import { LAYERS, type Layer, type OutlineStep } from '../../../src/features/mushaf';
 import { range } from '../../../src/utils/numbers';
 
 /**
@@ -41,13 +41,15 @@ const VOWEL_CONTOURS: Record<number, number[]> = {
   922: [0, 2, 5, 6, 11, 12, 13, 17], 923: [6, 7, 8, 9],
 };
 
+const startsContour = (step: OutlineStep) => step.type === 'M';
+
 /** The pack's `layers`, for the glyphs that are used. */
 export function glyphLayers(fontFile: Uint8Array, used: number[]): Record<number, string> {
   const { glyphs } = parse(new Uint8Array(fontFile).buffer);
 
   function layersOf(id: number): Layer[] {
     const glyph = glyphs.get(id);
-    const contours = glyph.path.commands.filter(({ type }) => type === 'M');
+    const contours = glyph.path.commands.filter(startsContour);
     const parts = glyph.components?.map(({ glyphIndex }) => glyphIndex) ?? [];
     if (parts.some(part => SIGNS.includes(part))) return parts.flatMap(layersOf);
     return contours.map((_, at) => {
