@@ -1,11 +1,10 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { memo, useDeferredValue } from 'react';
 import { AppText } from '../../components/atoms/AppText';
-import { Button } from '../../components/atoms/Button';
 import { Column, Row } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
 import { HeroCard } from '../../components/molecules/HeroCard';
+import { OnwardButton } from '../../components/molecules/OnwardButton';
 import { JUZ } from '../../features/quran';
 import { placeOf, resumePath } from '../../features/reader/position';
 import type { Settings } from '../../features/settings';
@@ -35,10 +34,7 @@ const Hero = memo(function Hero({ saved }: { saved: Settings['readingPosition'] 
         </AppText>
       </Column>
       <Row>
-        <Button
-          kind="gold"
-          icon={ArrowRight}
-          mirrors
+        <OnwardButton
           title={t(saved ? 'reader.resume.action' : 'reader.resume.start')}
           onPress={() => openPath(resumePath(position.mode, position))}
         />
