@@ -50,8 +50,8 @@ export async function loadSettings({ keyValue, device }: Pick<Services, 'keyValu
 
 const namesIn = (changes: Partial<Settings>) => Object.keys(changes) as SettingName[];
 
-/** Shows the change at once. If it cannot be stored, takes it back, says so and gives false. */
-export async function saveSettings(changes: Partial<Settings>): Promise<boolean> {
+/** Shows the change at once. If it cannot be stored, takes it back and gives false. */
+export async function saveQuietly(changes: Partial<Settings>): Promise<boolean> {
   useSettings.setState(changes);
   try {
     await inTurn(() => writeSettings(storage, changes));
@@ -61,9 +61,15 @@ export async function saveSettings(changes: Partial<Settings>): Promise<boolean>
     const shown = useSettings.getState();
     const unsaved = namesIn(changes).filter(name => shown[name] === changes[name]);
     useSettings.setState(Object.fromEntries(unsaved.map(name => [name, lastStored[name]])));
-    reportFailedSave();
     return false;
   }
+}
+
+/** As `saveQuietly`, for a change that the user made: they are told if it was taken back. */
+export async function saveSettings(changes: Partial<Settings>): Promise<boolean> {
+  const isSaved = await saveQuietly(changes);
+  if (!isSaved) reportFailedSave();
+  return isSaved;
 }
 
 /** As `saveSettings`, and then shows `message` with an offer to undo the change. */

@@ -11,7 +11,7 @@ import { openPath } from '../../store/navigator';
 import {
   currentLocale,
   reportFailedSave,
-  saveSettings,
+  saveQuietly,
   useSettings,
 } from '../../store/settingsStore';
 import { showToast } from '../../store/toastStore';
@@ -58,7 +58,7 @@ export function startPlace(services: Services): Unsubscribe {
     keepStreak(services);
     if (hasTravelled(settings, zone)) await offerNewPlace(services, zone);
     // Stored only after the answer, so that closing the app on the question brings it back.
-    if (zone !== settings.lastPhoneZone) await saveSettings({ lastPhoneZone: checkedZone });
+    if (zone !== settings.lastPhoneZone) await saveQuietly({ lastPhoneZone: checkedZone });
   }
 
   void check();
