@@ -265,6 +265,9 @@ test('a tap recites, and both modes follow unless the reader has moved away', as
   await button(page, 'Previous page').click();
   await button(page, 'Verse mode').click();
   await standsAtTop(page, '2:6');
+  // Hurried like this, the recitation could pass the verse before its row is drawn.
+  await reciteUntil(() => page.getByTestId('player-bar').getByText('2:10').isVisible());
+  await page.getByTestId('verse-2:10').waitFor();
   await reciteUntil(isUnderlinedIn('verse-2:10'));
   await expect(underline).toBeInViewport();
 });

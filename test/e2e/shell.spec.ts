@@ -45,7 +45,10 @@ test('a sheet takes a choice, and the focus follows sheets and screens', async (
 test('a setting that cannot be written is reported and taken back', async ({ app, page }) => {
   await app.launch('/settings');
   await page.evaluate(() => {
-    munisDev.app.services.keyValue.multiSet = () => Promise.reject(new Error('full'));
+    const { keyValue } = munisDev.app.services;
+    const { multiSet } = keyValue;
+    keyValue.multiSet = pairs =>
+      /hourCycle/.test(pairs) ? Promise.reject(new Error('full')) : multiSet(pairs);
   });
   await page.getByRole('button', { name: /^Clock/ }).click();
   await page.getByRole('radio', { name: '12 hours' }).click();
