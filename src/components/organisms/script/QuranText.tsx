@@ -28,8 +28,6 @@ type Props = WordHandlers &
     /** Part of the verse, counted from 1 as `wordsOf` does. */
     words?: { from: number; to: number };
     marked?: readonly number[];
-    /** One colour for letters, vowels and signs alike. */
-    color?: string;
     /** Spares a layout pass where the width is known. Otherwise it fills its parent's. */
     width?: number;
     /** Draws further marks under the glyphs. */
@@ -54,7 +52,7 @@ function FlowedVerse(props: Props & { script: Script; width: number; size: numbe
       <View {...spokenText(text)} testID="quran-text" style={StyleSheet.absoluteFill} />
       {marked && <ScriptMarks lines={lines} covers={({ word }) => marked.includes(word)} />}
       {props.underlay?.(lines)}
-      <ScriptInk {...{ script, lines, width, height }} color={props.color} />
+      <ScriptInk {...{ script, lines, width, height }} />
       {onWordPress && <WordTouch {...{ lines, onWordPress, onWordLongPress }} />}
     </View>
   );

@@ -20,8 +20,6 @@ type Props = {
   width: number;
   height: number;
   isHidden?: (token: Token) => boolean;
-  /** One colour for everything, in place of the surface's inks. */
-  color?: string;
 };
 
 /** Room around the box, in ems, for ink that overhangs it. Phones clip a drawing at its edge. */
@@ -29,23 +27,17 @@ const BLEED = 0.25;
 /** Android keeps a drawing as one bitmap and crashes past 100 MB, which a long verse can reach. */
 const MOST_LINES_A_DRAWING = 15;
 
-type LineProps = Pick<Props, 'script' | 'isHidden' | 'color'> & {
+type LineProps = Pick<Props, 'script' | 'isHidden'> & {
   line: SetLine;
   inks: Record<Layer, string>;
 };
 
 /** A component of its own, so that drawing ahead can stop for a frame between any two lines. */
-function LineInk({ script, line, isHidden, color, inks }: LineProps) {
+function LineInk({ script, line, isHidden, inks }: LineProps) {
   const paths = useMemo(() => linePaths(script, line, isHidden), [script, line, isHidden]);
   const matrix = lineMatrix(line);
   return LAYERS.filter(layer => paths[layer]).map(layer => (
-    <Path
-      key={layer}
-      testID={layer}
-      d={paths[layer]}
-      transform={matrix}
-      fill={color ?? inks[layer]}
-    />
+    <Path key={layer} testID={layer} d={paths[layer]} transform={matrix} fill={inks[layer]} />
   ));
 }
 
@@ -56,7 +48,6 @@ export const ScriptInk = memo(function ScriptInk({
   width,
   height,
   isHidden,
-  color,
 }: Props) {
   const { text, error, accent } = useSurface();
   const inks = { letters: text, vowels: useSetting('redVowels') ? error : text, signs: accent };
@@ -71,7 +62,7 @@ export const ScriptInk = memo(function ScriptInk({
       <View key={index} aria-hidden style={[styles.ink, { left: -bleed, top }]}>
         <Svg {...outer} viewBox={`${-bleed} ${top} ${outer.width} ${outer.height}`}>
           {band.map((line, at) => (
-            <LineInk key={at} {...{ script, line, isHidden, color, inks }} />
+            <LineInk key={at} {...{ script, line, isHidden, inks }} />
           ))}
         </Svg>
       </View>
