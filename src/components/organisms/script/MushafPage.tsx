@@ -9,7 +9,6 @@ import {
 import { verseAt, type VerseRef } from '../../../features/quran';
 import { useScript } from '../../../hooks/useScript';
 import { SPACE } from '../../../theme/metrics';
-import { AfterFirstFrame } from '../../atoms/AfterFirstFrame';
 import { Directed } from '../../atoms/Directed';
 import { Column } from '../../atoms/Flex';
 import { Loaded } from '../../molecules/Loaded';
@@ -53,10 +52,8 @@ function SetPage({
       <PageOrnaments {...box} isOpening={isOpeningPage(page)} />
       {underlay?.(lines)}
       <ScriptInk {...box} script={script} isHidden={hides} />
-      <AfterFirstFrame>
-        {handlers.onWordPress && <WordTouch lines={lines} {...handlers} />}
-        <PageVerses {...{ script, lines, shown }} {...handlers} />
-      </AfterFirstFrame>
+      {handlers.onWordPress && <WordTouch lines={lines} {...handlers} />}
+      <PageVerses {...{ script, lines, shown }} {...handlers} />
     </Directed>
   );
 }
