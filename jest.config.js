@@ -28,6 +28,7 @@ const screensOn = platform => ({
 });
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

@@ -39,15 +39,30 @@ test('a reader that was open in another tab does not write over a restore', asyn
 
 test('a question and an Undo are out of a double tap’s reach, and then within it', async () => {
   await renderApp('/settings');
-  const shields = () => screen.queryAllByTestId('double-tap-shield');
-  act(() => {
-    void askToConfirm({ title: 'Replace all data?', message: '', action: 'Replace' });
-    showToast('Removed', () => {});
-  });
-  expect(shields()).toHaveLength(2);
-  await waitFor(() => expect(shields()).toHaveLength(0), PATIENT);
-  await press('button', 'Cancel');
-  await press('button', 'Undo');
+  const tap = (role, name, timestamp) =>
+    act(async () =>
+      fireEvent.press(screen.getByRole(role, { name }), {
+        currentTarget: name,
+        nativeEvent: { pageX: 200, pageY: 500, timestamp },
+      }),
+    );
+  const done = jest.fn();
+
+  for (const [name, show] of [
+    ['Undo', () => showToast('Removed', done)],
+    [
+      'Replace',
+      () => void askToConfirm({ title: 'Sure?', message: '', action: 'Replace' }).then(done),
+    ],
+  ]) {
+    done.mockClear();
+    await tap('radio', 'English', 1000);
+    act(show);
+    await tap('button', name, 1200);
+    expect(done).not.toHaveBeenCalled();
+    await tap('button', name, 2000);
+    expect(done).toHaveBeenCalledTimes(1);
+  }
 });
 
 test('from Jakarta to Makassar, the new place is offered and no Jakarta alert stays', async () => {

@@ -11,7 +11,6 @@ import { Button } from '../atoms/Button';
 import { Card } from '../atoms/Card';
 import { Directed } from '../atoms/Directed';
 import { Disc } from '../atoms/Disc';
-import { DoubleTapShield } from '../atoms/DoubleTapShield';
 import { Row } from '../atoms/Flex';
 import { Icon } from '../atoms/Icon';
 import { SCROLLER } from './scrolling';
@@ -66,7 +65,6 @@ export function DialogHost() {
           </Card>
         </Directed>
       </ScrollView>
-      <DoubleTapShield key={title} />
     </Modal>
   );
 }

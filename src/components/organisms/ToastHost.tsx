@@ -6,7 +6,6 @@ import { SPACE } from '../../theme/metrics';
 import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
 import { Card } from '../atoms/Card';
-import { DoubleTapShield } from '../atoms/DoubleTapShield';
 
 const SHOWN_MS = 3000;
 const SHOWN_WITH_UNDO_MS = 10_000;
@@ -34,7 +33,6 @@ export function ToastHost() {
             {toast.message}
           </AppText>
           {toast.undo && <Button compact kind="gold" title={t('common.undo')} onPress={undo} />}
-          {toast.undo && <DoubleTapShield key={toast.message} />}
         </Card>
       )}
     </View>
