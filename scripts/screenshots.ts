@@ -57,12 +57,13 @@ runScript(async () => {
         .filter({ visible: true })
         .first()
         .waitFor();
+      // Parts of a screen follow its first frame.
+      await page.waitForTimeout(500);
       await page
         .getByTestId('loading')
         .filter({ visible: true })
         .first()
         .waitFor({ state: 'detached' });
-      await page.waitForLoadState('networkidle');
       await page.evaluate(() => document.fonts.ready);
       const file = `dist/screenshots/${path.slice(1).replace(/\W+/g, '-') || 'today'}.${look.name}.png`;
       await page.screenshot({ path: inProject(file), style: '#dev-panel { display: none }' });
