@@ -7,6 +7,7 @@ import {
   type PointerEvent,
 } from 'react-native';
 import { FLOW } from '../../../components/atoms/direction';
+import { SCROLLER } from '../../../components/organisms/scrolling';
 import { clamp, range } from '../../../utils/numbers';
 
 type Props = {
@@ -113,6 +114,7 @@ export function LeafPager({ count, current, onTurn, width, height, children }: P
       style={{ position: 'absolute', width, height, ...LEFT_TO_RIGHT }}
     >
       <ScrollView
+        {...SCROLLER}
         ref={scroller}
         testID="pager"
         horizontal
