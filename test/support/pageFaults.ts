@@ -16,11 +16,11 @@ export async function pageFaults(): Promise<string[]> {
     element &&
     (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
 
-  for (const element of app.querySelectorAll('[lang], [role], input, textarea')) {
+  for (const element of app.querySelectorAll('[dir], [role], input, textarea')) {
     if (!element.checkVisibility() || element.closest('[aria-hidden="true"]')) continue;
     const { left, right, width } = element.getBoundingClientRect();
     const text = element.textContent.slice(0, 60) || element.ariaLabel;
-    const isText = element.childElementCount === 0 && element.lang && width > 1;
+    const isText = element.childElementCount === 0 && element.dir && width > 1;
     const isOutside = (left < -1 || right > innerWidth + 1) && !scrollsSideways(element);
     if (isOutside) faults.push(`overflows sideways: ${text}`);
     if (isText && /^[a-z]+(\.[a-zA-Z]+){2,}$|\{\{|undefined|NaN/.test(text))

@@ -42,7 +42,8 @@ export function AppText({
     <Text
       allowFontScaling={false}
       accessibilityLanguage={language}
-      {...{ lang: language, ...flow.props }}
+      // The page declares the app's language. Naming it again makes an `Intl.Locale` at each render.
+      {...{ lang: language === appLanguage ? undefined : language, ...flow.props }}
       {...rest}
       style={[
         textStyle(variant, language, textScale),
