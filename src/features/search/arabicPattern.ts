@@ -77,6 +77,7 @@ export function arabicPattern(plain: string, isLoose: boolean) {
     : plain.replace(JOINED_YA, '$& ').split(' ').map(closeSpelling).join(`${GAP}?`);
   const pattern = new RegExp(source, 'g');
   const wordCount = plain.split(' ').length;
+  const asTyped = ` ${plain} `;
 
   /** Whole words, then words with a particle or an ending, then parts; each first as typed. */
   function rankOf(verse: string, start: number, found: string): number {
@@ -91,6 +92,8 @@ export function arabicPattern(plain: string, isLoose: boolean) {
 
   /** The best rank of a match in the verse, where 0 is best. Given `spans`, it adds each match. */
   return (verse: string, spans?: Span[]): number => {
+    // Most hits are spelt as typed, and a plain search finds those far sooner than the pattern.
+    if (!spans && !isLoose && verse.includes(asTyped)) return 0;
     let best = NO_MATCH;
     pattern.lastIndex = 0;
     for (let match; (spans || best > 0) && (match = pattern.exec(verse));) {

@@ -55,7 +55,8 @@ export function searchEnglish(
   query: string,
   chosen: Translation,
 ): EnglishHits {
-  const words = englishWordsOf(query).map((word, at, typed) =>
+  const typed = englishWordsOf(query);
+  const words = typed.map((word, at) =>
     readingsOf(index.vocabulary, word, at === typed.length - 1),
   );
   const listsOf = (kind: 'all' | 'exact') => words.map(word => word[kind]);
@@ -63,6 +64,8 @@ export function searchEnglish(
   const exact = holding(index, listsOf('exact')).editions;
   const sources = words.map(word => word.source);
   const phrase = new RegExp(`\\b${sources.join('[^a-z]+')}\\b`, 'i');
+  const asTyped = ` ${typed.join(' ')} `;
+  const hasPhrase = (text: string) => text.includes(asTyped) || phrase.test(text);
   const first = TRANSLATIONS.indexOf(chosen);
   const order = [first, ...TRANSLATIONS.map((_, at) => at).filter(at => at !== first)];
 
@@ -74,7 +77,7 @@ export function searchEnglish(
       const edition = order[at]!;
       let rank = (exact[verse]! & (1 << edition) ? 0 : 2) + (at === 0 ? 0 : 1);
       if (rank >= best || !(any.editions[verse]! & (1 << edition))) continue;
-      if (words.length > 1 && !phrase.test(texts[edition]![verse]!)) rank += APART;
+      if (words.length > 1 && !hasPhrase(texts[edition]![verse]!)) rank += APART;
       if (rank >= best) continue;
       best = rank;
       shownIn[verse] = edition;
