@@ -16,6 +16,8 @@ type Props<Item> = FrameProps & {
   /** Shown while there are no items: an empty, loading or error state. */
   empty: React.ReactElement | null;
   columns?: { phone: number; wide: number };
+  /** How many rows the first frame draws: few, where a tall header fills the screen. */
+  firstRows?: number;
   onEndReached?: () => void;
   /** Stands above the items and scrolls with them. */
   children?: React.ReactNode;
@@ -28,6 +30,7 @@ export function ListScreen<Item>({
   renderItem,
   empty,
   columns = { phone: 1, wide: 2 },
+  firstRows,
   onEndReached,
   children,
   ...frame
@@ -52,6 +55,7 @@ export function ListScreen<Item>({
             </Grid>
           </View>
         )}
+        initialNumToRender={firstRows}
         windowSize={5}
         onEndReached={onEndReached}
         ListHeaderComponent={

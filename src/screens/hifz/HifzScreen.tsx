@@ -90,6 +90,7 @@ export function HifzScreen() {
         )
       }
       items={portions}
+      firstRows={4}
       keyOf={portion => portion.id}
       renderItem={portion => <PortionRow portion={portion} today={today} />}
       onEndReached={() => growPast(portions.length)}

@@ -61,6 +61,7 @@ export function KhatmaScreen() {
       title={t('khatma.title')}
       caption={t('khatma.caption')}
       items={past}
+      firstRows={1}
       keyOf={khatma => khatma.id}
       renderItem={khatma => <PastKhatmaRow khatma={khatma} />}
       onEndReached={() => growPast(past.length)}

@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 import { AppText } from '../../components/atoms/AppText';
 import { Column, Row } from '../../components/atoms/Flex';
 import { beadAt, tapsOn, type Program } from '../../features/dhikr/tasbih';
@@ -27,7 +27,10 @@ function Goal(props: Props) {
 }
 
 function FollowingPad({ size, ...props }: Props & { size: number }) {
-  const taps = useDeferredValue(useTaps(props, all => all));
+  const latest = useTaps(props, all => all);
+  const [taps, setTaps] = useState(latest);
+  // A deferred render would start at once, and still hold back the frame with the new digits.
+  useEffect(() => void requestAnimationFrame(() => setTimeout(() => setTaps(latest))), [latest]);
   return <BeadPad program={props.program} taps={taps} size={size} />;
 }
 
