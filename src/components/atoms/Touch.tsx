@@ -13,6 +13,8 @@ export type TouchProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> 
   onPress?: () => void;
   /** What a screen reader says, where the text inside is not enough. */
   label?: string;
+  /** False where a press shows in another way. */
+  dims?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: React.ReactNode;
 };
@@ -29,7 +31,15 @@ const spaceBar = (onPress?: () => void) => ({
 });
 
 /** Everything that can be tapped: a role, a target of 44, and a dimming when pressed. */
-export function Touch({ label, role = 'button', style, disabled, onPress, ...rest }: TouchProps) {
+export function Touch({
+  label,
+  role = 'button',
+  dims = true,
+  style,
+  disabled,
+  onPress,
+  ...rest
+}: TouchProps) {
   const needsSpaceBar = Platform.OS === 'web' && role !== 'button' && !disabled;
   return (
     <Pressable
@@ -42,7 +52,7 @@ export function Touch({ label, role = 'button', style, disabled, onPress, ...res
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        pressed && dims && styles.pressed,
         disabled && styles.disabled,
       ]}
     />

@@ -47,6 +47,7 @@ export function CountOrb({ size, count, fraction, isAtTarget, label, onPress, ch
       testID="count-orb"
       label={label}
       onPress={onPress}
+      dims={isStill}
       style={[styles.orb, { width: size, height: size }]}
     >
       {!isStill && (
