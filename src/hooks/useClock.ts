@@ -1,13 +1,25 @@
 import { useSyncExternalStore } from 'react';
 import { dayAt, displayZone, type Day, type Instant, type Zone } from '../features/time';
 import { onAppStateChange } from '../services/appState';
+import type { Clock } from '../services/clock';
 import { useSettings } from '../store/settingsStore';
 import { useServices } from './useServices';
 
 const listeners = new Set<() => void>();
 let stopTicking = () => {};
 
-const tick = () => listeners.forEach(listener => listener());
+let reading: [now: Instant, phoneZone: Zone] | null = null;
+
+/** One reading serves a whole render: React asks twice, and a second may end in between. */
+function read(clock: Clock) {
+  if (!reading) void Promise.resolve().then(() => (reading = null));
+  return (reading ??= [clock.now(), clock.zone()]);
+}
+
+function tick() {
+  reading = null;
+  listeners.forEach(listener => listener());
+}
 
 function onEachSecond(listener: () => void) {
   if (listeners.size === 0) {
@@ -31,7 +43,7 @@ function onEachSecond(listener: () => void) {
  */
 export function useClock<T>(select: (now: Instant, phoneZone: Zone) => T): T {
   const { clock } = useServices();
-  return useSyncExternalStore(onEachSecond, () => select(clock.now(), clock.zone()));
+  return useSyncExternalStore(onEachSecond, () => select(...read(clock)));
 }
 
 /** Today in `zone`, or on the phone. It rolls over at midnight. */
