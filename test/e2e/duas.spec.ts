@@ -94,8 +94,9 @@ test('a personal du’a keeps its words and names through editing, until deleted
   await card.click();
   await expect(text).toHaveValue('Guide them');
   await press(page, 'Delete');
-  await answer(page, 'Delete');
   await expect(page.getByRole('heading', { name: 'Your own words' })).toBeVisible();
+  await press(page, 'Undo');
+  await expect(card).toHaveText('Guide themAminaKhalid');
 });
 
 test('a Name is found and copied, and links to nothing say why', async ({ app, page }) => {

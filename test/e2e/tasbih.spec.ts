@@ -80,6 +80,10 @@ test('a program is built, run step by step, edited, and deleted with a warning',
   await press(page, 'Delete: Evening walk');
   await expect(page.getByRole('dialog')).toContainText('Your wird uses this program');
   await answer(page, 'Delete');
+  await press(page, 'Undo');
+  await expect(page.getByRole('radio', { name: /^Evening walk/ })).toBeChecked();
+  await press(page, 'Delete: Evening walk');
+  await answer(page, 'Delete');
   await press(page, 'Back');
   await expect(page.getByText('In your wird: 0 items')).toBeVisible();
   await press(page, 'Back');

@@ -28,8 +28,8 @@ export const tasbih: ArabicOf<typeof english.tasbih> = {
   reset: 'تصفير',
   resetTitle: 'أتصفّر العدّاد؟',
   deleteTitle: 'أتحذف «{{name}}»؟',
-  deleteMessage: 'ستُمحى خطواته وما عددته فيه.',
   deleteFromWird: 'هذا البرنامج ضمن وردك، وسيُزال منه أيضًا. تبقى الأيام الماضية كما هي.',
+  removed: 'حُذف «{{name}}»',
   unknown: 'برنامج التسبيح هذا غير موجود، ولعله حُذف.',
 };
 

@@ -17,9 +17,9 @@ export const tasbih = {
   reset: 'Reset',
   resetTitle: 'Reset the count?',
   deleteTitle: 'Delete “{{name}}”?',
-  deleteMessage: 'Its steps and its count will be erased.',
   deleteFromWird:
     'Your wird uses this program, and will lose that item too. Past days stay as they are.',
+  removed: '“{{name}}” deleted',
   unknown: 'There is no such tasbih program. It may have been deleted.',
 };
 

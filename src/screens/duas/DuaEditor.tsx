@@ -16,17 +16,17 @@ import {
 import { momentOf } from '../../features/values';
 import { useAutosave } from '../../hooks/useAutosave';
 import { useLocale } from '../../hooks/useLocale';
-import { useWrite } from '../../hooks/useRecords';
+import { useRemoveRecord } from '../../hooks/useRemoveRecord';
 import { useReturnTo } from '../../hooks/useReturnTo';
 import { useServices } from '../../hooks/useServices';
-import { deletePersonalDua, storePersonalDua } from '../../services/records/duaRecords';
-import { askToConfirm } from '../../store/dialogStore';
+import { PERSONAL_DUAS } from '../../services/database/tables';
+import { storePersonalDua } from '../../services/records/duaRecords';
 import { PeopleField } from './PeopleField';
 
 export function DuaEditor({ stored }: { stored?: PersonalDua }) {
   const { t, format } = useLocale();
   const { clock } = useServices();
-  const write = useWrite();
+  const removeRecord = useRemoveRecord(PERSONAL_DUAS, t('dhikr.mine.removed'));
   const leave = useReturnTo('/duas/mine');
   const [dua] = useState(
     () => stored ?? { id: uuid(), text: '', people: [], createdAt: momentOf(clock.now()) },
@@ -40,9 +40,7 @@ export function DuaEditor({ stored }: { stored?: PersonalDua }) {
   });
 
   async function remove() {
-    const question = { title: t('dhikr.mine.deleteTitle'), message: t('dhikr.mine.deleteMessage') };
-    if (!(await askToConfirm({ ...question, tone: 'danger', action: t('common.delete') }))) return;
-    if (await discardWith(() => write(records => deletePersonalDua(records, dua.id)))) leave();
+    if (await discardWith(() => removeRecord(dua.id))) leave();
   }
 
   const lengthFault =

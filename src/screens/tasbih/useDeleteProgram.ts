@@ -2,11 +2,32 @@ import { FIRST_PROGRAM, withoutTally, type Program } from '../../features/dhikr/
 import { isAmong } from '../../features/wird/wird';
 import { useLocale } from '../../hooks/useLocale';
 import { useWird, useWriteToday } from '../../hooks/useWird';
-import { deleteOwnProgram } from '../../services/records/tasbihRecords';
+import {
+  deleteOwnProgram,
+  restoreOwnProgram,
+  type DeletedProgram,
+} from '../../services/records/tasbihRecords';
 import { askToConfirm } from '../../store/dialogStore';
 import { reportFailedSave, saveSettings, useSettings } from '../../store/settingsStore';
+import { showToast } from '../../store/toastStore';
 
-/** Asks first, and says so if the wird will lose an item with it. */
+/** Takes a program and its count off the counter, and gives a function that puts them back. */
+function takeOffCounter(id: string) {
+  const { tasbihProgram, tasbihTallies } = useSettings.getState();
+  const wasInUse = tasbihProgram === id;
+  const tally = tasbihTallies.filter(({ programId }) => programId === id);
+  void saveSettings({
+    ...(wasInUse && { tasbihProgram: FIRST_PROGRAM }),
+    tasbihTallies: withoutTally(tasbihTallies, id),
+  });
+  return () =>
+    saveSettings({
+      ...(wasInUse && { tasbihProgram: id }),
+      tasbihTallies: withoutTally(useSettings.getState().tasbihTallies, id).concat(tally),
+    });
+}
+
+/** Gives a function that deletes a program and offers Undo. It asks first if the wird uses it. */
 export function useDeleteProgram() {
   const { t } = useLocale();
   const { refetch } = useWird();
@@ -15,19 +36,25 @@ export function useDeleteProgram() {
   return async ({ id, name }: Program) => {
     const { data: wird } = await refetch();
     if (!wird) return reportFailedSave();
-    const isInWird = isAmong(wird.items, { type: 'tasbih', refId: id });
-    const isSure = await askToConfirm({
-      tone: 'danger',
-      title: t('dhikr.tasbih.deleteTitle', { name }),
-      message: t(isInWird ? 'dhikr.tasbih.deleteFromWird' : 'dhikr.tasbih.deleteMessage'),
-      action: t('common.delete'),
-    });
-    if (!isSure || !(await write((records, today) => deleteOwnProgram(records, today, id)))) return;
+    const isSure =
+      !isAmong(wird.items, { type: 'tasbih', refId: id }) ||
+      (await askToConfirm({
+        tone: 'danger',
+        title: t('dhikr.tasbih.deleteTitle', { name }),
+        message: t('dhikr.tasbih.deleteFromWird'),
+        action: t('common.delete'),
+      }));
+    if (!isSure) return;
 
-    const { tasbihProgram, tasbihTallies } = useSettings.getState();
-    await saveSettings({
-      tasbihProgram: tasbihProgram === id ? FIRST_PROGRAM : tasbihProgram,
-      tasbihTallies: withoutTally(tasbihTallies, id),
+    let deleted = null as DeletedProgram | null;
+    const isDone = await write(async (records, today) => {
+      deleted = await deleteOwnProgram(records, today, id);
+    });
+    if (!isDone || !deleted) return;
+    const putBack = takeOffCounter(id);
+    showToast(t('dhikr.tasbih.removed', { name }), async () => {
+      if (await write((records, today) => restoreOwnProgram(records, today, deleted!)))
+        await putBack();
     });
   };
 }

@@ -17,11 +17,8 @@ export const readPersonalDuas = (records: RecordReader, limit: number) =>
 export const readPersonalDua = (records: RecordReader, id: string) =>
   readById(records, PERSONAL_DUAS, id);
 
-export const deletePersonalDua = (records: RecordWriter, id: string) =>
-  removeById(records, PERSONAL_DUAS, id);
-
 /** A du'a with no words and no names is not kept. */
 export const storePersonalDua = (records: RecordWriter, dua: PersonalDua) =>
   dua.text.trim() === '' && dua.people.length === 0
-    ? deletePersonalDua(records, dua.id)
+    ? removeById(records, PERSONAL_DUAS, dua.id)
     : records.put(PERSONAL_DUAS, dua);

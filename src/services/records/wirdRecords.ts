@@ -68,9 +68,13 @@ export async function addToWird(records: RecordWriter, today: Day, activities: A
   await settle(records, today);
 }
 
+/** Gives the items that it removed. */
 export async function removeFromWird(records: RecordWriter, today: Day, { type, refId }: Activity) {
-  await records.remove(WIRD_ITEMS, 'WHERE type = ? AND refId = ?', [type, refId]);
+  const clause = 'WHERE type = ? AND refId = ?';
+  const removed = await records.all(WIRD_ITEMS, clause, [type, refId]);
+  await records.remove(WIRD_ITEMS, clause, [type, refId]);
   await settle(records, today);
+  return removed;
 }
 
 export async function bridgeLostDay(records: RecordWriter, today: Day) {

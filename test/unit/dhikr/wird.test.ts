@@ -2,7 +2,11 @@ import fc from 'fast-check';
 import { seedDhikr } from '../../../dev/seeds/dhikr';
 import { addDays, bundledZone, dayAt } from '../../../src/features/time';
 import { TASBIH_PROGRAMS, WIRD_DAYS } from '../../../src/services/database/tables';
-import { deleteOwnProgram } from '../../../src/services/records/tasbihRecords';
+import {
+  deleteOwnProgram,
+  readOwnPrograms,
+  restoreOwnProgram,
+} from '../../../src/services/records/tasbihRecords';
 import {
   addToWird,
   markActivity,
@@ -75,13 +79,14 @@ test('items move one place, stop at the ends, and return to their place on undo'
   expect(await order()).toEqual(['surah', 'adhkar', 'tasbih']);
 });
 
-test('deleting a program takes its item out and leaves ten years of days alone', async () => {
+test('a deleted program takes its item out, leaves past days alone, and can come back', async () => {
   const { database, on } = openWird();
   const today = '2027-01-07';
   const past = () => database.read(records => records.all(WIRD_DAYS, 'WHERE date < ?', [today]));
   await database.write(records => seedDhikr(records, { today, days: 3653 }));
   const before = await past();
-  await database.write(records => deleteOwnProgram(records, today, 'sample-0'));
+  const wird = await on(today);
+  const deleted = await database.write(records => deleteOwnProgram(records, today, 'sample-0'));
 
   expect(await database.read(records => records.all(TASBIH_PROGRAMS))).toEqual([]);
   expect((await on(today)).items.map(item => item.type)).toEqual([
@@ -91,6 +96,10 @@ test('deleting a program takes its item out and leaves ten years of days alone',
     'surah',
   ]);
   expect(await past()).toEqual(before);
+
+  await database.write(records => restoreOwnProgram(records, today, deleted));
+  expect(await database.read(readOwnPrograms)).toMatchObject([{ id: 'sample-0' }]);
+  expect(await on(today)).toEqual(wird);
 });
 
 describe('under gaps, edits, midnight, daylight saving and travel', () => {
