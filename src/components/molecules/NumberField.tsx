@@ -20,14 +20,21 @@ type Props = Pick<
   step?: number;
 };
 
+const ARABIC_LETTER_MARK = '\u061c';
+
+/** A field runs left to right, so without this mark a sign would follow its number in Arabic. */
+const withSignOnRight = (text: string) => text.replace(/^(?=[-−+])/, ARABIC_LETTER_MARK);
+
 /** A whole number, typed in either kind of digit or stepped with its two buttons. */
 export function NumberField({ value, onChange, min, max, step = 1, ...field }: Props) {
-  const { t, format } = useLocale();
+  const { t, format, isRtl } = useLocale();
   const [typed, setTyped] = useState<{ text: string; gave: number | null; over: number | null }>();
   const isCurrent =
     typed && (value === typed.gave || (typed.gave === null && value === typed.over));
+  const shown = isCurrent ? typed.text : format.digits(value ?? '');
 
-  function type(text: string) {
+  function type(marked: string) {
+    const text = marked.replaceAll(ARABIC_LETTER_MARK, '');
     const parsed = parseWhole(text);
     const gave = parsed !== null && parsed >= min && parsed <= max ? parsed : null;
     setTyped({ text, gave, over: value });
@@ -41,7 +48,7 @@ export function NumberField({ value, onChange, min, max, step = 1, ...field }: P
   return (
     <TextField
       {...field}
-      value={isCurrent ? typed.text : format.digits(value ?? '')}
+      value={isRtl ? withSignOnRight(shown) : shown}
       onChangeText={type}
       error={isCurrent && typed.gave === null ? t('common.outOfRange', { min, max }) : null}
       inputMode={min < 0 ? 'text' : 'numeric'}
