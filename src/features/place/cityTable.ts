@@ -2,6 +2,7 @@ import { folded } from '../../utils/text';
 import type { Bilingual } from '../values';
 import type { Place } from './settings';
 
+/** A region's Arabic name is empty where there is none, and its city is known without it. */
 type Area = { country: string; region?: Bilingual; regionCode: string; timezone: string };
 
 export type CityRow = [
@@ -27,6 +28,7 @@ export type CityTable = {
   rows: CityRow[];
   areas: Area[];
   countries: Record<string, Bilingual>;
+  arabicZones: Record<string, string>;
 };
 
 /** Spaces are left out, since people write both بور سعيد and بورسعيد. */

@@ -1,4 +1,4 @@
-import { listSearch } from '../../utils/text';
+import { listSearch, scriptOf } from '../../utils/text';
 import { zoneNames } from '../time';
 import { searchCities } from './citySearch';
 import type { CityTable } from './cityTable';
@@ -12,8 +12,17 @@ const zonesCalled = listSearch(
   name => [name],
 );
 
-/** Time zones by their own names or by any city in them, which serves Arabic too. */
+/** Among the zones that cities use, since a zone's older names read the same in Arabic. */
+function zonesCalledInArabic({ areas, arabicZones }: CityTable, query: string) {
+  if (scriptOf(query) !== 'ar') return [];
+  const used = [...new Set(areas.map(area => area.timezone))];
+  return listSearch(used, name => [arabicZones[name] ?? ''])(query);
+}
+
+/** Time zones by their own names or by any city in them. */
 export function searchZones(table: CityTable, query: string): string[] {
   const ofCities = searchCities(table, query).map(city => city.place.timezone);
-  return [...new Set([...zonesCalled(query), ...ofCities])].slice(0, MOST_ZONES);
+  return [
+    ...new Set([...zonesCalled(query), ...zonesCalledInArabic(table, query), ...ofCities]),
+  ].slice(0, MOST_ZONES);
 }

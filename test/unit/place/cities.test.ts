@@ -86,6 +86,21 @@ test('a point keeps its coordinates, and takes the name of a town but not of a d
   });
 });
 
+test.each([
+  ['Istanbul', 'إسطنبول'],
+  ['Toronto', ''],
+  ['Springfield, Illinois', 'Illinois'],
+])('in Arabic, the region of %s is %j', (query, region) => {
+  expect(first(query).region.ar).toBe(region);
+});
+
+test('every zone that a city uses has an Arabic name, and is found by it', () => {
+  expect(table.arabicZones['Europe/London']).toBe('توقيت لندن');
+  const names = table.areas.map(area => table.arabicZones[area.timezone]);
+  expect(names.filter(name => /[a-z]/i.test(name))).toEqual([]);
+  expect(searchZones(table, 'قطر')).toContain('Asia/Qatar');
+});
+
 test('the phone’s zone decides at a border, and nowhere else', () => {
   const shore = { lat: 29.548, lng: 34.975 };
   expect(placeAt(table, shore, 'Asia/Amman')).toMatchObject({

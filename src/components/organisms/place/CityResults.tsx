@@ -64,7 +64,7 @@ export function CityResults({ table, query: typed, onChoose, onCoordinates }: Pr
           icon={MapPin}
           title={spelling ?? place.cityName[language]}
           hint={
-            region
+            region?.[language]
               ? t('place.area', { region: region[language], country: country[language] })
               : country[language]
           }

@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import type { CityTable } from '../../../features/place/cityTable';
 import { searchZones } from '../../../features/place/zoneSearch';
 import { bundledZone, isZoneName } from '../../../features/time';
+import type { Language } from '../../../features/values';
 import { useLocale } from '../../../hooks/useLocale';
 import { useServices } from '../../../hooks/useServices';
 import { useSheet } from '../../../hooks/useSheet';
@@ -15,8 +16,11 @@ import { Sheet } from '../Sheet';
 
 type Props = { table: CityTable; value: string; onChange: (zone: string) => void };
 
+const zoneLabel = (table: CityTable, zone: string, language: Language) =>
+  (language === 'ar' && table.arabicZones[zone]) || zoneTitle(zone);
+
 function ZoneChoices({ table, value, onChange }: Props) {
-  const { t, format } = useLocale();
+  const { t, format, language } = useLocale();
   const { clock } = useServices();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
@@ -29,7 +33,7 @@ function ZoneChoices({ table, value, onChange }: Props) {
   );
   const options = zones.map(zone => ({
     value: zone,
-    label: zoneTitle(zone),
+    label: zoneLabel(table, zone, language),
     hint: format.utcOffset(bundledZone(zone).offsetAt(clock.now())),
   }));
   return (
@@ -45,7 +49,7 @@ function ZoneChoices({ table, value, onChange }: Props) {
 }
 
 export function ZoneRow({ onChange, ...choices }: Props) {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const sheet = useSheet();
 
   return (
@@ -53,7 +57,7 @@ export function ZoneRow({ onChange, ...choices }: Props) {
       <ListRow
         icon={Globe}
         title={t('place.zone')}
-        hint={zoneTitle(choices.value)}
+        hint={zoneLabel(choices.table, choices.value, language)}
         onPress={sheet.show}
       />
       <Sheet title={t('place.zone')} {...sheet.props}>
