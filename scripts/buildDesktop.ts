@@ -13,6 +13,7 @@ export async function buildDesktop(): Promise<void> {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     maximumFileSizeToCacheInBytes: 20_000_000,
     swDest: inProject('dist/web/service-worker.js'),
+    importScripts: ['/alert-taps.js'],
     navigateFallback: '/index.html',
     clientsClaim: true,
     cleanupOutdatedCaches: true,
