@@ -5,7 +5,8 @@ import { renderApp } from '../support/renderApp';
 
 test('the last lesson ends the courses, but only once it has been saved', async () => {
   const { content, database } = await renderApp('/learn/character/5');
-  const others = (await loadCourses(content)).flatMap(course => course.lessons).slice(0, -1);
+  const courses = await act(() => loadCourses(content));
+  const others = courses.flatMap(course => course.lessons).slice(0, -1);
   await act(() =>
     database.write(async records => {
       for (const { id } of others) await finishLesson(records, id, 0);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { ONBOARDED_IN_LONDON } from '../../dev/seeds/london';
 import { addToWird, markActivity, readWird } from '../../src/services/records/wirdRecords';
@@ -14,7 +14,7 @@ import { storedIn } from '../support/storedIn';
 const PATIENT = { timeout: 30_000 };
 
 const press = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }, PATIENT));
+  fireEventAsync.press(await screen.findByRole(role, { name }, PATIENT));
 
 const land = (clock, time, zone) =>
   act(async () => {
