@@ -19,7 +19,7 @@ export const mosque = {
   calculated: 'Calculated',
   yearAssumed: 'The file names no year. Check that the dates shown are the ones that it is for.',
   unlikely:
-    'Maghrib on {{day}} is far from sunset at your place. The file may be for another town, or leave out summer time.',
+    'Maghrib on {{day}} does not fit the sunset at your place. The file may be for another town or other dates, or leave out summer time.',
   expired: 'All of these dates have passed, so today’s times are calculated.',
   away: 'This timetable was imported for another place, so calculated times are shown here.',
   useHere: 'Use it here',

@@ -85,6 +85,10 @@ test.each(
       `Mon,15/12/47,6,1,${TIMES}`,
       `Tue,16/12/47,6,2,${TIMES}`,
     ],
+    'Isha with tarawih first': timed(`11:10,${TIMES}`, [HEADER.replace(',', ',Isha & Taraweeh,')]),
+    'ditto marks': [HEADER, CLEAN[0], '2026-06-02,01:52,04:35,"""",〃,21:44,22:54'],
+    'a date of printing under the title': ['June 2026', 'Printed 15/12/2025', ...dated(1, 2)],
+    'a note that times may change': ['June 2026', 'Times may change', ...dated(1, 2)],
     'the month as a heading': [HEADER.replace('Date', 'June'), `1,${TIMES}`, `2,${TIMES}`],
   }),
 )('reads %s', (_, lines) => expect(read(lines)).toEqual(CLEAN));
@@ -128,6 +132,40 @@ test('short dates run on into the next month and year', () => {
     '2027-01-01',
   ]);
   expect(daysOf(dated(1, 2), { fileName: 'july-2028.csv' })).toEqual(['2028-07-01', '2028-07-02']);
+});
+
+describe('a Ramadan sheet', () => {
+  const sheet = (headings, ...rows) => [
+    'Ramadan 1448, Feb/Mar 2027',
+    HEADER.replace('Date', headings),
+    ...rows.map(row => (row.startsWith('*') ? row : `${row},${TIMES}`)),
+  ];
+
+  test.each([
+    ['Date,Date', '1,27', '2,28', '3,1'],
+    ['Day,Gregorian', '1*,27/02', '2,28/02', '3,01/03'],
+    ['Date,Date', '20 Ramadan,27-Feb', '21 Ramadan,28-Feb', '22 Ramadan,1-Mar'],
+    ['Roza,FEB', '20,27', '21,28', '22,MAR'],
+    ['Date', '27', '28', '* The last ten nights of 1448', '1'],
+  ])('is read by its Gregorian dates: %s over %s', (...lines) => {
+    expect(daysOf(sheet(...lines))).toEqual(['2027-02-27', '2027-02-28', '2027-03-01']);
+  });
+
+  test('does not return to its first month after a note', () => {
+    expect(daysOf(sheet('Date', '28', '1', '* Zakat for 1448', '2')).at(-1)).toBe('2027-03-02');
+  });
+
+  test('is refused if it only numbers the fasts', () => {
+    expect(read(sheet('Day', '1', '2', '3'))).toEqual({ reason: 'noDates' });
+  });
+
+  test('for one Gregorian month begins on its first', () => {
+    const lines = sheet('Date,Date', '1,22', '2,23').with(
+      0,
+      'March 2027\nRamadan began 8 February 2027',
+    );
+    expect(daysOf(lines)).toEqual(['2027-03-01', '2027-03-02']);
+  });
 });
 
 test('a file with no year is given the coming one, and says so', () => {

@@ -49,10 +49,12 @@ test('the stored form is stable, and a damaged one is refused', () => {
   expect(v.is(mosqueTableSchema, { ...mosque, times: mosque.times.slice(1) })).toBe(false);
 });
 
-test('a file that leaves out summer time is pointed out', () => {
+test.each([
+  ['leaves out summer time', 1244],
+  ['has it twice', 1364],
+  ['breaks the fast ten minutes before sunset', 1291],
+])('a file that %s is pointed out', (_, maghrib) => {
   const day = '2026-06-21';
   expect(firstUnlikelyDay([{ day, minutes }], PLACES.bradford)).toBeNull();
-  expect(firstUnlikelyDay([{ day, minutes: { ...minutes, maghrib: 1244 } }], PLACES.bradford)).toBe(
-    day,
-  );
+  expect(firstUnlikelyDay([{ day, minutes: { ...minutes, maghrib } }], PLACES.bradford)).toBe(day);
 });

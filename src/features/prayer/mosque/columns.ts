@@ -5,7 +5,7 @@ import { PRAYERS, sixTimes, type SixTimes } from '../prayers';
 const anyWord = (words: string) => new RegExp(`(^| )(ال|al|el)?(${words})\\d?( |$)`);
 
 const NAMES: SixTimes<RegExp> = {
-  fajr: anyWord('fa(d?j|g)[aei]?r|s[ou]b[ou]?h|shubuh|فجر|صبح'),
+  fajr: anyWord('fa(d?j|g)[aei]?r|s[ou]b[aou]?h|shubuh|فجر|صبح'),
   sunrise: anyWord('sun ?rise|(sh|ch|sy)[ou]+r[ou]+[qk]|terbit|gunes|شروق|شمس'),
   dhuhr: anyWord('(dh|dz|d|z|th)[ou]+h[aou]?r|ogle|ظهر'),
   asr: anyWord('ass?h?[ae]?r|ikindi|عصر'),
@@ -20,6 +20,7 @@ const SECOND_NAMES: Partial<SixTimes<RegExp>> = {
 };
 
 const CONGREGATION = /jam+a+h?[aht]|jama( |$)|[ie][qk]aa?ma|congregation|اقام|جماع/;
+const TARAWIH = /tara[vw]|تراويح/;
 const LATER_ASR = /hanafi|2|حنفي|ثاني/;
 
 const headingOf = (cell = '') => folded(cell.replace(/([a-z])([A-Z])/g, '$1 $2'));
@@ -63,6 +64,7 @@ export function timeColumns(headings: string[], asrSchool: AsrSchool): SixTimes<
     const isOfSchool = (at: number) => LATER_ASR.test(headings[at]!) === (asrSchool === 'hanafi');
     // Maghrib is prayed as it begins, so many mosques list it under jama'ah alone.
     const atOnce = name === 'maghrib' ? headings.findIndex(text => NAMES.maghrib.test(text)) : -1;
-    return (name === 'asr' ? found.find(isOfSchool) : undefined) ?? found[0] ?? atOnce;
+    const isBest = name === 'asr' ? isOfSchool : (at: number) => !TARAWIH.test(headings[at]!);
+    return found.find(isBest) ?? found[0] ?? atOnce;
   });
 }

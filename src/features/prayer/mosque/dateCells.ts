@@ -46,12 +46,20 @@ const yearIn = (title: string[]) => title.find(word => /^20\d\d$/.test(word));
 
 type Dated = DateCell & { words: string[] };
 
+/** Whether a line between two rows begins no month, so that the day after `previous` follows it. */
+function isNote(title: string[], previous: Day, words: string[]): boolean {
+  const next = Number(addDays(previous, 1).slice(8));
+  const namesNewMonth = title.find(isMonthWord) !== dayjs(previous).format('MMM');
+  return words.join() === String(next) && (next > 1 || !namesNewMonth);
+}
+
 function daysIn(cells: Dated[], order: Order, assumedYear: number): (Day | null)[] {
   let previous: Day | null = null;
   return cells.map(({ words, title }, at) => {
     if (words.length > 2 || words.some(word => word.length > 4)) return dayOf(words, order);
-    // Under one title, short dates run on into the next month or year.
-    const before = title === cells[at - 1]?.title ? previous : null;
+    // Short dates run on into the next month or year: under one title, and past a note.
+    const runsOn = title === cells[at - 1]?.title || (previous && isNote(title, previous, words));
+    const before = runsOn ? previous : null;
     if (before && words.length === 1) {
       const month = monthStart(before, words[0] === '1' && before.slice(8) >= '28' ? 1 : 0);
       return (previous = dayOf([...dateWords(month).slice(0, 2), ...words], order));
@@ -82,9 +90,13 @@ function likelierDays(cells: Dated[], year: number) {
   return { days, rivals: lead === 0 ? monthFirst : days };
 }
 
+/** A column of day numbers often names a new month in place of its first day. */
+const withFirstDay = (words: string[]) =>
+  words.length === 1 && isMonthWord(words[0]!) ? ['1', ...words] : words;
+
 /** Each row's day. A file that names no year is given the one in which it next ends. */
 export function readDateCells(given: DateCell[], today: Day) {
-  const cells = given.map(cell => ({ ...cell, words: dateWords(cell.value) }));
+  const cells = given.map(cell => ({ ...cell, words: withFirstDay(dateWords(cell.value)) }));
   const isYearAssumed = !yearIn(cells[0]!.title) && !isWholeDate(cells[0]!.value);
   const thisYear = Number(today.slice(0, 4));
   const reachesToday = (year: number) =>

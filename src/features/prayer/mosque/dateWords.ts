@@ -6,7 +6,7 @@ const MONTHS = Object.entries({
   Feb: 'feb(ruary)?|فبراير|شباط|فيفري',
   Mar: 'mar(ch)?|مارس|اذار',
   Apr: 'apr(il)?|ابريل|نيسان|افريل',
-  May: 'may|مايو?|ايار',
+  May: 'may(?! (be|not|change|vary|differ) )|مايو?|ايار',
   Jun: 'june?|يوني[وه]|حزيران|جوان',
   Jul: 'july?|يولي(وز?|ه)|تموز|جويليه',
   Aug: 'aug(ust)?|اغسطس|اب|غشت|اوت',

@@ -10,7 +10,8 @@ import {
   type MosqueTable,
 } from './mosqueTable';
 
-const UNLIKELY_GAP_MS = 40 * MINUTE_MS;
+/** Minutes from sunset. Mosques wait after it, some until dusk, but none breaks a fast before it. */
+const LIKELY_MAGHRIB = { from: -5, to: 40 };
 const DAYS_SAMPLED = 60;
 
 /** Next month's file adds to this month's. A timetable from another town is replaced. */
@@ -30,7 +31,8 @@ export function firstUnlikelyDay(days: MosqueDay[], place: Place): Day | null {
   const found = days.find(({ day, minutes }, index) => {
     if (index % step) return false;
     const { maghrib } = timesForDay({ ...siteOf(place), date: day, method: 0, asrSchool: 'shafi' });
-    return Math.abs(instantAt(day, minutes.maghrib, zone) - Date.parse(maghrib)) > UNLIKELY_GAP_MS;
+    const after = (instantAt(day, minutes.maghrib, zone) - Date.parse(maghrib)) / MINUTE_MS;
+    return after < LIKELY_MAGHRIB.from || after > LIKELY_MAGHRIB.to;
   });
   return found?.day ?? null;
 }

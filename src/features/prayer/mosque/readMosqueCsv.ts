@@ -6,7 +6,8 @@ import { PRAYERS, sixTimes, TIME_NAMES } from '../prayers';
 import { readClockCells, readingsOf } from './clockCells';
 import { headingsAt, isHeader, timeColumns } from './columns';
 import { isWholeDate, readDateCells } from './dateCells';
-import { dateWords, isMonthWord } from './dateWords';
+import { dateReader } from './dateColumn';
+import { dateWords } from './dateWords';
 import { FileFault } from './fileFault';
 import type { MosqueDay } from './mosqueTable';
 
@@ -15,11 +16,7 @@ export const LARGEST_CSV_BYTES = 1024 * 1024;
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED = 50;
 
-const HIJRI = /hijr|hicri|islamic|ramad|هجري|رمضان/;
-const DATE = /date|datum|tarih|tarikh|tanggal|تاريخ|ميلادي/;
-const DAY = /day|jour|يوم/;
-const MONTH = /^(month|mois|الشهر)/;
-const YEAR = /^(year|annee|السنه)/;
+const DITTO = /^("|''|[“”„〃])$/;
 
 /** A title line misleads a guess at the delimiter, so the right one is that which gives a header. */
 function rowsOf(text: string): string[][] {
@@ -36,35 +33,30 @@ function rowsOf(text: string): string[][] {
   return data;
 }
 
-/** Gives a row's date as text: from one column, or from day, month and year columns. */
-function dateReader(headings: string[], samples: string[][]): (cells: string[]) => string {
-  const civil = headings.flatMap((text, at) => (HIJRI.test(text) ? [] : [at]));
-  const headed = (pattern: RegExp) => civil.filter(at => pattern.test(headings[at]!));
-  const holding = (test: (cell: string) => boolean) => (at: number) =>
-    samples.some(cells => test(cells[at] ?? ''));
-  const monthOver = (at: number) => dateWords(headings[at]!).some(isMonthWord);
-
-  const likely = [...civil.filter(monthOver), ...headed(DATE), ...headed(DAY)];
-  const whole = [...likely, ...civil].find(holding(isWholeDate));
-  if (whole !== undefined) return cells => cells[whole] ?? '';
-  const day = likely.find(holding(cell => dateWords(cell).length > 0));
-  if (day === undefined) throw new FileFault('noDates');
-  const parts = [day, ...headed(MONTH), ...headed(YEAR)];
-  return cells =>
-    parts
-      .map(at => cells[at] ?? '')
-      .join(' ')
-      .trim();
-}
+const holdsTimes = (cells: string[]) =>
+  cells.filter(cell => readingsOf(cell).length > 0 || DITTO.test(cell)).length >=
+  PRAYERS.length - 1;
 
 /** Tells a day's row, however faulty, from a title, a footnote or a repeated header. */
 function isMeantAsDay(cells: string[], date: string): boolean {
   const words = dateWords(date);
   const isBareDate = words.length === folded(date).split(' ').length;
   if (isBareDate && words.some(word => word.length <= 2)) return true;
-  const times = cells.filter(cell => readingsOf(cell).length > 0).length;
-  return times >= PRAYERS.length - 1 || (cells.filter(Boolean).length > 1 && isWholeDate(date));
+  return holdsTimes(cells) || (cells.filter(Boolean).length > 1 && isWholeDate(date));
 }
+
+/** Puts a line's months and years before those of the lines above it. */
+function retitled(title: string[], line: string): string[] {
+  const words = dateWords(line).filter(word => word.length > 2);
+  return words.length > 0 ? [...new Set([...words, ...title])].slice(0, ROWS_SEARCHED) : title;
+}
+
+/** The nearest line counts most, but a whole date least: it is often that of the printing. */
+const firstTitle = (fileName: string, lines: string[]) =>
+  [...lines.filter(isWholeDate), ...lines.filter(line => !isWholeDate(line))].reduce(
+    retitled,
+    dateWords(fileName),
+  );
 
 type Context = { fileName: string; today: Day; asrSchool: AsrSchool };
 
@@ -75,21 +67,26 @@ function entriesOf(rows: string[][], { fileName, asrSchool }: Context) {
   const missing = PRAYERS.find(prayer => columns[prayer] < 0);
   if (missing) throw new FileFault('noColumn', { name: missing });
 
-  const samples = rows
-    .slice(headerAt + 1, headerAt + ROWS_SEARCHED)
-    .filter(cells => cells.filter(Boolean).length > 1);
-  if (samples.length === 0) throw new FileFault('noRows');
-  const dateIn = dateReader(headings, samples);
+  const body = rows.slice(headerAt + 1);
+  const filled = body.slice(0, ROWS_SEARCHED).filter(cells => cells.filter(Boolean).length > 1);
+  if (filled.length === 0) throw new FileFault('noRows');
+  const samples = filled.some(holdsTimes) ? filled.filter(holdsTimes) : filled;
+  const above = rows.slice(0, headerAt + 1).map(cells => cells.join(' '));
+  let title = firstTitle(fileName, above);
+  const dateIn = dateReader({ headings, samples, captions: [fileName, ...above] });
 
-  let title = dateWords(fileName);
-  return rows.flatMap((cells, at) => {
+  let clocks = sixTimes(() => '');
+  return body.flatMap((cells, at) => {
     const value = dateIn(cells);
-    if (at > headerAt && isMeantAsDay(cells, value)) {
-      return [{ row: at + 1, value, title, clocks: sixTimes(name => cells[columns[name]] ?? '') }];
+    if (!isMeantAsDay(cells, value)) {
+      title = retitled(title, cells.join(' '));
+      return [];
     }
-    const words = dateWords(cells.join(' ')).filter(word => word.length > 2);
-    if (words.length > 0) title = [...new Set([...words, ...title])].slice(0, ROWS_SEARCHED);
-    return [];
+    clocks = sixTimes(name => {
+      const cell = cells[columns[name]] ?? '';
+      return DITTO.test(cell) ? clocks[name] : cell;
+    });
+    return [{ row: headerAt + at + 2, value, title, clocks }];
   });
 }
 
