@@ -25,6 +25,7 @@ const screensOn = platform => ({
   transform: { '\\.mjs$': 'babel-jest' },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/unmountAtOnce.ts'],
 });
 
 module.exports = {
