@@ -47,6 +47,8 @@ test('acceptance 4: two missed days are spread over those that remain', async ({
   await button(page, 'Next page').click();
   await expect(page).toHaveURL('/quran/page/32?aside=1');
   await page.goBack();
+  await expect(button(page, 'Read from page 32')).toBeVisible();
+  await page.reload();
   await button(page, 'Mark up to page 32').click();
   await expect(read).toHaveText('32 of 604');
   await button(page, 'Unmark today’s pages').press('Enter');

@@ -21,7 +21,7 @@ export function ShareHero({ khatma, share }: { khatma: Khatma; share: Share }) {
   const { t, format } = locale;
   const { markUpTo } = useKhatmaChanges(khatma);
   const { phase, firstPage, lastPage, nextPage, pages } = share;
-  const reached = usePageReached();
+  const { reached, readFrom } = usePageReached(khatma.id, share);
   const read = nextPage - firstPage;
   const soFar =
     read > pages ? t('khatma.ahead', { count: read - pages }) : t('khatma.soFar', { read, pages });
@@ -51,8 +51,8 @@ export function ShareHero({ khatma, share }: { khatma: Khatma; share: Share }) {
             {read > 0 ? soFar : t('khatma.notBegun')}
           </AppText>
           <OnwardButton
-            title={t('khatma.readFrom', { page: nextPage })}
-            onPress={() => openPath(`/quran/page/${nextPage}?aside=1`)}
+            title={t('khatma.readFrom', { page: readFrom })}
+            onPress={() => openPath(`/quran/page/${readFrom}?aside=1`)}
           />
           {phase !== 'met' && (
             <Button
