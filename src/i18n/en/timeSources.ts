@@ -18,6 +18,8 @@ export const mosque = {
   later: 'Later days',
   calculated: 'Calculated',
   yearAssumed: 'The file names no year. Check that the dates shown are the ones that it is for.',
+  earlierSuhoor:
+    'This file ends suhoor before Fajr. Munis counts down to Fajr itself, so stop earlier if you keep your mosque’s margin.',
   unlikely:
     'Maghrib on {{day}} does not fit the sunset at your place. The file may be for another town or other dates, or leave out summer time.',
   expired: 'All of these dates have passed, so today’s times are calculated.',

@@ -17,7 +17,7 @@ type Props = { draft: Draft; place: Place; today: Day; onDone: () => void };
 export function MosqueDraft({ draft, place, today, onDone }: Props) {
   const { t, format } = useLocale();
   const stored = useSetting('mosqueTable');
-  const { days, fileName, isYearAssumed } = draft;
+  const { days, fileName, isYearAssumed, endsSuhoorEarlier } = draft;
   const unlikely = useMemo(() => firstUnlikelyDay(days, place), [days, place]);
 
   async function accept() {
@@ -35,6 +35,7 @@ export function MosqueDraft({ draft, place, today, onDone }: Props) {
       <MosqueSummary fileName={fileName} days={days} />
       {unlikely && <Notice message={t('prayer.mosque.unlikely', { day: format.day(unlikely) })} />}
       {isYearAssumed && <Notice message={t('prayer.mosque.yearAssumed')} />}
+      {endsSuhoorEarlier && <Notice message={t('prayer.mosque.earlierSuhoor')} />}
       {days.at(-1)!.day < today && <Notice message={t('prayer.mosque.expired')} />}
       <MosquePreview days={days} today={today} />
     </Screen>

@@ -155,6 +155,14 @@ describe('a Ramadan sheet', () => {
     expect(daysOf(sheet('Date', '28', '1', '* Zakat for 1448', '2')).at(-1)).toBe('2027-03-02');
   });
 
+  test.each([
+    ['1:42', true],
+    ['1:52', false],
+  ])('whose suhoor ends at %s ends it before Fajr: %s', (suhoor, endsSuhoorEarlier) => {
+    const text = sheet('Date,Sehri ends', `27,${suhoor}`).join('\n');
+    expect(readMosqueCsv(text, CONTEXT)).toMatchObject({ endsSuhoorEarlier });
+  });
+
   test('is refused if it only numbers the fasts', () => {
     expect(read(sheet('Day', '1', '2', '3'))).toEqual({ reason: 'noDates' });
   });

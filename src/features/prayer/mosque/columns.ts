@@ -13,9 +13,11 @@ const NAMES: SixTimes<RegExp> = {
   isha: anyWord('[ie](sh|ch|sy)aa?[hk]?|yatsi|عشاء?'),
 };
 
+const SUHOOR = anyWord('imsak|s[ae]hri|s[au]h[ou]+r|امساك|سحور');
+
 /** Headings that serve only where the usual one is missing. */
 const SECOND_NAMES: Partial<SixTimes<RegExp>> = {
-  fajr: anyWord('imsak|s[ae]hri|s[au]h[ou]+r|امساك|سحور'),
+  fajr: SUHOOR,
   maghrib: anyWord('iftaa?ri?|sunset|افطار|غروب'),
 };
 
@@ -54,6 +56,9 @@ export function headingsAt(rows: string[][], at: number): string[] {
   const kinds = qualifiers === rows[at + 1] ? qualifiers.map(headingOf) : spread(qualifiers, width);
   return spread(header, width).map((name, column) => `${name} ${kinds[column] ?? ''}`.trim());
 }
+
+/** The column in which suhoor ends, or -1. */
+export const suhoorColumn = (headings: string[]) => headings.findIndex(text => SUHOOR.test(text));
 
 /** The column in which each time begins, or -1. Of two Asr columns, it takes the school's. */
 export function timeColumns(headings: string[], asrSchool: AsrSchool): SixTimes<number> {

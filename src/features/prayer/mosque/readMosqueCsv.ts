@@ -4,7 +4,7 @@ import { addDays, MINUTES_A_DAY, type Day } from '../../time';
 import type { AsrSchool } from '../methods';
 import { PRAYERS, sixTimes, TIME_NAMES } from '../prayers';
 import { readClockCells, readingsOf } from './clockCells';
-import { headingsAt, isHeader, timeColumns } from './columns';
+import { headingsAt, isHeader, suhoorColumn, timeColumns } from './columns';
 import { isWholeDate, readDateCells } from './dateCells';
 import { dateReader } from './dateColumn';
 import { dateWords } from './dateWords';
@@ -75,6 +75,7 @@ function entriesOf(rows: string[][], { fileName, asrSchool }: Context) {
   let title = firstTitle(fileName, above);
   const dateIn = dateReader({ headings, samples, captions: [fileName, ...above] });
 
+  const suhoorAt = suhoorColumn(headings);
   let clocks = sixTimes(() => '');
   return body.flatMap((cells, at) => {
     const value = dateIn(cells);
@@ -86,7 +87,7 @@ function entriesOf(rows: string[][], { fileName, asrSchool }: Context) {
       const cell = cells[columns[name]] ?? '';
       return DITTO.test(cell) ? clocks[name] : cell;
     });
-    return [{ row: headerAt + at + 2, value, title, clocks }];
+    return [{ row: headerAt + at + 2, value, title, clocks, suhoor: cells[suhoorAt] ?? '' }];
   });
 }
 
@@ -114,5 +115,8 @@ export function readMosqueCsv(text: string, context: Context) {
     }
   });
   const days = [...byDay.keys()].sort().map(day => byDay.get(day)!);
-  return { days, isYearAssumed: dates.isYearAssumed };
+  const endsSuhoorEarlier = entries.some(({ suhoor }, at) =>
+    readingsOf(suhoor).some(minutes => minutes < byDay.get(dates.days[at]!)!.minutes.fajr),
+  );
+  return { days, isYearAssumed: dates.isYearAssumed, endsSuhoorEarlier };
 }
