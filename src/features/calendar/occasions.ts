@@ -29,6 +29,17 @@ const IDS = Object.keys(DATES) as OccasionId[];
 export const occasionOn = ({ month, day }: HijriDate): OccasionId | undefined =>
   IDS.find(id => DATES[id][0] === month && DATES[id][1] === day);
 
+type Present = { id: OccasionId; when: 'tonight' | 'tomorrow' | null };
+
+/** The occasion to name now. From Maghrib, that of the day whose `night` it is comes first. */
+export function presentOccasion(today: Day, night: Day | null, offset: number): Present | null {
+  const coming = night && occasionOn(hijriOf(night, offset));
+  if (coming && NIGHTS.includes(coming)) return { id: coming, when: 'tonight' };
+  if (coming) return { id: coming, when: night === today ? null : 'tomorrow' };
+  const id = occasionOn(hijriOf(today, offset));
+  return id && !(night && NIGHTS.includes(id)) ? { id, when: null } : null;
+}
+
 /** The next of each occasion from `from` on, the soonest first. */
 export function upcomingOccasions(from: Day, offset: number): Occasion[] {
   const thisYear = hijriOf(from, offset).year;

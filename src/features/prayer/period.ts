@@ -19,6 +19,10 @@ export function periodAt(timetable: Timetable, now: Instant): Period {
   };
 }
 
+/** From Maghrib to Fajr, the day whose night it is: a night comes before its day. Otherwise null. */
+export const nightOf = ({ last }: Period): Day | null =>
+  last.name === 'maghrib' || last.name === 'isha' ? addDays(last.day, 1) : null;
+
 /** When the last third begins, of the night that runs from a day's Maghrib to the next Fajr. */
 export function lastThirdAfter(timetable: Timetable, day: Day): Instant {
   const { maghrib } = timetable.on(day);

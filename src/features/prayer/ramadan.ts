@@ -1,7 +1,7 @@
 import { range } from '../../utils/numbers';
 import { dayOfHijri, hijriMonthLength, hijriOf, RAMADAN } from '../calendar/hijri';
-import { addDays, type Day, type Instant } from '../time';
-import type { Period } from './period';
+import type { Day, Instant } from '../time';
+import { nightOf, type Period } from './period';
 import type { Timetable } from './timetable';
 
 /** The days of the Ramadan that is under way, or else of the next. */
@@ -23,14 +23,14 @@ export type RamadanFast = {
 
 /** The Ramadan fast that is being kept or, from Maghrib on, the next morning's. */
 export function fastIn(
-  { last }: Period,
+  period: Period,
   timetable: Timetable,
   hijriOffset: number,
 ): RamadanFast | null {
-  const isNight = last.name === 'maghrib' || last.name === 'isha';
-  const day = isNight ? addDays(last.day, 1) : last.day;
+  const night = nightOf(period);
+  const day = night ?? period.last.day;
   const hijri = hijriOf(day, hijriOffset);
   if (hijri.month !== RAMADAN) return null;
   const { fajr, maghrib } = timetable.on(day);
-  return { number: hijri.day, awaits: isNight ? 'suhoor' : 'iftar', suhoor: fajr, iftar: maghrib };
+  return { number: hijri.day, awaits: night ? 'suhoor' : 'iftar', suhoor: fajr, iftar: maghrib };
 }

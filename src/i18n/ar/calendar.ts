@@ -20,6 +20,7 @@ export const calendar: ArabicOf<typeof english.calendar> = {
   inDays_few: 'بعد {{count}} أيام',
   inDays_many: 'بعد {{count}} يومًا',
   inDays_other: 'بعد {{count}} يوم',
+  tonight: 'الليلة',
   eveOf: 'من مغرب {{day}}',
   occasions: {
     newYear: { title: 'رأس السنة الهجرية', about: 'أول أيام شهر الله المحرم' },

@@ -17,6 +17,7 @@ export const calendar = {
   showFewer: 'Show fewer',
   inDays_one: 'Tomorrow',
   inDays_other: 'In {{count}} days',
+  tonight: 'Tonight',
   eveOf: 'From sunset on {{day}}',
   occasions: {
     newYear: { title: 'Hijri New Year', about: 'The first day of Muharram' },

@@ -1,23 +1,25 @@
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import { ListRow } from '../../components/molecules/ListRow';
-import { hijriOf } from '../../features/calendar/hijri';
-import { occasionOn } from '../../features/calendar/occasions';
+import { presentOccasion } from '../../features/calendar/occasions';
 import type { Day } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 
-export function OccasionToday({ today }: { today: Day }) {
-  const { t } = useLocale();
-  const occasion = occasionOn(hijriOf(today, useSetting('hijriOffset')));
+const WHEN = { tonight: 'calendar.tonight', tomorrow: 'dates.tomorrow' } as const;
+
+export function OccasionToday({ today, night }: { today: Day; night: Day | null }) {
+  const { t, format } = useLocale();
+  const occasion = presentOccasion(today, night, useSetting('hijriOffset'));
   if (!occasion) return null;
+  const { id, when } = occasion;
   return (
     <ListRow
       testID="occasion"
       tone="gold"
       icon={MoonStar}
-      title={t(`calendar.occasions.${occasion}.title`)}
-      hint={t(`calendar.occasions.${occasion}.about`)}
+      title={t(`calendar.occasions.${id}.title`)}
+      hint={format.facts(when && t(WHEN[when]), t(`calendar.occasions.${id}.about`))}
       onPress={() => openPath('/calendar')}
     />
   );

@@ -4,7 +4,7 @@ import { AlertsNotice } from '../../components/organisms/alerts/AlertsNotice';
 import { DayTimesList } from '../../components/organisms/prayer/DayTimesList';
 import { FastCountdown } from '../../components/organisms/prayer/FastCountdown';
 import { NextPrayerHero } from '../../components/organisms/prayer/NextPrayerHero';
-import { fastIn, type Timetable } from '../../features/prayer';
+import { fastIn, nightOf, type Timetable } from '../../features/prayer';
 import { useToday } from '../../hooks/useClock';
 import { usePeriod } from '../../hooks/usePeriod';
 import { openPath } from '../../store/navigator';
@@ -15,7 +15,8 @@ const openTimes = () => openPath('/prayer');
 
 export function PrayersToday({ timetable }: { timetable: Timetable }) {
   const today = useToday(timetable.zone);
-  const fast = fastIn(usePeriod(timetable), timetable, useSetting('hijriOffset'));
+  const period = usePeriod(timetable);
+  const fast = fastIn(period, timetable, useSetting('hijriOffset'));
   return (
     <Column gap="lg">
       <NextPrayerHero testID="next-prayer" timetable={timetable} onPress={openTimes} />
@@ -24,7 +25,7 @@ export function PrayersToday({ timetable }: { timetable: Timetable }) {
           <FastCountdown fast={fast} zone={timetable.zone} />
         </Card>
       ) : (
-        <OccasionToday today={today} />
+        <OccasionToday today={today} night={nightOf(period)} />
       )}
       <DayTimesList timetable={timetable} day={today} onPress={openTimes} />
       <AlertsNotice />

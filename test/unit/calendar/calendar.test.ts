@@ -5,6 +5,7 @@ import {
   hijriOf,
   monthAround,
   occasionOn,
+  presentOccasion,
   upcomingOccasions,
 } from '../../../src/features/calendar';
 import { addDays, daysBetween } from '../../../src/features/time';
@@ -71,4 +72,17 @@ test('no voluntary fast falls in Ramadan, on an Eid or on the days of Tashriq', 
       expect(range(1, 29).filter(day => fasts(2, day).includes('whiteDays'))).toEqual([13, 14, 15]);
     }),
   );
+});
+
+test.each([
+  ['2027-01-22', null, null],
+  ['2027-01-22', '2027-01-23', { id: 'midShaban', when: 'tonight' }],
+  ['2027-01-23', '2027-01-23', { id: 'midShaban', when: 'tonight' }],
+  ['2027-01-23', null, { id: 'midShaban', when: null }],
+  ['2027-01-23', '2027-01-24', null],
+  ['2027-03-08', '2027-03-09', { id: 'eidAlFitr', when: 'tomorrow' }],
+  ['2027-03-09', '2027-03-09', { id: 'eidAlFitr', when: null }],
+  ['2027-03-09', '2027-03-10', { id: 'eidAlFitr', when: null }],
+])('on %s, in the night of %s, the occasion is %j', (today, night, occasion) => {
+  expect(presentOccasion(today, night, 0)).toEqual(occasion);
 });
