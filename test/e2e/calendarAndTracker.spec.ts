@@ -26,6 +26,8 @@ test('the tracker logs what has begun, counts the week and keeps it', async ({ a
   await page.getByRole('button', { name: 'Previous week' }).click();
   await expect(page.getByRole('heading', { name: 'Tuesday 29 December' })).toBeVisible();
   await expect(counts).toHaveText(['0', '0', '0']);
+  await app.setClock('2027-01-08T07:00:00Z');
+  await expect(page.getByRole('heading', { name: 'Friday 8 January' })).toBeVisible();
   await page.reload();
   await expect(counts).toHaveText(['1', '1', '0']);
   await expect(page.getByText('Excused: 1 day')).toBeVisible();

@@ -1,5 +1,5 @@
 import Table from 'lucide-react-native/icons/table';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Grid } from '../../components/molecules/Grid';
@@ -11,6 +11,7 @@ import { Screen } from '../../components/organisms/Screen';
 import type { Day } from '../../features/time';
 import { usePlaceZone, useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
+import { usePickedDay } from '../../hooks/usePickedDay';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 import { DualMonth } from './DualMonth';
@@ -20,7 +21,7 @@ export function CalendarScreen() {
   const { t } = useLocale();
   const today = useToday(usePlaceZone());
   const offset = useSetting('hijriOffset');
-  const [picked, setPicked] = useState<Day>();
+  const [picked, setPicked] = usePickedDay(today);
   const scroller = useRef<ScrollView>(null);
   const chosen = picked ?? today;
 

@@ -1,5 +1,4 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
 import { Column } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Grid } from '../../components/molecules/Grid';
@@ -8,10 +7,11 @@ import { Pager } from '../../components/molecules/Pager';
 import { DaySheet } from '../../components/organisms/DaySheet';
 import { WithTimetable, type Located } from '../../components/organisms/prayer/WithTimetable';
 import { Screen } from '../../components/organisms/Screen';
-import { addDays, type Day } from '../../features/time';
+import { addDays } from '../../features/time';
 import { latestPrayerDay, weekStartOf } from '../../features/tracker/prayerLog';
 import { useClock, useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
+import { usePickedDay } from '../../hooks/usePickedDay';
 import { useRecords } from '../../hooks/useRecords';
 import { useSheet } from '../../hooks/useSheet';
 import { EXCUSED_DAYS, PRAYER_LOG } from '../../services/database/tables';
@@ -26,7 +26,7 @@ function Tracker({ timetable }: Located) {
   const { isWide } = useTheme();
   const today = useToday(timetable.zone);
   const latest = useClock(now => latestPrayerDay(timetable, now));
-  const [picked, setPicked] = useState<Day>();
+  const [picked, setPicked] = usePickedDay(latest);
   const daySheet = useSheet();
 
   const chosen = picked && picked > today ? today : (picked ?? latest);
