@@ -12,7 +12,5 @@ const placeSchema = v.object({
   nextPage: pageSchema,
 });
 
-export type KhatmaPlace = v.InferOutput<typeof placeSchema>;
-
-/** Where the mushaf was left in a khatma's reading, which may not have been marked yet. */
+/** Where the reader was left in a khatma's reading, which may not have been marked yet. */
 export const KHATMA_PLACE = deviceCache('munis.cache.khatmaPlace', placeSchema);

@@ -4,12 +4,13 @@ import { useEffect } from 'react';
 import type { Share } from '../../features/khatma/progress';
 import { PAGES } from '../../features/quran';
 import { useServices } from '../../hooks/useServices';
-import { KHATMA_PLACE, type KhatmaPlace } from '../../services/khatmaPlace';
+import { KHATMA_PLACE } from '../../services/khatmaPlace';
+import { readAside } from '../../store/readAside';
 
 const queryKey = ['khatmaPlace'];
 
 /**
- * The page at which the mushaf was left when it was opened from this screen, or 0, and the page to
+ * The page at which the reader was left when it was opened from this screen, or 0, and the page to
  * read from. Reading goes on where it was left if that is in the share and no mark came since.
  */
 export function usePageReached(khatmaId: string, { nextPage, lastPage }: Share) {
@@ -21,12 +22,10 @@ export function usePageReached(khatmaId: string, { nextPage, lastPage }: Share) 
 
   useEffect(
     () =>
-      navigation.addListener('state', ({ data }) => {
-        const { routes } = data.state;
-        const above = routes[routes.findIndex(route => route.key === key) + 1]?.params ?? {};
-        const page = 'page' in above && 'aside' in above ? Number(above.page) : 0;
-        if (!PAGES.has(page)) return;
-        const place: KhatmaPlace = { khatmaId, page, nextPage };
+      readAside.subscribe(({ routeKey, verse }) => {
+        const keys = navigation.getState()?.routes.map(route => route.key) ?? [];
+        if (keys[keys.indexOf(key) + 1] !== routeKey) return;
+        const place = { khatmaId, page: PAGES.of(verse), nextPage };
         queries.setQueryData(queryKey, place);
         void KHATMA_PLACE.write(keyValue, place);
       }),

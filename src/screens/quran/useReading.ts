@@ -1,10 +1,11 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import type { VerseRef } from '../../features/quran';
 import { placeOf, versePath, type ReadingMode } from '../../features/reader/position';
 import { useParams } from '../../hooks/useParams';
 import { useRecited } from '../../store/audio/recitationStore';
 import { replacePath } from '../../store/navigator';
+import { readAside } from '../../store/readAside';
 import { saveSettings } from '../../store/settingsStore';
 
 export type Following = {
@@ -22,12 +23,14 @@ type Reading = Following & { mode: ReadingMode; verse: VerseRef };
 export function useReading({ mode, verse, isInView, bringIntoView }: Reading) {
   const isAside = useParams().aside === '1';
   const isFocused = useIsFocused();
+  const routeKey = useRoute().key;
   const { surah, ayah } = verse;
 
   useFocusEffect(
     useCallback(() => {
-      if (!isAside) void saveSettings({ readingPosition: { mode, ...placeOf({ surah, ayah }) } });
-    }, [isAside, mode, surah, ayah]),
+      if (isAside) readAside.emit({ routeKey, verse: { surah, ayah } });
+      else void saveSettings({ readingPosition: { mode, ...placeOf({ surah, ayah }) } });
+    }, [isAside, routeKey, mode, surah, ayah]),
   );
 
   // Under another screen this stands still, so the reader catches up when it is uncovered.
