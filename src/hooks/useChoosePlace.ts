@@ -5,12 +5,12 @@ import { useServices } from './useServices';
 
 /** Gives a function that saves a place and then calls `onSaved`, once even for a double tap. */
 export function useChoosePlace(onSaved: () => void) {
-  const { clock } = useServices();
+  const services = useServices();
   const isSaving = useRef(false);
   return async (place: Place) => {
     if (isSaving.current) return;
     isSaving.current = true;
-    if (await changePlace(place, clock.zone())) onSaved();
+    if (await changePlace(services, place)) onSaved();
     isSaving.current = false;
   };
 }

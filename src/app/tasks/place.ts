@@ -36,7 +36,7 @@ async function offerNewPlace(services: Services, zone: string): Promise<void> {
   const found = await findPresentPlace(services);
   const wasChosenMeanwhile = useSettings.getState().place !== place;
   if (wasChosenMeanwhile) return;
-  if (typeof found !== 'string') return void (await changePlace(found, services.clock.zone()));
+  if (typeof found !== 'string') return void (await changePlace(services, found));
   showToast(t(`place.problems.${found}`));
   openPath('/place');
 }

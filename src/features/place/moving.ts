@@ -5,15 +5,16 @@ import type { Place } from './settings';
 
 /**
  * What changes with the place. The method follows the country unless the user had chosen another
- * than the usual one. A school is a person's own, so only their first place suggests it.
+ * than the usual one; in a country that they have left before, it is `methodLeftWith`. A school is a
+ * person's own, so only their first place suggests it.
  */
-export function settingsOnMoving(before: Settings, place: Place) {
+export function settingsOnMoving(before: Settings, place: Place, methodLeftWith?: number) {
   const usual = suggestedMethod(before.place?.country ?? null);
   const suggested = suggestedMethod(place.country);
   const isFirst = !before.place || !before.onboarded;
   return {
     place,
-    method: before.method === usual.method ? suggested.method : before.method,
+    method: before.method === usual.method ? (methodLeftWith ?? suggested.method) : before.method,
     asrSchool:
       isFirst && before.asrSchool === usual.asrSchool ? suggested.asrSchool : before.asrSchool,
   };

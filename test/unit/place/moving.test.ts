@@ -1,6 +1,9 @@
 import { ONBOARDED_IN_LONDON } from '../../../dev/seeds/london';
 import { hasTravelled, settingsOnMoving } from '../../../src/features/place/moving';
 import { INITIAL_SETTINGS } from '../../../src/features/settings';
+import { changePlace } from '../../../src/store/changePlace';
+import { loadSettings, saveSettings, useSettings } from '../../../src/store/settingsStore';
+import { testServices } from '../../support/testServices';
 
 const placeIn = country => ({ ...ONBOARDED_IN_LONDON.place, country });
 const inPakistan = {
@@ -27,6 +30,22 @@ test('a traveller takes the country’s method and keeps their school', () => {
 
 test('a method of the user’s own choosing goes with them', () => {
   expect(settingsOnMoving({ ...inPakistan, method: 22 }, placeIn('SA')).method).toBe(22);
+});
+
+test('a chosen method outlasts a visit to the country whose usual one it is', async () => {
+  const services = testServices();
+  await loadSettings(services);
+  await saveSettings({ ...ONBOARDED_IN_LONDON, method: 2 });
+  const methods = [];
+  for (const country of ['PK', 'SA', 'GB']) {
+    await changePlace(services, placeIn(country));
+    methods.push(useSettings.getState().method);
+  }
+  expect(methods).toEqual([2, 3, 2]);
+
+  await saveSettings({ method: 14 });
+  await changePlace(services, placeIn('GB'));
+  expect(useSettings.getState().method).toBe(14);
 });
 
 test.each([
