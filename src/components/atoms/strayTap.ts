@@ -9,8 +9,8 @@ let last: { control: unknown; timestamp: number; pageX: number; pageY: number } 
  * brought under the finger: the next row's Delete, or a word of the mushaf that has just opened.
  */
 export function isStrayTap(event?: GestureResponderEvent): boolean {
-  // A key or a screen reader presses at no point.
-  if (!event?.nativeEvent.pageX) return false;
+  // A key or a screen reader presses at no point, and a browser's Enter comes as a bare DOM event.
+  if (!event?.nativeEvent?.pageX) return false;
   const { currentTarget: control, nativeEvent } = event;
   const { timestamp, pageX, pageY } = nativeEvent;
   const first = last;
