@@ -1,6 +1,6 @@
 import { startApp } from './src/app/startApp';
+import { adaptPage } from './src/services/browser/adaptPage';
 import { browserServices } from './src/services/browser/browserServices';
-import { keepFocus } from './src/services/browser/keepFocus';
 import { keepOffline } from './src/services/browser/keepOffline';
 
 /** Half of the code belongs to other screens. In a file of its own, it does not hold Today back. */
@@ -11,5 +11,5 @@ async function loadScreens() {
   return LATER_SCREENS;
 }
 
-keepFocus();
+adaptPage();
 startApp({ services: browserServices(), loadScreens, todayFirst: location.pathname === '/' });

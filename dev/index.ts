@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { startApp } from '../src/app/startApp';
 import { LATER_SCREENS } from '../src/navigation/laterScreens';
+import { adaptPage } from '../src/services/browser/adaptPage';
 import { browserServices } from '../src/services/browser/browserServices';
-import { keepFocus } from '../src/services/browser/keepFocus';
 import type { Services } from '../src/services/services';
 import { writeSettings } from '../src/services/settingsStorage';
 import { openPath } from '../src/store/navigator';
@@ -48,7 +48,7 @@ async function start(): Promise<void> {
     ...(theme && { theme }),
     ...settings,
   });
-  keepFocus();
+  adaptPage();
   startApp({ services, loadScreens: async () => LATER_SCREENS });
 }
 

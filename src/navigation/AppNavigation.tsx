@@ -19,7 +19,7 @@ import { TabShell } from './TabShell';
 const Root = createNativeStackNavigator();
 
 export function AppNavigation() {
-  const { t, isRtl } = useLocale();
+  const { isRtl } = useLocale();
   const { scheme } = useTheme();
   const { background } = useSurface();
   const isOnboarded = useSetting('onboarded');
@@ -44,7 +44,7 @@ export function AppNavigation() {
       linking={LINKING}
       theme={theme}
       direction={isRtl ? 'rtl' : 'ltr'}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{ enabled: false }}
       onReady={bindIfReady}
     >
       <Root.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>

@@ -47,20 +47,20 @@ function ShellFrame({ state, navigation, children }: FrameProps) {
         { paddingHorizontal: Math.max(insets.left, insets.right) },
       ]}
     >
-      {/* First in the tab order, where no long list stands in the way. */}
+      {/* It and the player are first in the tab order, where no long list stands in the way. */}
       {hasDock && <Dock slots={slots} />}
       <View
         style={[
-          styles.fill,
+          styles.footFirst,
           (isWide || !hasDock) && { paddingBottom: insets.bottom },
           ROUTES[route]?.onPaper && { backgroundColor: paper },
         ]}
       >
+        {route !== '/audio/player' && <PlayerBar />}
         <View role="main" style={styles.fill}>
           {children}
           <ToastHost />
         </View>
-        {route !== '/audio/player' && <PlayerBar />}
       </View>
     </View>
   );
@@ -84,4 +84,5 @@ export function TabShell() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  footFirst: { flex: 1, flexDirection: 'column-reverse' },
 });

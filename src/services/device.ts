@@ -12,6 +12,8 @@ export interface Device {
   preferences(): Pick<Settings, 'language' | 'hourCycle'>;
   /** Makes what the system draws, such as scroll bars and sheets, match the app. */
   follow(settings: Pick<Settings, 'language' | 'theme'>): void;
+  /** Has a screen reader say what a sighted user sees change. */
+  announce(text: string): void;
   copy(text: string): Promise<void>;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;

@@ -14,7 +14,7 @@ test('acceptance 1: with location denied, a city is entered and its times show',
   await expect(page.getByRole('alert')).toContainText('no permission');
 
   await page.getByRole('searchbox').fill('qqqzzz');
-  await expect(page.getByText('No such city')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No such city' })).toBeVisible();
   await page.getByRole('searchbox').fill('القاهرة');
   await button(page, 'القاهرة Cairo, Egypt').click();
   await expect(page.getByTestId('method')).toContainText('Egypt');

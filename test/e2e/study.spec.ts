@@ -135,11 +135,11 @@ test('search finds words, names and references, and opens the verse', async ({ a
   await expect(count).not.toHaveText('6 verses');
 
   await box.fill('Yaseen');
-  await expect(page.getByText('Surah Ya-Sin')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Surah Ya-Sin')).toBeVisible();
   await box.fill('٢:٣٠٠');
-  await expect(page.getByText('Al-Baqarah has verses 1 to 286.')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Al-Baqarah has verses 1 to 286.')).toBeVisible();
   await box.fill('zzzz');
-  await expect(page.getByText('Nothing found')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Nothing found' })).toBeVisible();
   await box.fill('a'.repeat(2001));
   await expect(page.getByText('Search for 2,000 characters or fewer.')).toBeVisible();
 
@@ -188,7 +188,7 @@ test('a reflection survives a restart and a failed write, and is found again', a
 
   await shown(page, 'reflection').click();
   await button(page, 'Delete').click();
-  await expect(page.getByText('Nothing found')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Nothing found' })).toBeVisible();
   await button(page, 'Undo').click();
   await app.open('/reflections?verse=93:5');
   await expect(shown(page, 'reflection')).toHaveText([/كله.*PatienceHope/]);

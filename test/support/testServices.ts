@@ -24,6 +24,7 @@ export const testServices = (given = {}) => ({
   device: {
     preferences: () => ({ language: 'en', hourCycle: 24 }),
     follow: jest.fn(),
+    announce: jest.fn(),
     copy: jest.fn(async () => {}),
     keepAwake: jest.fn(() => () => {}),
     hideSplash: jest.fn(),

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { useSpokenFault } from '../../hooks/useSpokenFault';
@@ -38,6 +38,8 @@ export function TextField({
   const language = scriptOf(input.value ?? '') ?? appLanguage;
   const { fontFamily, fontSize, lineHeight } = textStyle('body', language, textScale);
   const ring = error ? field.error : isFocused ? field.heading : faintLine;
+  const note = error || hint;
+  const noteId = useId();
   useSpokenFault(error);
 
   return (
@@ -59,11 +61,16 @@ export function TextField({
           {leading}
           <TextInput
             aria-label={label}
+            aria-invalid={!!error}
+            aria-describedby={note ? noteId : undefined}
+            accessibilityHint={note}
             allowFontScaling={false}
             placeholderTextColor={field.muted}
             keyboardAppearance={scheme}
             // Only then does iOS scroll the page to keep the caret of a growing field in view.
             scrollEnabled={!input.multiline}
+            // Enter puts a phone's keyboard away. In a browser it would only lose the focus.
+            {...(Platform.OS === 'web' && { blurOnSubmit: false })}
             {...input}
             onFocus={event => {
               setFocused(true);
@@ -91,12 +98,12 @@ export function TextField({
         </Row>
       </ToneContext>
       {!!error && (
-        <AppText variant="small" ink="error" role="alert">
+        <AppText variant="small" ink="error" role="alert" id={noteId}>
           {error}
         </AppText>
       )}
       {!error && !!hint && (
-        <AppText variant="small" ink="muted">
+        <AppText variant="small" ink="muted" id={noteId}>
           {hint}
         </AppText>
       )}

@@ -3,7 +3,7 @@ import type { ChoiceProps } from './Choices';
 import { RadioRow } from './RadioRow';
 
 /** One of many, as rows with room for a hint. */
-export function ChoiceList<T>({ label, options, value, onChange }: ChoiceProps<T>) {
+export function ChoiceList<T>({ label, options, value, onChange, waitsForPress }: ChoiceProps<T>) {
   return (
     <Column gap="sm" role="radiogroup" aria-label={label}>
       {options.map(option => (
@@ -12,6 +12,7 @@ export function ChoiceList<T>({ label, options, value, onChange }: ChoiceProps<T
           isChosen={option.value === value}
           title={option.label}
           hint={option.hint}
+          waitsForPress={waitsForPress}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { pageMark } from '../../services/pageMarks';
 import { SPACE } from '../../theme/metrics';
 import { useSurface } from '../../theme/useTheme';
 import { Button } from '../atoms/Button';
@@ -13,12 +14,17 @@ export type ChoiceProps<T> = {
   options: readonly Option<T>[];
   value: NoInfer<T> | null;
   onChange: (value: T) => void;
+  /** Arrow keys move without choosing, as they must where a choice opens or closes something. */
+  waitsForPress?: boolean;
 };
 
 const SEGMENT = { flexGrow: 1, paddingHorizontal: SPACE.md };
 const TRACK = { flexDirection: 'row', flexWrap: 'wrap' } as const;
 
-function radios<T>({ options, value, onChange }: ChoiceProps<T>, idle: 'plain' | 'soft') {
+function radios<T>(
+  { options, value, onChange, waitsForPress }: ChoiceProps<T>,
+  idle: 'plain' | 'soft',
+) {
   return options.map(option => {
     const isChosen = option.value === value;
     return (
@@ -32,6 +38,7 @@ function radios<T>({ options, value, onChange }: ChoiceProps<T>, idle: 'plain' |
         title={option.label}
         onPress={() => void onChange(option.value)}
         style={idle === 'plain' && SEGMENT}
+        {...(waitsForPress && pageMark('waitsForPress'))}
       />
     );
   });

@@ -1,19 +1,21 @@
 import { addDays, weekdayOf, type Day } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
+import { pageMark } from '../../services/pageMarks';
+import { WEEK_WIDE } from '../../theme/metrics';
 import { range } from '../../utils/numbers';
 import { AppText } from '../atoms/AppText';
 import { Column, Row } from '../atoms/Flex';
 
-type Props = { first: Day; length: number; children: (day: Day) => React.ReactNode };
+type Props = { label: string; first: Day; length: number; children: (day: Day) => React.ReactNode };
 
 const WEEK = range(0, 6);
 
-/** `length` days from `first`, under their weekdays. */
-export function MonthGrid({ first, length, children }: Props) {
+/** A radio group of `length` days from `first`, under their weekdays. */
+export function MonthGrid({ label, first, length, children }: Props) {
   const { format, firstWeekday } = useLocale();
   const blanks = (weekdayOf(first) - firstWeekday + 7) % 7;
   return (
-    <Column gap="xs">
+    <Column gap="xs" role="radiogroup" aria-label={label} style={WEEK_WIDE} {...pageMark('weeks')}>
       <Row gap="none" aria-hidden>
         {WEEK.map(at => (
           <AppText key={at} grow variant="weekday" ink="muted" align="center" numberOfLines={1}>

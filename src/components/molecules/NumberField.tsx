@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useLocale } from '../../hooks/useLocale';
+import { useServices } from '../../hooks/useServices';
 import { parseWhole } from '../../utils/digits';
 import { clamp } from '../../utils/numbers';
 import { Row } from '../atoms/Flex';
@@ -28,6 +29,7 @@ const withSignOnRight = (text: string) => text.replace(/^(?=[-−+])/, ARABIC_LE
 /** A whole number, typed in either kind of digit or stepped with its two buttons. */
 export function NumberField({ value, onChange, min, max, step = 1, ...field }: Props) {
   const { t, format, isRtl } = useLocale();
+  const { device } = useServices();
   const [typed, setTyped] = useState<{ text: string; gave: number | null; over: number | null }>();
   const isCurrent =
     typed && (value === typed.gave || (typed.gave === null && value === typed.over));
@@ -42,7 +44,9 @@ export function NumberField({ value, onChange, min, max, step = 1, ...field }: P
   }
   function move(by: number) {
     setTyped(undefined);
-    onChange(clamp((value ?? parseWhole(typed?.text ?? '') ?? min) + by, min, max));
+    const next = clamp((value ?? parseWhole(typed?.text ?? '') ?? min) + by, min, max);
+    onChange(next);
+    device.announce(format.digits(next));
   }
 
   return (

@@ -1,3 +1,4 @@
+import { pageMark } from '../../services/pageMarks';
 import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
@@ -22,7 +23,12 @@ export function ScreenHeader({ title, caption, actions, isTabRoot, accent, onBac
     <Row style={{ paddingVertical: isTabRoot ? 0 : SPACE.sm }}>
       {!isTabRoot && <BackButton onPress={onBack} />}
       <Column grow>
-        <AppText variant={variant} ink="heading" role="heading">
+        <AppText
+          variant={variant}
+          ink="heading"
+          role="heading"
+          {...(isTabRoot && pageMark('tabTitle'))}
+        >
           {title}
           {!!accent && <AppText variant={variant} ink="accent">{` ${accent}`}</AppText>}
         </AppText>

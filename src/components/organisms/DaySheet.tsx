@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { daysBetween, FIRST_DAY, LAST_DAY, monthStart, type Day } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
 import type { SheetControls } from '../../hooks/useSheet';
+import { pageMark } from '../../services/pageMarks';
 import { AppText } from '../atoms/AppText';
 import { Disc } from '../atoms/Disc';
 import { Touch } from '../atoms/Touch';
@@ -16,11 +17,12 @@ function DayPicker({ value, onChange, min = FIRST_DAY, max = LAST_DAY }: PickerP
   const { t, format } = useLocale();
   const [first, setFirst] = useState(monthStart(value));
   const nextFirst = monthStart(first, 1);
+  const month = format.day(first, 'monthYear');
 
   return (
     <>
       <Pager
-        title={format.day(first, 'monthYear')}
+        title={month}
         previous={{
           label: t('dates.previousMonth'),
           disabled: first <= min,
@@ -32,7 +34,7 @@ function DayPicker({ value, onChange, min = FIRST_DAY, max = LAST_DAY }: PickerP
           onPress: () => setFirst(nextFirst),
         }}
       />
-      <MonthGrid first={first} length={daysBetween(first, nextFirst)}>
+      <MonthGrid label={month} first={first} length={daysBetween(first, nextFirst)}>
         {day => {
           const figure = (
             <AppText variant="cellFigure" ink="heading">
@@ -47,6 +49,7 @@ function DayPicker({ value, onChange, min = FIRST_DAY, max = LAST_DAY }: PickerP
               disabled={day < min || day > max}
               onPress={() => onChange(day)}
               style={styles.cell}
+              {...pageMark('waitsForPress')}
             >
               {day === value ? (
                 <Disc tone="emerald" size={40}>
@@ -75,5 +78,5 @@ export function DaySheet({ sheet, title, onChange, ...picker }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cell: { minWidth: 0, alignItems: 'center', justifyContent: 'center' },
+  cell: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useId } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { useDialogs } from '../../store/dialogStore';
@@ -20,6 +21,7 @@ export function DialogHost() {
   const dialog = useDialogs(({ waiting, openSheets }) => (openSheets ? undefined : waiting[0]));
   const { t, language } = useLocale();
   const { scrim } = useTheme();
+  const messageId = useId();
   if (!dialog) return null;
 
   const { title, message, action, answer, tone = 'info' } = dialog;
@@ -29,6 +31,7 @@ export function DialogHost() {
       transparent
       animationType="fade"
       aria-label={title}
+      aria-describedby={messageId}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => answer(false)}
     >
@@ -51,7 +54,7 @@ export function DialogHost() {
             <AppText variant="section" ink="heading" align="center" role="heading" aria-level={2}>
               {title}
             </AppText>
-            <AppText ink="muted" align="center">
+            <AppText ink="muted" align="center" id={messageId}>
               {message}
             </AppText>
             <Button

@@ -62,7 +62,7 @@ export function Dock({ slots }: { slots: Slot[] }) {
     <View style={[styles.rail, look, { paddingTop: top }]}>
       <ScrollView contentContainerStyle={[styles.railContent, isLow && styles.centred]}>
         {!isLow && <Mark size={48} />}
-        <View role="tablist" style={styles.railTabs}>
+        <View role="tablist" aria-orientation="vertical" style={styles.railTabs}>
           {tabs}
         </View>
       </ScrollView>

@@ -19,6 +19,8 @@ type Props<Item> = FrameProps & {
   /** How many rows the first frame draws: few, where a tall header fills the screen. */
   firstRows?: number;
   onEndReached?: () => void;
+  /** For a list of radios. */
+  role?: 'radiogroup';
   /** Stands above the items and scrolls with them. */
   children?: React.ReactNode;
 };
@@ -32,6 +34,7 @@ export function ListScreen<Item>({
   columns = { phone: 1, wide: 2 },
   firstRows,
   onEndReached,
+  role,
   children,
   ...frame
 }: Props<Item>) {
@@ -41,9 +44,11 @@ export function ListScreen<Item>({
   const rows = useMemo(() => inChunks(items, across), [items, across]);
 
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame {...frame} isEndless>
       <FlatList
         {...SCROLLER}
+        role={role}
+        aria-label={role && frame.title}
         data={rows}
         keyExtractor={row => row.map(keyOf).join()}
         renderItem={({ item: row }) => (

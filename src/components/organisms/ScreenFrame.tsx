@@ -12,6 +12,13 @@ export type FrameProps = HeaderProps & {
   footer?: React.ReactNode;
 };
 
+type Props = FrameProps & {
+  /** Tab would never get past the content, so it comes to the footer first. */
+  isEndless?: boolean;
+  children: React.ReactNode;
+};
+
+const FOOT_FIRST = { flex: 1, flexDirection: 'column-reverse' } as const;
 const WIDE_FOOTER = { width: '100%', maxWidth: WIDTH.dialog, alignSelf: 'center' } as const;
 
 /** The centred column, with its gutters, that a screen's content stands in. */
@@ -26,12 +33,7 @@ export function usePageColumn(narrow = false) {
 }
 
 /** A page with a header and a footer, for a screen that scrolls its content itself. */
-export function ScreenFrame({
-  narrow,
-  footer,
-  children,
-  ...header
-}: FrameProps & { children: React.ReactNode }) {
+export function ScreenFrame({ narrow, footer, isEndless, children, ...header }: Props) {
   const { top } = useSafeAreaInsets();
   const { isWide, isLow } = useTheme();
   const column = usePageColumn(narrow);
@@ -44,6 +46,13 @@ export function ScreenFrame({
     ) : (
       header.actions
     );
+  const foot = !!footer && !isLow && (
+    <View style={[column, { paddingVertical: SPACE.lg }]}>
+      <Column gap="sm" style={isWide && WIDE_FOOTER}>
+        {footer}
+      </Column>
+    </View>
+  );
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: top }}>
       {!header.isTabRoot && (
@@ -51,13 +60,16 @@ export function ScreenFrame({
           <ScreenHeader {...header} actions={actions} />
         </View>
       )}
-      {children}
-      {!!footer && !isLow && (
-        <View style={[column, { paddingVertical: SPACE.lg }]}>
-          <Column gap="sm" style={isWide && WIDE_FOOTER}>
-            {footer}
-          </Column>
+      {isEndless ? (
+        <View style={FOOT_FIRST}>
+          {foot}
+          {children}
         </View>
+      ) : (
+        <>
+          {children}
+          {foot}
+        </>
       )}
     </KeyboardAvoidingView>
   );

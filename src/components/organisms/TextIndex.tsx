@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, type ViewToken } from 'react-native';
 import { SPACE } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
 import { Column } from '../atoms/Flex';
 import type { ListRowProps } from '../molecules/ListRow';
 import { RadioRow } from '../molecules/RadioRow';
@@ -20,6 +21,8 @@ const WHOLE_ROWS = { itemVisiblePercentThreshold: 100 };
 /** The titles of many texts, which scroll to keep the one that is being read in view. */
 export function TextIndex<Text extends { id: string }>(props: Props<Text>) {
   const { label, texts, current, rowOf, footer } = props;
+  // Only a wide screen keeps the list beside the text that is chosen.
+  const { isWide } = useTheme();
   const list = useRef<FlatList<Text>>(null);
   const inView = useRef<ViewToken[]>([]);
   const sought = useRef<number>(undefined);
@@ -40,6 +43,7 @@ export function TextIndex<Text extends { id: string }>(props: Props<Text>) {
   return (
     <FlatList
       {...SCROLLER}
+      tabIndex={undefined}
       ref={list}
       role="radiogroup"
       aria-label={label}
@@ -55,7 +59,12 @@ export function TextIndex<Text extends { id: string }>(props: Props<Text>) {
       onContentSizeChange={() => noteRows({ viewableItems: inView.current })}
       renderItem={({ item, index }) => (
         <Column style={{ paddingBottom: SPACE.sm }}>
-          <RadioRow isChosen={index === current} trailing={null} {...rowOf(item, index)} />
+          <RadioRow
+            isChosen={index === current}
+            waitsForPress={!isWide}
+            trailing={null}
+            {...rowOf(item, index)}
+          />
         </Column>
       )}
       ListFooterComponent={footer}

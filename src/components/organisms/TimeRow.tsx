@@ -22,6 +22,7 @@ function TimeForm({ value, onChange }: FormProps) {
     hour !== null &&
     minute !== null &&
     clockOfMinutes((hasHalves ? (hour % 12) + half : hour) * 60 + minute);
+  const submit = () => time && onChange(time);
   const halves = [
     { value: 0, label: t('dates.am') },
     { value: 12, label: t('dates.pm') },
@@ -40,6 +41,7 @@ function TimeForm({ value, onChange }: FormProps) {
         label={t('dates.minute')}
         value={minute}
         onChange={setMinute}
+        onSubmitEditing={submit}
         min={0}
         max={59}
         step={5}
@@ -47,7 +49,7 @@ function TimeForm({ value, onChange }: FormProps) {
       {hasHalves && (
         <Segmented label={t('dates.halfOfDay')} options={halves} value={half} onChange={setHalf} />
       )}
-      <Button title={t('common.done')} disabled={!time} onPress={() => time && onChange(time)} />
+      <Button title={t('common.done')} disabled={!time} onPress={submit} />
     </>
   );
 }

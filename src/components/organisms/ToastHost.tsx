@@ -1,40 +1,63 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
-import { hideToast, useToast } from '../../store/toastStore';
+import { pageMark } from '../../services/pageMarks';
+import { hideToast, useToast, type Toast } from '../../store/toastStore';
 import { SPACE } from '../../theme/metrics';
 import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
 import { Card } from '../atoms/Card';
 
-const SHOWN_MS = 3000;
-const SHOWN_WITH_UNDO_MS = 10_000;
+const SHOWN_MS = { plain: 3000, withUndo: 10_000, withScreenReader: 60_000 };
+
+function ToastCard({ message, undo }: Toast) {
+  const { t } = useLocale();
+  const [isHeld, setHeld] = useState(false);
+  const [kind, setKind] = useState<keyof typeof SHOWN_MS>(undo ? 'withUndo' : 'plain');
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    // Swiping as far as Undo takes time. A browser cannot tell, and always answers yes.
+    if (undo && Platform.OS !== 'web')
+      void AccessibilityInfo.isScreenReaderEnabled().then(
+        isOn => isOn && setKind('withScreenReader'),
+      );
+  }, [message, undo]);
+
+  useEffect(() => {
+    if (isHeld) return;
+    const timer = setTimeout(hideToast, SHOWN_MS[kind]);
+    return () => clearTimeout(timer);
+  }, [isHeld, kind]);
+
+  return (
+    <Card tone="veil" padding="sm" style={styles.toast}>
+      <AppText variant="label" style={styles.message}>
+        {message}
+      </AppText>
+      {undo && (
+        <Button
+          compact
+          kind="gold"
+          title={t('common.undo')}
+          onPress={() => {
+            hideToast();
+            undo();
+          }}
+          onFocus={() => setHeld(true)}
+          onBlur={() => setHeld(false)}
+          {...pageMark('undo')}
+        />
+      )}
+    </Card>
+  );
+}
 
 export function ToastHost() {
   const { toast } = useToast();
-  const { t } = useLocale();
-
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  function undo() {
-    hideToast();
-    toast?.undo?.();
-  }
   return (
     <View role="status" style={styles.place}>
-      {toast && (
-        <Card tone="veil" padding="sm" style={styles.toast}>
-          <AppText variant="label" style={styles.message}>
-            {toast.message}
-          </AppText>
-          {toast.undo && <Button compact kind="gold" title={t('common.undo')} onPress={undo} />}
-        </Card>
-      )}
+      {toast && <ToastCard key={toast.id} {...toast} />}
     </View>
   );
 }

@@ -40,4 +40,20 @@ export const dates: ArabicOf<typeof english.dates> = {
   minutes_few: '{{count}} دقائق',
   minutes_many: '{{count}} دقيقة',
   minutes_other: '{{count}} دقيقة',
+  // These follow بعد, so their duals are genitive.
+  wait: {
+    hours_zero: '{{count}} ساعة',
+    hours_one: 'ساعة',
+    hours_two: 'ساعتين',
+    hours_few: '{{count}} ساعات',
+    hours_many: '{{count}} ساعة',
+    hours_other: '{{count}} ساعة',
+    minutes_zero: '{{count}} دقيقة',
+    minutes_one: 'دقيقة',
+    minutes_two: 'دقيقتين',
+    minutes_few: '{{count}} دقائق',
+    minutes_many: '{{count}} دقيقة',
+    minutes_other: '{{count}} دقيقة',
+    both: '{{hours}} و{{minutes}}',
+  },
 };

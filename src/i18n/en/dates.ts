@@ -28,4 +28,11 @@ export const dates = {
   days_other: '{{count}} days',
   minutes_one: '{{count}} minute',
   minutes_other: '{{count}} minutes',
+  wait: {
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+    both: '{{hours}} and {{minutes}}',
+  },
 };

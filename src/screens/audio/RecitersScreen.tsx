@@ -22,6 +22,7 @@ function ReciterChoice({ reciter, isChosen }: { reciter: Reciter; isChosen: bool
   return (
     <RadioRow
       isChosen={isChosen}
+      waitsForPress={false}
       title={reciterName(locale, reciter)}
       icon={Mic}
       onPress={() => saveSettings({ reciterId: reciter.id })}
@@ -55,6 +56,7 @@ export function RecitersScreen() {
 
   return (
     <ListScreen
+      role="radiogroup"
       title={t('audio.reciters')}
       items={search(typed)}
       keyOf={({ id }) => id}

@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import {
   afterSaying,
   afterUnsaying,
@@ -20,7 +19,7 @@ import { saveSettings, useSettings } from '../../store/settingsStore';
 /** What changes a session. Each change is stored as it is made. */
 export function useSessionControls(set: AzkarSet) {
   const { t, language } = useLocale();
-  const { clock } = useServices();
+  const { clock, device } = useServices();
   const { pulse, finish, unfinish } = useCounting({ type: 'adhkar', refId: set.id });
 
   const sessions = () => useSettings.getState().azkarSessions;
@@ -40,7 +39,7 @@ export function useSessionControls(set: AzkarSet) {
       pulse(isTarget);
       if (isTarget) {
         const news = isLast ? t('dhikr.azkar.finished') : shownDhikr(set, after).title[language];
-        AccessibilityInfo.announceForAccessibility(news);
+        device.announce(news);
       }
       if ((await store(after)) && isLast) await finish();
     },

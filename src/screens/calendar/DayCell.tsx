@@ -71,6 +71,6 @@ export function DayCell({ day, offset, reckoning, isToday, isChosen, onChoose }:
 }
 
 const styles = StyleSheet.create({
-  cell: { minWidth: 0, alignItems: 'center', borderWidth: 2 },
+  cell: { alignItems: 'center', borderWidth: 2 },
   signs: { flexDirection: 'row', height: SIGN_SIZE },
 });

@@ -16,7 +16,7 @@ import {
 } from '../../features/calendar';
 import type { Day } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
-import { SPACE } from '../../theme/metrics';
+import { SPACE, WEEK_WIDE } from '../../theme/metrics';
 import { DayCell, DaySign } from './DayCell';
 import { MonthHeading } from './MonthHeading';
 
@@ -57,18 +57,16 @@ export function DualMonth(props: Props) {
   return (
     <Column gap="md">
       <MonthHeading {...{ month, offset, reckoning }} onTurn={turnTo} />
-      <Card radius="hero" padding="sm" style={{ paddingVertical: SPACE.lg }}>
-        <Column role="radiogroup" aria-label={t('calendar.title')}>
-          <MonthGrid first={month.first} length={month.length}>
-            {day => (
-              <DayCell
-                {...{ day, offset, reckoning, onChoose }}
-                isToday={day === today}
-                isChosen={day === chosen}
-              />
-            )}
-          </MonthGrid>
-        </Column>
+      <Card radius="hero" padding="sm" style={[WEEK_WIDE, { paddingVertical: SPACE.lg }]}>
+        <MonthGrid label={t('calendar.title')} first={month.first} length={month.length}>
+          {day => (
+            <DayCell
+              {...{ day, offset, reckoning, onChoose }}
+              isToday={day === today}
+              isChosen={day === chosen}
+            />
+          )}
+        </MonthGrid>
         <Row justify="center" gap="lg" wrap aria-hidden>
           {(['occasion', 'whiteDay'] as const).map(sign => (
             <Row key={sign} gap="xs">

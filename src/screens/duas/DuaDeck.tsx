@@ -9,6 +9,7 @@ import { usePageColumn } from '../../components/organisms/ScreenFrame';
 import { SCROLLER } from '../../components/organisms/scrolling';
 import type { Dua, DuaCollection } from '../../features/texts';
 import { useLocale } from '../../hooks/useLocale';
+import { useSpoken } from '../../hooks/useSpoken';
 import { useTheme } from '../../theme/useTheme';
 import { DeckFilters } from './DeckFilters';
 import { DeckIndex } from './DeckIndex';
@@ -20,12 +21,13 @@ type Props = { collection: DuaCollection; favourites: string[] };
 
 /** A phone shows the titles or the top card, and a wide screen both. */
 export function DuaDeck({ collection, favourites }: Props) {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { isWide, isCramped, isLow } = useTheme();
   const column = usePageColumn();
   const deck = useDeck(collection, favourites);
   const dua = deck.cards[deck.at];
   const isAlone = deck.cards.length === 1;
+  useSpoken(dua?.title[language]);
 
   function choose(chosen: Dua) {
     Keyboard.dismiss();

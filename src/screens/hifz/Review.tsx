@@ -11,9 +11,10 @@ import { Pager } from '../../components/molecules/Pager';
 import { Screen } from '../../components/organisms/Screen';
 import { byPage, shownAfterVerse, wordPlaces } from '../../features/hifz/pages';
 import { versesOf, type Portion } from '../../features/hifz/portion';
-import { PAGES } from '../../features/quran';
+import { PAGES, wordsOf } from '../../features/quran';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLocale } from '../../hooks/useLocale';
+import { useServices } from '../../hooks/useServices';
 import { versesLabel } from '../../i18n/labels/rangeLabel';
 import { hideToast } from '../../store/toastStore';
 import { useTheme } from '../../theme/useTheme';
@@ -28,6 +29,7 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
   const locale = useLocale();
   const { t } = locale;
   const { isWide, isLow, textScale } = useTheme();
+  const { device } = useServices();
   useKeepAwake();
   // The last portion's toast would cover this one's ratings.
   useEffect(hideToast, []);
@@ -39,6 +41,12 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
   const page = PAGES.of(parts[at]!.from);
   const isAllShown = shown >= words.length;
   const isLastPage = at === parts.length - 1;
+
+  function reveal(count: number) {
+    setShown(count);
+    const uncovered = words.slice(shown, count);
+    device.announce(uncovered.map(({ verse, word }) => wordsOf(text[verse]!)[word - 1]).join(' '));
+  }
 
   function turn(by: number) {
     setAt(at + by);
@@ -75,7 +83,7 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
               style={GROWING}
               title={t('hifz.review.nextWord')}
               disabled={isAllShown}
-              onPress={() => setShown(shown + 1)}
+              onPress={() => reveal(shown + 1)}
             />
             <Button
               compact
@@ -83,7 +91,7 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
               style={GROWING}
               title={t('hifz.review.nextVerse')}
               disabled={isAllShown}
-              onPress={() => setShown(shownAfterVerse(words, shown))}
+              onPress={() => reveal(shownAfterVerse(words, shown))}
             />
           </>
         )}
@@ -113,7 +121,7 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
           page={page}
           words={words}
           shown={shown}
-          onShow={setShown}
+          onShow={reveal}
           around={hasFooter ? AROUND_PAGE.withFooter : AROUND_PAGE.header}
         />
         <Column gap="lg">

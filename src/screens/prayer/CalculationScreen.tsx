@@ -34,6 +34,7 @@ function NightRuleChoice({ lat }: { lat: number }) {
             hint: t(`prayer.night.hints.${value}`),
           }))}
           value={chosen}
+          waitsForPress={false}
           onChange={nightRule => saveSettings({ nightRule })}
         />
       )}

@@ -4,7 +4,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { Row } from '../../components/atoms/Flex';
@@ -12,6 +11,7 @@ import { Icon } from '../../components/atoms/Icon';
 import type { Guidance } from '../../features/qibla';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
+import { useSpoken } from '../../hooks/useSpoken';
 import { SPACE } from '../../theme/metrics';
 
 const ICONS = {
@@ -22,8 +22,6 @@ const ICONS = {
   right: RotateCw,
   behind: RefreshCw,
 };
-/** A hint is spoken only if it lasts, so that a quick turn does not queue up stale ones. */
-const SPEAK_AFTER_MS = 400;
 
 /** Says, speaks and pulses which way to turn. Without guidance it shows `otherwise`. */
 export function TurnHint({ guidance, otherwise }: { guidance?: Guidance; otherwise: string }) {
@@ -36,18 +34,10 @@ export function TurnHint({ guidance, otherwise }: { guidance?: Guidance; otherwi
     if (isAligned) haptics.pulse('success');
   }, [isAligned, haptics]);
 
-  useEffect(() => {
-    if (!hint) return;
-    const timer = setTimeout(
-      () => AccessibilityInfo.announceForAccessibility(hint),
-      SPEAK_AFTER_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [hint]);
+  useSpoken(hint);
 
   return (
     <Card
-      role="status"
       testID="qibla-hint"
       tone={isAligned ? 'bright' : 'panel'}
       padding="md"

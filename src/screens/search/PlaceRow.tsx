@@ -14,7 +14,7 @@ export function useOpenPlace() {
     openPath(place.kind === 'page' ? `/quran/page/${place.number}` : pathOf(firstVerseOf(place)));
 }
 
-function describe({ t, format }: Locale, place: MushafPlace) {
+export function describePlace({ t, format }: Locale, place: MushafPlace) {
   const first = firstVerseOf(place);
   const verse = format.verse(first);
   const page = t('common.page', { page: PAGES.of(first) });
@@ -38,7 +38,7 @@ export function PlaceRow({ place }: { place: MushafPlace }) {
   const openPlace = useOpenPlace();
   return (
     <ListRow
-      {...describe(useLocale(), place)}
+      {...describePlace(useLocale(), place)}
       tone="gold"
       icon={BookOpen}
       testID={`${place.kind}-${place.kind === 'verse' ? verseKey(place.verse) : place.number}`}

@@ -9,14 +9,16 @@ import { SearchField } from '../../components/molecules/SearchField';
 import { ListScreen } from '../../components/organisms/ListScreen';
 import { LONGEST_QUERY } from '../../features/search/hits';
 import { useLocale } from '../../hooks/useLocale';
+import { useSpoken } from '../../hooks/useSpoken';
 import { HitCard } from './HitCard';
-import { PlaceRow, useOpenPlace } from './PlaceRow';
+import { describePlace, PlaceRow, useOpenPlace } from './PlaceRow';
 import { SearchExamples } from './SearchExamples';
 import { useLinkedQuery } from './useLinkedQuery';
 import { useSearch } from './useSearch';
 
 export function QuranSearchScreen() {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   const openPlace = useOpenPlace();
   const [typed, setTyped] = useLinkedQuery();
   const query = useDeferredValue(typed);
@@ -27,6 +29,21 @@ export function QuranSearchScreen() {
   const verses = useMemo(
     () => hits?.together.concat(isWidened ? hits.apart : []) ?? [],
     [hits, isWidened],
+  );
+
+  const count =
+    verses.length > 0 &&
+    t('common.verses', { count: verses.length }) +
+      (hits?.isApproximate ? t('search.approximate') : '');
+  const missed =
+    miss &&
+    t(`search.miss.${miss.kind}`, {
+      first: 1,
+      last: miss.last,
+      name: miss.kind === 'verse' && format.surah(miss.surah),
+    });
+  useSpoken(
+    format.facts(missed, ...places.map(place => describePlace(locale, place).title), count),
   );
 
   function whenEmpty() {
@@ -57,15 +74,7 @@ export function QuranSearchScreen() {
           kind === 'refused' ? t('search.tooLong', { most: format.grouped(LONGEST_QUERY) }) : null
         }
       />
-      {miss && (
-        <Notice
-          message={t(`search.miss.${miss.kind}`, {
-            first: 1,
-            last: miss.last,
-            name: miss.kind === 'verse' && format.surah(miss.surah),
-          })}
-        />
-      )}
+      {!!missed && <Notice message={missed} />}
       {places.length > 0 && (
         <Grid>
           {places.map((place, at) => (
@@ -84,10 +93,9 @@ export function QuranSearchScreen() {
           onChange={widen => setWidenedQuery(widen ? query : undefined)}
         />
       )}
-      {verses.length > 0 && (
-        <AppText variant="label" ink="accent" aria-live="polite" testID="search-count">
-          {t('common.verses', { count: verses.length })}
-          {hits?.isApproximate && t('search.approximate')}
+      {!!count && (
+        <AppText variant="label" ink="accent" testID="search-count">
+          {count}
         </AppText>
       )}
     </ListScreen>

@@ -19,6 +19,7 @@ export function FreeGoal() {
   return (
     <>
       <Segmented
+        waitsForPress
         label={label}
         options={[
           ...USUAL_GOALS.map(value => ({ value, label: format.digits(value) })),

@@ -86,6 +86,7 @@ export function ProgramForm({ stored }: { stored?: OwnProgram }) {
             <Section title={title} action={buttons}>
               <WordsField
                 field="phrase"
+                autoFocus={untouched.steps.every(step => step.key !== key)}
                 value={phrase}
                 onChangeText={typed => changeStep(key, { phrase: typed })}
                 isChecked={isChecked}

@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Disc } from '../../components/atoms/Disc';
+import { Column } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Grid } from '../../components/molecules/Grid';
 import type { ListRowProps } from '../../components/molecules/ListRow';
@@ -101,7 +102,7 @@ export function ProgramsScreen() {
     >
       <Loaded query={usePrograms()}>
         {programs => (
-          <>
+          <Column gap="xl" role="radiogroup" aria-label={t('dhikr.tasbih.programs')}>
             <Section title={t('dhikr.tasbih.own')}>
               <Grid>
                 <ProgramRow
@@ -116,7 +117,7 @@ export function ProgramsScreen() {
             <Section title={t('dhikr.tasbih.guided')}>
               <Grid>{programs.filter(({ guide }) => guide).map(rowOf)}</Grid>
             </Section>
-          </>
+          </Column>
         )}
       </Loaded>
     </Screen>

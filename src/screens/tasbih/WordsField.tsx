@@ -9,6 +9,7 @@ type Props = {
   onChangeText: (text: string) => void;
   /** An empty field is no fault until Save has been tried. */
   isChecked: boolean;
+  autoFocus?: boolean;
 };
 
 export function WordsField({ field, isChecked, ...input }: Props) {

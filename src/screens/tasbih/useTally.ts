@@ -1,14 +1,15 @@
-import { AccessibilityInfo } from 'react-native';
 import { beadAt, tapsOn, withTally, type Program } from '../../features/dhikr/tasbih';
 import { useToday } from '../../hooks/useClock';
 import { useCounting } from '../../hooks/useCounting';
 import { useLocale } from '../../hooks/useLocale';
+import { useServices } from '../../hooks/useServices';
 import { askToConfirm } from '../../store/dialogStore';
 import { saveSettings, useSettings } from '../../store/settingsStore';
 
 /** What changes a program's count. Each change is stored as it is made. */
 export function useTally(program: Program) {
   const { t } = useLocale();
+  const { device } = useServices();
   const today = useToday();
   const { pulse, finish, unfinish } = useCounting({ type: 'tasbih', refId: program.id });
 
@@ -27,7 +28,7 @@ export function useTally(program: Program) {
       if (reached) {
         const news =
           reached === 'round' ? t('dhikr.tasbih.reached.round') : program.steps[stepIndex]!.phrase;
-        AccessibilityInfo.announceForAccessibility(news);
+        device.announce(news);
       }
       if ((await store(taps)) && reached === 'round') await finish();
     },

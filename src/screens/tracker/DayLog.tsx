@@ -1,4 +1,5 @@
 import Moon from 'lucide-react-native/icons/moon';
+import { useState } from 'react';
 import { Column } from '../../components/atoms/Flex';
 import { ListRow } from '../../components/molecules/ListRow';
 import { RowGroup } from '../../components/molecules/Section';
@@ -10,6 +11,7 @@ import { useClock } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useWrite } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
+import { useSpoken } from '../../hooks/useSpoken';
 import { setExcused, stepOutcome } from '../../services/records/prayerLogRecords';
 import { OutcomeMark } from './OutcomeMark';
 
@@ -27,7 +29,12 @@ function PrayerCell({ date, prayer, log, timetable }: Props & Slot) {
   const idle = isExcused ? 'excused' : isDue ? 'unset' : 'notYet';
   const state = outcome && !isExcused ? t(`tracker.outcomes.${outcome}`) : t(`tracker.${idle}`);
 
+  const label = t('tracker.state', { name, state });
+  const [wasPressed, setPressed] = useState(false);
+  useSpoken(wasPressed && label);
+
   async function step() {
+    setPressed(true);
     const moment = { timetable, now: clock.now() };
     if (await write(records => stepOutcome(records, slot, moment)))
       haptics.pulse(outcome ? 'light' : 'success');
@@ -37,8 +44,8 @@ function PrayerCell({ date, prayer, log, timetable }: Props & Slot) {
       title={name}
       hint={format.time(timetable.on(date)[prayer], timetable.zone)}
       value={state}
-      label={t('tracker.state', { name, state })}
-      aria-live="polite"
+      label={label}
+
       trailing={<OutcomeMark size={36} state={isExcused ? 'excused' : outcome} />}
       disabled={isExcused || !isDue}
       onPress={step}

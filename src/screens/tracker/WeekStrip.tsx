@@ -7,7 +7,7 @@ import { PRAYERS } from '../../features/prayer';
 import { addDays, weekdayOf, type Day } from '../../features/time';
 import { outcomeOf, type WeekLog } from '../../features/tracker/prayerLog';
 import { useLocale } from '../../hooks/useLocale';
-import { SPACE, TARGET } from '../../theme/metrics';
+import { SPACE, TARGET, WEEK_WIDE } from '../../theme/metrics';
 import { range } from '../../utils/numbers';
 import { OutcomeMark } from './OutcomeMark';
 
@@ -88,8 +88,8 @@ export function WeekStrip({ first, chosen, today, log, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row' },
+  week: { ...WEEK_WIDE, flexDirection: 'row', justifyContent: 'center' },
   names: { padding: SPACE.sm },
   name: { flexShrink: 0 },
-  day: { flex: 1, minWidth: 0, alignItems: 'center' },
+  day: { flex: 1, alignItems: 'center' },
 });

@@ -1,5 +1,6 @@
 import { everydayFonts } from '../../theme/textVariants';
 import type { Device, Haptics } from '../device';
+import { announce } from './announce';
 
 function keepAwake(): () => void {
   let lock: Promise<WakeLockSentinel | null> | undefined;
@@ -28,6 +29,7 @@ export const browserDevice: Device = {
       everydayFonts(language).map(font => document.fonts.load(`1em "${font}"`)),
     );
   },
+  announce,
   copy: text => navigator.clipboard.writeText(text),
   keepAwake,
   hideSplash: () => document.getElementById('splash')?.remove(),

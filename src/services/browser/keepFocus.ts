@@ -1,41 +1,110 @@
-const isShown = (element: Element) =>
-  element.checkVisibility() && !element.closest('[aria-hidden="true"]');
+import { withMark } from '../pageMarks';
+import { allIn, isShown, openDialog, screenHeading } from './page';
 
-/** The topmost sheet or dialog, or else the heading of the screen that is showing. */
-const presentPlace = () =>
-  [...document.querySelectorAll<HTMLElement>('[role="dialog"]')].findLast(isShown) ??
-  [...document.querySelectorAll('h1')].find(isShown);
+/** `gap` is a live range, so it still says where the control stood once that is removed. */
+type Spot = { control: HTMLElement; gap: Range };
+
+const presentPlace = () => openDialog() ?? screenHeading();
+
+const controlsIn = (parent: ParentNode) =>
+  allIn(
+    parent,
+    '[tabindex="0"], h1[tabindex], [role="radio"], [role="tab"], input, textarea',
+  ).filter(isShown);
+
+const nameOf = (control: Element) => `${control.role} ${control.ariaLabel ?? control.textContent}`;
+
+/** The control after a gap or, at the end of a list, the first one of the row before. */
+function nearestTo(gap: Range, around: Element | null): HTMLElement | undefined {
+  if (!around) return undefined;
+  const controls = controlsIn(around);
+  const lastRow = [...around.children].find(row => row.contains(controls.at(-1) ?? null));
+  return (
+    controls.find(control => gap.comparePoint(control, 0) >= 0) ??
+    controls.find(control => lastRow?.contains(control)) ??
+    nearestTo(gap, around.parentElement)
+  );
+}
+
+function focusOn(control: HTMLElement) {
+  // A `disabled` button cannot hold the focus. Its `aria-disabled` stays, and it ignores presses.
+  control.removeAttribute('disabled');
+  control.focus({ preventScroll: true });
+  if (control.matches(':focus-visible')) control.scrollIntoView({ block: 'nearest' });
+}
 
 /**
- * Moves the focus into each screen and sheet that opens, and back to where it was on return.
- * Phones do this themselves; a browser drops the focus when its element is hidden.
+ * Moves the focus into each screen and sheet that opens, back to where it was on return, and to
+ * the nearest control when its own is removed. A browser would drop it each time.
  */
-export function keepFocus(): void {
-  const lastFocusIn = new WeakMap<Element, HTMLElement>();
+export function keepFocus(onNewPlace: () => void): void {
+  const spots = new WeakMap<Element, Spot>();
+  let added = new WeakSet<Node>();
   let place: HTMLElement | undefined;
+  let holder: HTMLElement | undefined;
   let frame = 0;
+
+  const isNew = (node: Node | null): boolean =>
+    !!node && (added.has(node) || isNew(node.parentNode));
+
+  function remember(control: HTMLElement) {
+    holder = control;
+    const within = presentPlace();
+    if (!within || control.matches(withMark('undo'))) return;
+    const gap = spots.get(within)?.gap ?? new Range();
+    gap.setStartBefore(control);
+    gap.collapse(true);
+    spots.set(within, { control, gap });
+  }
+
+  /** The control itself, or its like if it was drawn anew elsewhere, or else its neighbour. */
+  const heirTo = ({ control, gap }: Spot, reach: Element) =>
+    isShown(control)
+      ? control
+      : (controlsIn(reach).find(other => isNew(other) && nameOf(other) === nameOf(control)) ??
+        nearestTo(gap, gap.startContainer as Element));
 
   function follow() {
     const left = place;
     place = presentPlace();
-    if (!place || place === left) return;
-    const focused = document.activeElement;
+    if (!place) return;
     const reach = place.role === 'dialog' ? place : document.body;
+    if (place !== left) {
+      // Keeps a screen reader out of the screen behind a sheet.
+      if (reach === place) place.ariaModal = 'true';
+      onNewPlace();
+    } else if (!holder || holder.isConnected) {
+      if (holder === document.activeElement && isNew(holder)) {
+        remember(holder);
+        focusOn(holder);
+      }
+      return;
+    }
+    const focused = document.activeElement;
     if (focused && focused !== document.body && reach.contains(focused) && isShown(focused)) return;
 
-    const last = lastFocusIn.get(place);
-    if (last && isShown(last)) return last.focus({ preventScroll: true });
+    const spot = spots.get(place);
+    const heir = spot && heirTo(spot, reach);
+    if (heir && reach.contains(heir)) return focusOn(heir);
     place.tabIndex = -1;
     place.style.outline = 'none';
     place.focus({ preventScroll: true });
   }
 
   document.addEventListener('focusin', ({ target }) => {
-    const within = presentPlace();
-    if (within && target instanceof HTMLElement) lastFocusIn.set(within, target);
+    if (target instanceof HTMLElement) remember(target);
   });
-  new MutationObserver(() => {
+  new MutationObserver(changes => {
+    for (const { addedNodes } of changes) addedNodes.forEach(node => added.add(node));
+    if (holder?.hasAttribute('disabled')) focusOn(holder);
     cancelAnimationFrame(frame);
-    frame = requestAnimationFrame(follow);
-  }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['aria-hidden'] });
+    frame = requestAnimationFrame(() => {
+      follow();
+      added = new WeakSet();
+    });
+  }).observe(document.body, {
+    subtree: true,
+    childList: true,
+    attributeFilter: ['aria-hidden', 'disabled'],
+  });
 }

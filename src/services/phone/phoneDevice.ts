@@ -1,11 +1,12 @@
 import type Clipboard from '@react-native-clipboard/clipboard';
 import type * as KeepAwake from 'expo-keep-awake';
 import type * as Localization from 'expo-localization';
-import type { Appearance } from 'react-native';
+import type { AccessibilityInfo, Appearance } from 'react-native';
 import type BootSplash from 'react-native-bootsplash';
 import type { Device } from '../device';
 
 type Libraries = {
+  accessibility: Pick<typeof AccessibilityInfo, 'announceForAccessibility'>;
   appearance: Pick<typeof Appearance, 'setColorScheme'>;
   clipboard: Pick<typeof Clipboard, 'setString'>;
   keepAwake: Pick<typeof KeepAwake, 'activateKeepAwakeAsync' | 'deactivateKeepAwake'>;
@@ -15,6 +16,7 @@ type Libraries = {
 };
 
 export function phoneDevice({
+  accessibility,
   appearance,
   clipboard,
   keepAwake,
@@ -29,6 +31,7 @@ export function phoneDevice({
       hourCycle: localization.getCalendars()[0].uses24hourClock ? 24 : 12,
     }),
     follow: ({ theme }) => appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    announce: text => accessibility.announceForAccessibility(text),
     copy: async text => clipboard.setString(text),
     keepAwake() {
       const tag = `munis-${holds++}`;

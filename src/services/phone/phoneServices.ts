@@ -11,6 +11,7 @@ import * as localization from 'expo-localization';
 import * as mediaLibrary from 'expo-media-library/legacy';
 import { openDatabaseAsync } from 'expo-sqlite';
 import {
+  AccessibilityInfo,
   Appearance,
   DeviceEventEmitter,
   Linking,
@@ -53,6 +54,7 @@ export const phoneServices = (): Services => ({
   keyValue: AsyncStorage,
   content: phoneContent({ Asset, File }, ASSET_MODULES),
   device: phoneDevice({
+    accessibility: AccessibilityInfo,
     appearance: Appearance,
     clipboard: Clipboard,
     keepAwake,

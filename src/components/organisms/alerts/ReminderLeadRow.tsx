@@ -35,6 +35,7 @@ export function ReminderLeadRow() {
       />
       <Sheet {...sheet.props} title={t('alerts.lead.title')} caption={t('alerts.lead.caption')}>
         <Chips
+          waitsForPress
           label={t('alerts.lead.title')}
           options={USUAL_LEADS.map(value => ({ value, label: nameOf(value) }))}
           value={lead}

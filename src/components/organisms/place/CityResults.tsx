@@ -8,6 +8,7 @@ import { readCoordinates } from '../../../features/place/coordinates';
 import type { Place } from '../../../features/place/settings';
 import { useClock } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
+import { useSpoken } from '../../../hooks/useSpoken';
 import { coordinatesLabel } from '../../../i18n/labels/placeName';
 import { EmptyState } from '../../molecules/EmptyState';
 import { ListRow } from '../../molecules/ListRow';
@@ -33,6 +34,8 @@ export function CityResults({ table, query: typed, onChoose, onCoordinates }: Pr
   );
 
   const { point } = readCoordinates(query);
+  const [first] = cities;
+  useSpoken(!!query && !point && (first?.place.cityName[language] ?? t('place.notFound.title')));
   if (point) {
     return (
       <ListRow

@@ -86,7 +86,12 @@ export function PlayingBar({ playing }: { playing: Playing }) {
               <AppText variant={isCramped ? 'cell' : 'label'} numberOfLines={1}>
                 {title}
               </AppText>
-              <AppText variant="cell" ink={isOffline ? 'accent' : 'muted'} numberOfLines={1}>
+              <AppText
+                variant="cell"
+                ink={isOffline ? 'accent' : 'muted'}
+                numberOfLines={1}
+                aria-live="polite"
+              >
                 {caption}
               </AppText>
             </Column>
