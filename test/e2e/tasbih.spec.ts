@@ -89,3 +89,23 @@ test('a program is built, run step by step, edited, and deleted with a warning',
   await press(page, 'Back');
   await expect(page.getByTestId('tasbih-goal')).toHaveText('of 33');
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('each tap counts once, also when the finger slides', async ({ app, page }) => {
+    await app.launch('/tasbih');
+    const orb = page.getByTestId('count-orb');
+    await orb.tap();
+    await orb.tap();
+
+    const { x, y, width, height } = await orb.boundingBox();
+    const session = await page.context().newCDPSession(page);
+    const finger = slid => [{ x: x + width / 2, y: y + height / 2 + slid }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: finger(0) });
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: finger(25) });
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(orb).toHaveAccessibleName('Count: 3 of 33');
+    expect(await pulsesOf(page)).toEqual(['light', 'light', 'light']);
+  });
+});

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { MOTION, RADIUS } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { Disc } from '../../atoms/Disc';
+import { isStrayTap } from '../../atoms/strayTap';
 import { Touch } from '../../atoms/Touch';
 
 type Props = {
@@ -27,6 +28,19 @@ const RIPPLE = css.keyframes({
   to: { opacity: 0, transform: [{ scale: 1.1 }] },
 });
 
+/**
+ * A browser clicks a moment after the finger lifts, and not at all if it slid a little. So the lift
+ * counts, as it does on a phone, and the click is called off.
+ */
+const atLift = (onPress: () => void) => ({
+  onTouchEnd: (event: GestureResponderEvent) => event.cancelable && event.preventDefault(),
+  onPressOut(event: GestureResponderEvent) {
+    // A key's release comes with no native event.
+    const { type } = { ...event.nativeEvent } as { type?: string };
+    if (type === 'touchend' && !isStrayTap(event)) onPress();
+  },
+});
+
 /** The round target of a counter, in a ring that fills. */
 export function CountOrb({ size, count, fraction, isAtTarget, label, onPress, children }: Props) {
   const { faintLine, ornament } = useTheme();
@@ -47,6 +61,7 @@ export function CountOrb({ size, count, fraction, isAtTarget, label, onPress, ch
       testID="count-orb"
       label={label}
       onPress={onPress}
+      {...(Platform.OS === 'web' && atLift(onPress))}
       dims={isStill}
       style={[styles.orb, { width: size, height: size }]}
     >
