@@ -3,13 +3,13 @@ import { adaptPage } from './src/services/browser/adaptPage';
 import { browserServices } from './src/services/browser/browserServices';
 import { keepOffline } from './src/services/browser/keepOffline';
 
-/** Half of the code belongs to other screens. In a file of its own, it does not hold Today back. */
-async function loadScreens() {
-  const { LATER_SCREENS } = await import('./src/navigation/laterScreens');
+/** The navigators and screens are most of the code. In a file apart, they hold no times back. */
+async function loadRunning() {
+  const { Running } = await import('./src/app/Running');
   // Last, since it fetches all of the content. Only a build has a service worker.
   if (!__DEV__) keepOffline();
-  return LATER_SCREENS;
+  return Running;
 }
 
 adaptPage();
-startApp({ services: browserServices(), loadScreens, todayFirst: location.pathname === '/' });
+startApp({ services: browserServices(), loadRunning, todayFirst: location.pathname === '/' });

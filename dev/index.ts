@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Running } from '../src/app/Running';
 import { startApp } from '../src/app/startApp';
-import { LATER_SCREENS } from '../src/navigation/laterScreens';
 import { adaptPage } from '../src/services/browser/adaptPage';
 import { browserServices } from '../src/services/browser/browserServices';
 import type { Services } from '../src/services/services';
@@ -49,7 +49,7 @@ async function start(): Promise<void> {
     ...settings,
   });
   adaptPage();
-  startApp({ services, loadScreens: async () => LATER_SCREENS });
+  startApp({ services, loadRunning: async () => Running });
 }
 
 void start();

@@ -1,54 +1,61 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useState, type ComponentType } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/organisms/ErrorBoundary';
 import { Fault, type FaultKind } from '../components/organisms/Fault';
 import { ServicesContext } from '../hooks/useServices';
-import { LaterScreensContext, type LaterScreens } from '../navigation/RouteScreen';
+import { TimesFirst } from '../navigation/TimesFirst';
 import type { Services } from '../services/services';
 import { StorageError } from '../services/storageError';
+import { bindAudio } from '../store/audio/nowPlayingStore';
 import { useSettings } from '../store/settingsStore';
-import { loadedOnce } from '../utils/async';
 import { Appearance } from './Appearance';
 import { boot } from './boot';
 import { Running } from './Running';
-import { startFirstTasks } from './tasks';
+import { startShell } from './tasks/shell';
+
+type Stage = ComponentType<{ onPainted: () => void }>;
 
 /** What an entry starts the app with. */
 export type Launch = {
   services: Services;
-  loadScreens: () => Promise<LaterScreens>;
-  /** The app opens on Today, which is to be drawn before the other screens are loaded. */
+  /** Gives `Running`, which only entries import, so that the desktop app can fetch it later. */
+  loadRunning: () => Promise<Stage>;
+  /** The app opens on Today, whose times are to be drawn before that. */
   todayFirst?: boolean;
 };
 
-const screensFrom = loadedOnce((load: Launch['loadScreens']) => load());
-
 /** Shows the screens as soon as the settings are read. The database opens behind them. */
-export function App({ services, loadScreens, todayFirst }: Launch) {
+export function App({ services, loadRunning, todayFirst }: Launch) {
   const [isBooted, setBooted] = useState(false);
-  const [screens, setScreens] = useState<LaterScreens | null>(null);
+  const [Running, setRunning] = useState<Stage | null>(null);
   const [fault, setFault] = useState<FaultKind | null>(null);
 
-  const fetchScreens = useCallback(
-    () => screensFrom(loadScreens).then(setScreens, () => setFault('crashed')),
-    [loadScreens],
+  const fetchRunning = useCallback(
+    () =>
+      loadRunning().then(
+        loaded => setRunning(() => loaded),
+        () => setFault('crashed'),
+      ),
+    [loadRunning],
   );
 
   useEffect(() => {
     async function start() {
       await boot(services);
-      if (!todayFirst || !useSettings.getState().onboarded) await fetchScreens();
+      // Audio is never unbound: it outlasts the screens on Android.
+      bindAudio(services);
+      if (!todayFirst || !useSettings.getState().onboarded) await fetchRunning();
       setBooted(true);
     }
     start().catch(error => setFault(faultOf(error)));
-  }, [services, todayFirst, fetchScreens]);
+  }, [services, todayFirst, fetchRunning]);
 
-  useEffect(() => (isBooted ? startFirstTasks(services) : undefined), [services, isBooted]);
+  useEffect(() => (isBooted ? startShell(services) : undefined), [services, isBooted]);
 
-  const finishStarting = useCallback(() => {
-    void fetchScreens();
-    services.database.open().catch(error => setFault(faultOf(error)));
-  }, [services, fetchScreens]);
+  const openDatabase = useCallback(
+    () => void services.database.open().catch(error => setFault(faultOf(error))),
+    [services],
+  );
 
   const isShown = isBooted || !!fault;
   useEffect(() => {
@@ -58,19 +65,19 @@ export function App({ services, loadScreens, todayFirst }: Launch) {
   if (!isShown) return null;
   return (
     <ServicesContext value={services}>
-      <LaterScreensContext value={screens}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <Appearance>
-            <ErrorBoundary>
-              {fault ? (
-                <Fault kind={fault} onRetry={services.device.restart} />
-              ) : (
-                <Running onPainted={finishStarting} />
-              )}
-            </ErrorBoundary>
-          </Appearance>
-        </SafeAreaProvider>
-      </LaterScreensContext>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Appearance>
+          <ErrorBoundary>
+            {fault ? (
+              <Fault kind={fault} onRetry={services.device.restart} />
+            ) : Running ? (
+              <Running onPainted={openDatabase} />
+            ) : (
+              <TimesFirst onPainted={fetchRunning} />
+            )}
+          </ErrorBoundary>
+        </Appearance>
+      </SafeAreaProvider>
     </ServicesContext>
   );
 }

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { DialogHost } from '../components/organisms/DialogHost';
-import { useHasPainted } from '../hooks/useHasPainted';
+import { useHasPainted } from '../hooks/useAfterFrame';
 import { useServices } from '../hooks/useServices';
 import { AppNavigation } from '../navigation/AppNavigation';
 import { queryClientFor } from './queryClient';

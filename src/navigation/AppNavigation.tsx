@@ -6,14 +6,14 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { use, useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useLocale } from '../hooks/useLocale';
 import { bindNavigator } from '../store/navigator';
 import { useSetting } from '../store/settingsStore';
 import { useSurface, useTheme } from '../theme/useTheme';
 import { createNavigator } from './createNavigator';
 import { LINKING } from './linking';
-import { LaterScreensContext, RouteScreen } from './RouteScreen';
+import { SCREENS } from './screens';
 import { TabShell } from './TabShell';
 
 const Root = createNativeStackNavigator();
@@ -30,11 +30,9 @@ export function AppNavigation() {
     return { ...base, colors: { ...base.colors, background } };
   }, [scheme, background]);
 
-  // Paths wait until their screens can be drawn.
-  const hasScreens = !!use(LaterScreensContext);
   const bindIfReady = useCallback(() => {
-    if (hasScreens && container.isReady()) bindNavigator(createNavigator(container));
-  }, [hasScreens, container]);
+    if (container.isReady()) bindNavigator(createNavigator(container));
+  }, [container]);
   useEffect(bindIfReady, [bindIfReady]);
   useEffect(() => () => bindNavigator(null), []);
 
@@ -52,7 +50,7 @@ export function AppNavigation() {
         <Root.Screen
           name="/onboarding"
           navigationKey={String(isOnboarded)}
-          component={RouteScreen}
+          getComponent={SCREENS['/onboarding']}
         />
       </Root.Navigator>
     </NavigationContainer>

@@ -1,68 +1,37 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { findFocusedRoute, type NavigationState } from '@react-navigation/native';
-import { use } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Dock } from '../components/organisms/Dock';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { ToastHost } from '../components/organisms/ToastHost';
-import { useLocale } from '../hooks/useLocale';
-import { usePaper } from '../hooks/usePaper';
 import { PlayerBar } from '../screens/audio/PlayerBar';
-import { openPath } from '../store/navigator';
-import { useTheme } from '../theme/useTheme';
 import { ROUTES } from './routes';
-import { LaterScreensContext } from './RouteScreen';
+import { ShellFrame } from './ShellFrame';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
 
+// Without this, a browser keeps hidden tabs within the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
+
 const Tabs = createBottomTabNavigator();
 
-type FrameProps = {
+type Layout = {
   state: NavigationState;
   navigation: { navigate: (name: string) => void };
   children: React.ReactNode;
 };
 
-function ShellFrame({ state, navigation, children }: FrameProps) {
-  const { t } = useLocale();
-  const { isWide } = useTheme();
-  const insets = useSafeAreaInsets();
+function inShell({ state, navigation, children }: Layout) {
   const route = findFocusedRoute(state)?.name ?? '';
-  const hasDock = !ROUTES[route]?.fullScreen;
-  // Until they are there, a tab opens by its path, which waits for them.
-  const hasScreens = !!use(LaterScreensContext);
-  const paper = usePaper().surfaces.page.background;
-
-  const slots = TABS.map(({ name, root, icon }, index) => {
-    const isActive = index === state.index;
-    const onPress = () => (isActive || !hasScreens ? openPath(root) : navigation.navigate(name));
-    return { key: name, label: t(`common.tabs.${name}`), icon, isActive, onPress };
-  });
-
   return (
-    <View
-      style={[
-        styles.fill,
-        { flexDirection: isWide ? 'row' : 'column-reverse' },
-        { paddingHorizontal: Math.max(insets.left, insets.right) },
-      ]}
+    <ShellFrame
+      {...ROUTES[route]}
+      tab={TABS[state.index]!.name}
+      onSwitch={tab => navigation.navigate(tab)}
+      bar={route !== '/audio/player' && <PlayerBar />}
     >
-      {/* It and the player are first in the tab order, where no long list stands in the way. */}
-      {hasDock && <Dock slots={slots} />}
-      <View
-        style={[
-          styles.footFirst,
-          (isWide || !hasDock) && { paddingBottom: insets.bottom },
-          ROUTES[route]?.onPaper && { backgroundColor: paper },
-        ]}
-      >
-        {route !== '/audio/player' && <PlayerBar />}
-        <View role="main" style={styles.fill}>
-          {children}
-          <ToastHost />
-        </View>
-      </View>
-    </View>
+      {children}
+      <ToastHost />
+    </ShellFrame>
   );
 }
 
@@ -70,7 +39,7 @@ export function TabShell() {
   return (
     <Tabs.Navigator
       tabBar={() => null}
-      layout={frame => <ShellFrame {...frame} />}
+      layout={inShell}
       detachInactiveScreens
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
@@ -81,8 +50,3 @@ export function TabShell() {
     </Tabs.Navigator>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  footFirst: { flex: 1, flexDirection: 'column-reverse' },
-});

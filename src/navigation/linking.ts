@@ -18,6 +18,8 @@ const FLAT = {
 };
 
 export function routeOfPath(path: string): { name: string; params?: object } {
+  // The app starts here, and need not wait for every pattern to be compiled.
+  if (path === '/') return { name: path };
   try {
     const [route] = getStateFromPath(path, FLAT)?.routes ?? [];
     if (route) return { name: route.name, params: route.params && asText(route.params) };

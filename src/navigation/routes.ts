@@ -1,7 +1,7 @@
 import type { RoutePattern } from '../features/links';
 import type { TabName } from './tabs';
 
-type Placement = {
+export type Placement = {
   /** The tab that a link from outside opens it in. From inside, it opens in the present tab. */
   tab: TabName;
   /** Hides the dock. */

@@ -21,3 +21,18 @@ export function loadedOnce<Owner extends object, T>(load: (owner: Owner) => Prom
     return loading;
   };
 }
+
+/** A hidden tab draws no frames. */
+const LONGEST_FRAME_MS = 250;
+
+/** Does some work once, when the next frame has been drawn. */
+export function afterFrame(work: () => void): void {
+  const frame = requestAnimationFrame(() => {
+    clearTimeout(limit);
+    setTimeout(work);
+  });
+  const limit = setTimeout(() => {
+    cancelAnimationFrame(frame);
+    work();
+  }, LONGEST_FRAME_MS);
+}

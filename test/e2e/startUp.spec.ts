@@ -2,7 +2,7 @@ import { ONBOARDED_IN_LONDON } from '../../dev/seeds/london';
 import { serveBuild } from '../../scripts/serve';
 import { expect, test } from '../support/browser';
 
-const LATER_SCREENS = /laterScreens-\w+\.js$/;
+const LATER_SCREENS = /Running-\w+\.js$/;
 
 let desktop;
 test.use({ serviceWorkers: 'block' });
@@ -15,7 +15,7 @@ const onboard = page =>
       localStorage.setItem(`munis.setting.${name}`, JSON.stringify(value));
   }, Object.entries(ONBOARDED_IN_LONDON));
 
-test('Today shows before the other screens arrive, and a tap waits for them on Today', async ({
+test('Today’s times show before the other screens arrive, and a tap waits for them there', async ({
   app: _,
   page,
 }) => {
@@ -23,7 +23,7 @@ test('Today shows before the other screens arrive, and a tap waits for them on T
   const held = new Promise(resolve => void page.route(LATER_SCREENS, resolve));
   await page.goto(desktop.url, { waitUntil: 'commit' });
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await expect(page.getByTestId('dua-of-the-day')).toBeVisible();
+  await expect(page.getByTestId('next-prayer')).toBeVisible();
   await expect(page.getByTestId('time-fajr')).toBeVisible();
 
   await (await held).continue();

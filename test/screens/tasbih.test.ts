@@ -9,6 +9,6 @@ test('a phone counts a program into its next step, with a strong haptic between'
   });
 
   expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Count: 1 of 33' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Count: 1 of 33' })).toBeOnTheScreen();
   expect(haptics.pulses.slice(-3)).toEqual(['light', 'strong', 'light']);
 });

@@ -3,7 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { plantSeed } from '../../dev/seeds';
 import { App } from '../../src/app/App';
-import { LATER_SCREENS } from '../../src/navigation/laterScreens';
+import { Running } from '../../src/app/Running';
 import { writeSettings } from '../../src/services/settingsStorage';
 import { openPath } from '../../src/store/navigator';
 import { testServices } from './testServices';
@@ -23,7 +23,7 @@ export async function renderApp(
   await writeSettings(services.keyValue, settings);
   render(
     <SafeAreaProvider initialMetrics={PHONE}>
-      <App services={services} loadScreens={async () => LATER_SCREENS} />
+      <App services={services} loadRunning={async () => Running} />
     </SafeAreaProvider>,
   );
   await screen.findAllByRole('heading', {}, { timeout: 60_000 });

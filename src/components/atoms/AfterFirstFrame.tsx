@@ -1,4 +1,4 @@
-import { useHasPainted } from '../../hooks/useHasPainted';
+import { useHasPainted } from '../../hooks/useAfterFrame';
 
 /** Its children join their surroundings once those are drawn. */
 export const AfterFirstFrame = ({ children }: { children: React.ReactNode }) =>

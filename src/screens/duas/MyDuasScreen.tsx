@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
@@ -13,6 +12,7 @@ import { ListScreen } from '../../components/organisms/ListScreen';
 import type { PersonalDua } from '../../features/dhikr/personalDua';
 import { withQuery } from '../../features/links';
 import { useGrowingLimit } from '../../hooks/useGrowingLimit';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { useLocale } from '../../hooks/useLocale';
 import { useRecords } from '../../hooks/useRecords';
 import { PERSONAL_DUAS } from '../../services/database/tables';
@@ -47,7 +47,7 @@ export function MyDuasScreen() {
     ['personalDuas', limit],
     [PERSONAL_DUAS],
     records => readPersonalDuas(records, limit),
-    { keepPrevious: true, paused: !useIsFocused() },
+    { keepPrevious: true, paused: !useIsInFront() },
   );
   return (
     <ListScreen

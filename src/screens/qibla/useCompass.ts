@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { easedHeading, guidanceFor, type Guidance } from '../../features/qibla';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { useServices } from '../../hooks/useServices';
 import { onAppStateChange } from '../../services/appState';
 import { COMPASS_INTERVAL_MS } from '../../services/compass';
@@ -19,11 +19,11 @@ const GLIDE = { duration: 2 * COMPASS_INTERVAL_MS, easing: Easing.linear };
  */
 export function useCompass(bearing: number, declination: number) {
   const { compass } = useServices();
-  const isInFront = useSyncExternalStore(
+  const isAppActive = useSyncExternalStore(
     onAppStateChange,
     () => AppState.currentState !== 'background',
   );
-  const isInView = useIsFocused() && isInFront;
+  const isInView = useIsInFront() && isAppActive;
   const heading = useSharedValue(0);
   const [state, setState] = useState<CompassState>('starting');
   const [guidance, setGuidance] = useState<Guidance>();

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StatusBar, View } from 'react-native';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { usePaper } from '../../hooks/usePaper';
 import { ThemeContext, useTheme } from '../../theme/useTheme';
@@ -9,14 +9,14 @@ import { ThemeContext, useTheme } from '../../theme/useTheme';
 export function ReadingRoom({ children }: { children: React.ReactNode }) {
   const around = useTheme();
   const paper = usePaper();
-  const isFocused = useIsFocused();
+  const isInFront = useIsInFront();
   const theme = useMemo(() => ({ ...around, ...paper }), [around, paper]);
 
   useKeepAwake();
 
   return (
     <ThemeContext value={theme}>
-      {isFocused && (
+      {isInFront && (
         <StatusBar barStyle={paper.scheme === 'dark' ? 'light-content' : 'dark-content'} />
       )}
       <View testID="paper" style={{ flex: 1, backgroundColor: theme.surfaces.page.background }}>

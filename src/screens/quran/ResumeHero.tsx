@@ -1,5 +1,4 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { memo, useDeferredValue } from 'react';
 import { AppText } from '../../components/atoms/AppText';
 import { Column, Row } from '../../components/atoms/Flex';
 import { Icon } from '../../components/atoms/Icon';
@@ -7,15 +6,15 @@ import { HeroCard } from '../../components/molecules/HeroCard';
 import { OnwardButton } from '../../components/molecules/OnwardButton';
 import { JUZ } from '../../features/quran';
 import { placeOf, resumePath } from '../../features/reader/position';
-import type { Settings } from '../../features/settings';
 import { useLocale } from '../../hooks/useLocale';
 import { openPath } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
 
 const BEGINNING = { mode: 'mushaf', surah: 1, ayah: 1 } as const;
 
-const Hero = memo(function Hero({ saved }: { saved: Settings['readingPosition'] }) {
+export function ResumeHero() {
   const { t, format } = useLocale();
+  const saved = useSetting('readingPosition');
   const position = saved ?? BEGINNING;
   return (
     <HeroCard testID="resume" style={{ flexGrow: 1, justifyContent: 'space-between' }}>
@@ -41,7 +40,4 @@ const Hero = memo(function Hero({ saved }: { saved: Settings['readingPosition'] 
       </Row>
     </HeroCard>
   );
-});
-
-/** It lies under the reader, where it must not hold back a page that is turned. */
-export const ResumeHero = () => <Hero saved={useDeferredValue(useSetting('readingPosition'))} />;
+}

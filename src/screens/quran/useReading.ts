@@ -1,12 +1,14 @@
-import { useFocusEffect, useIsFocused, useRoute } from '@react-navigation/native';
+import { useFocusEffect, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import type { VerseRef } from '../../features/quran';
 import { placeOf, versePath, type ReadingMode } from '../../features/reader/position';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { useParams } from '../../hooks/useParams';
 import { useRecited } from '../../store/audio/recitationStore';
 import { replacePath } from '../../store/navigator';
 import { readAside } from '../../store/readAside';
 import { saveSettings } from '../../store/settingsStore';
+import { afterFrame } from '../../utils/async';
 
 export type Following = {
   isInView: (verse: VerseRef) => boolean;
@@ -22,21 +24,22 @@ type Reading = Following & { mode: ReadingMode; verse: VerseRef };
  */
 export function useReading({ mode, verse, isInView, bringIntoView }: Reading) {
   const isAside = useParams().aside === '1';
-  const isFocused = useIsFocused();
+  const isInFront = useIsInFront();
   const routeKey = useRoute().key;
   const { surah, ayah } = verse;
 
   useFocusEffect(
     useCallback(() => {
+      const readingPosition = { mode, ...placeOf({ surah, ayah }) };
       if (isAside) readAside.emit({ routeKey, verse: { surah, ayah } });
-      else void saveSettings({ readingPosition: { mode, ...placeOf({ surah, ayah }) } });
+      else afterFrame(() => void saveSettings({ readingPosition }));
     }, [isAside, routeKey, mode, surah, ayah]),
   );
 
   // Under another screen this stands still, so the reader catches up when it is uncovered.
   const lastRecited = useRef(useRecited.getState().verse);
   const follow = useEffectEvent(() => {
-    if (!isFocused) return;
+    if (!isInFront) return;
     const recited = useRecited.getState();
     const last = lastRecited.current;
     lastRecited.current = recited.verse;

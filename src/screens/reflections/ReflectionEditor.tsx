@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef } from 'react';
@@ -18,6 +18,7 @@ import {
 import { REFLECTION_LIMITS } from '../../features/reflections/reflection';
 import { momentOf } from '../../features/values';
 import { useAutosave } from '../../hooks/useAutosave';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { useLocale } from '../../hooks/useLocale';
 import { useSetParams } from '../../hooks/useParams';
 import { useRemoveRecord } from '../../hooks/useRemoveRecord';
@@ -60,12 +61,12 @@ export function ReflectionEditor({ start, isNew, known, onStale }: Props) {
     if (isNew && isBegun) setParams({ id });
   }, [isNew, isBegun, id, setParams]);
 
-  const isFocused = useIsFocused();
+  const isInFront = useIsInFront();
   const wasCovered = useRef(false);
   useEffect(() => {
-    if (isFocused && wasCovered.current && (!isBegun || status === 'saved')) onStale();
-    wasCovered.current = !isFocused;
-  }, [isFocused, isBegun, status, onStale]);
+    if (isInFront && wasCovered.current && (!isBegun || status === 'saved')) onStale();
+    wasCovered.current = !isInFront;
+  }, [isInFront, isBegun, status, onStale]);
 
   const leave = () => navigation.isFocused() && goBack();
   async function remove() {

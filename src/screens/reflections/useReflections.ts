@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { useRecords } from '../../hooks/useRecords';
 import type { RecordReader } from '../../services/database/records';
 import { REFLECTIONS } from '../../services/database/tables';
@@ -7,5 +7,5 @@ import { REFLECTIONS } from '../../services/database/tables';
 export const useReflections = <T>(key: unknown[], read: (records: RecordReader) => Promise<T>) =>
   useRecords(['reflections', ...key], [REFLECTIONS], read, {
     keepPrevious: true,
-    paused: !useIsFocused(),
+    paused: !useIsInFront(),
   });

@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
 import { AppText } from '../../components/atoms/AppText';
 import { Column, Row } from '../../components/atoms/Flex';
 import { beadAt, tapsOn, type Program } from '../../features/dhikr/tasbih';
 import type { Day } from '../../features/time';
+import { useAfterFrame } from '../../hooks/useAfterFrame';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useSettings } from '../../store/settingsStore';
@@ -27,10 +27,7 @@ function Goal(props: Props) {
 }
 
 function FollowingPad({ size, ...props }: Props & { size: number }) {
-  const latest = useTaps(props, all => all);
-  const [taps, setTaps] = useState(latest);
-  // A deferred render would start at once, and still hold back the frame with the new digits.
-  useEffect(() => void requestAnimationFrame(() => setTimeout(() => setTaps(latest))), [latest]);
+  const taps = useAfterFrame(useTaps(props, all => all));
   return <BeadPad program={props.program} taps={taps} size={size} />;
 }
 

@@ -1,3 +1,4 @@
+import type { Language } from '../../features/values';
 import { everydayFonts } from '../../theme/textVariants';
 import type { Device, Haptics } from '../device';
 import { announce } from './announce';
@@ -16,18 +17,24 @@ function keepAwake(): () => void {
   };
 }
 
+const browserLanguage = (): Language => (navigator.language.startsWith('ar') ? 'ar' : 'en');
+
+/** Left alone, the browser asks for a font only after it has laid the screen out without it. */
+export function askForFonts(language = browserLanguage()): void {
+  void Promise.allSettled(
+    everydayFonts(language).map(font => document.fonts.load(`1em "${font}"`)),
+  );
+}
+
 export const browserDevice: Device = {
   preferences: () => ({
-    language: navigator.language.startsWith('ar') ? 'ar' : 'en',
+    language: browserLanguage(),
     hourCycle: new Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12 ? 12 : 24,
   }),
   follow({ language, theme }) {
     document.documentElement.lang = language;
     document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
-    // Left alone, the browser asks for a font only after it has laid the screen out without it.
-    void Promise.allSettled(
-      everydayFonts(language).map(font => document.fonts.load(`1em "${font}"`)),
-    );
+    askForFonts(language);
   },
   announce,
   copy: text => navigator.clipboard.writeText(text),

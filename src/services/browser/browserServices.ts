@@ -1,6 +1,5 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { enableScreens } from 'react-native-screens';
 import { systemClock } from '../clock';
 import { createUserDatabase } from '../database/userDatabase';
 import { httpTimesSource } from '../prayerTimes/httpTimesSource';
@@ -10,7 +9,7 @@ import { browserCipher } from './browserCipher';
 import { browserCompass } from './browserCompass';
 import { browserContent, declareFonts } from './browserContent';
 import { connectInBrowser } from './browserDatabase';
-import { browserDevice, browserHaptics } from './browserDevice';
+import { askForFonts, browserDevice, browserHaptics } from './browserDevice';
 import { browserFiles } from './browserFiles';
 import { browserLocator } from './browserLocator';
 import { browserPictures } from './browserPictures';
@@ -19,8 +18,7 @@ import { browserScheduler } from './browserScheduler';
 
 export function browserServices(): Services {
   declareFonts();
-  // Without this, a browser keeps hidden tabs within the keyboard's reach.
-  enableScreens();
+  askForFonts();
   return {
     clock: systemClock(() => new Intl.DateTimeFormat().resolvedOptions().timeZone),
     database: createUserDatabase(connectInBrowser),

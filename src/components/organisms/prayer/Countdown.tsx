@@ -1,6 +1,6 @@
 import { twoDigits, type Instant } from '../../../features/time';
 import { useClock } from '../../../hooks/useClock';
-import { useHasPainted } from '../../../hooks/useHasPainted';
+import { useHasPainted } from '../../../hooks/useAfterFrame';
 import { useLocale } from '../../../hooks/useLocale';
 import { waitLabel } from '../../../i18n/labels/waitLabel';
 import { EVEN_DIGITS } from '../../../theme/textVariants';

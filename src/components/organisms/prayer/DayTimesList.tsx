@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { TIME_NAMES, type TimeName, type Timetable } from '../../../features/prayer';
 import { dayAt, type Day } from '../../../features/time';
+import { useIsInFront } from '../../../hooks/useIsInFront';
 import { useLocale } from '../../../hooks/useLocale';
 import { usePeriod } from '../../../hooks/usePeriod';
 import { Column } from '../../atoms/Flex';
@@ -23,8 +23,8 @@ export function DayTimesList({ timetable, day, onPress, children }: Props) {
   const { zone } = timetable;
   const times = timetable.on(day);
   // Today stays mounted under Prayer times, and an id should name one element.
-  const isFocused = useIsFocused();
-  const idOf = (id: string) => (isFocused ? id : undefined);
+  const isInFront = useIsInFront();
+  const idOf = (id: string) => (isInFront ? id : undefined);
 
   function notesOn(name: TimeName): string[] {
     const fallsOn = dayAt(times[name], zone);

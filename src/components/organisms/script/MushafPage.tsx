@@ -9,6 +9,7 @@ import {
 import { verseAt, type VerseRef } from '../../../features/quran';
 import { useScript } from '../../../hooks/useScript';
 import { SPACE } from '../../../theme/metrics';
+import { AfterFirstFrame } from '../../atoms/AfterFirstFrame';
 import { Directed } from '../../atoms/Directed';
 import { Column } from '../../atoms/Flex';
 import { Loaded } from '../../molecules/Loaded';
@@ -53,7 +54,9 @@ function SetPage({
       {underlay?.(lines)}
       <ScriptInk {...box} script={script} isHidden={hides} />
       {handlers.onWordPress && <WordTouch lines={lines} {...handlers} />}
-      <PageVerses {...{ script, lines, shown }} {...handlers} />
+      <AfterFirstFrame>
+        <PageVerses {...{ script, lines, shown }} {...handlers} />
+      </AfterFirstFrame>
     </Directed>
   );
 }

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+import type { RoutePattern } from '../features/links';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { SalawatScreen } from '../screens/alerts/SalawatScreen';
 import { AudioScreen } from '../screens/audio/AudioScreen';
@@ -41,14 +43,15 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { BuilderScreen } from '../screens/tasbih/BuilderScreen';
 import { ProgramsScreen } from '../screens/tasbih/ProgramsScreen';
 import { TasbihScreen } from '../screens/tasbih/TasbihScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
 import { PrayerLogScreen } from '../screens/tracker/PrayerLogScreen';
 import { AddToWirdScreen } from '../screens/wird/AddToWirdScreen';
 import { WirdScreen } from '../screens/wird/WirdScreen';
 import { WorshipScreen } from '../screens/worship/WorshipScreen';
-import type { LaterScreens } from './RouteScreen';
 
-/** Only entries import this, so that the desktop app can put it in a file of its own. */
-export const LATER_SCREENS: LaterScreens = {
+/** Each is in a function, so that its modules run when it first opens. */
+export const SCREENS: Record<RoutePattern, () => ComponentType> = {
+  '/': () => TodayScreen,
   '/onboarding': () => OnboardingFlow,
   '/place': () => PlaceScreen,
   '/prayer': () => DailyTimesScreen,
