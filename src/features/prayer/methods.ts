@@ -63,7 +63,7 @@ const METHODS = {
   },
   morocco: {
     ...angles(19, 17),
-    margins: { fajr: -0.5, sunrise: -3, dhuhr: 5, asr: 1, maghrib: 4 },
+    margins: { fajr: -0.5, sunrise: -3, dhuhr: 5, asr: 1, maghrib: 4.25 },
     horizonDip: dipOf(0.019),
   },
   jordan: { ...angles(18, 18), margins: { sunrise: -2, maghrib: 2 }, horizonDip: dipOf(0.032) },

@@ -46,6 +46,12 @@ test.each([
   expectSound(timetable, day);
 });
 
+test('iftar at the city table’s Casablanca is not before the ministry’s', () => {
+  const place = { lat: 33.58831, lng: -7.61138, elevation: 27, timezone: 'Africa/Casablanca' };
+  const { maghrib } = timesForDay({ ...place, date: '2026-10-20', method: 12, asrSchool: 'shafi' });
+  expect(maghrib).toBe('2026-10-20T17:56:00.000Z');
+});
+
 test('timesForDay gives ISO datetimes, and refuses what is no date or method', () => {
   const question = { ...PLACES.makkah, date: '2026-01-01', method: 3, asrSchool: 'shafi' };
   expect(timesForDay(question)).toMatchObject({
