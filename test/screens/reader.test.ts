@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { openPath } from '../../src/store/navigator';
 import { renderApp } from '../support/renderApp';
 
@@ -33,4 +33,16 @@ test('a screen reader bookmarks a verse of the mushaf, and the screen stays awak
 
   await act(async () => openPath('/quran'));
   await waitFor(() => expect(letSleep).toHaveBeenCalledTimes(2));
+});
+
+test('a full disk is reported once, and the pages still turn', async () => {
+  const { keyValue } = await renderApp('/quran/page/50');
+  const store = jest.spyOn(keyValue, 'multiSet').mockRejectedValue(new Error('The disk is full'));
+  const press = async name => fireEventAsync.press(await screen.findByRole('button', { name }));
+
+  await press('Next page');
+  await press('OK');
+  await press('Next page');
+  await waitFor(() => expect(String(store.mock.lastCall)).toContain('"page":52'));
+  expect(screen.queryByText('Not saved')).toBeNull();
 });

@@ -7,7 +7,7 @@ import { useParams } from '../../hooks/useParams';
 import { useRecited } from '../../store/audio/recitationStore';
 import { replacePath } from '../../store/navigator';
 import { readAside } from '../../store/readAside';
-import { saveSettings } from '../../store/settingsStore';
+import { reportFailedSave, saveQuietly } from '../../store/settingsStore';
 import { afterFrame } from '../../utils/async';
 
 export type Following = {
@@ -28,11 +28,17 @@ export function useReading({ mode, verse, isInView, bringIntoView }: Reading) {
   const routeKey = useRoute().key;
   const { surah, ayah } = verse;
 
+  // On a full disk every page would fail anew, and a message at each would stop the reading.
+  const hasFailed = useRef(false);
   useFocusEffect(
     useCallback(() => {
+      if (isAside) return readAside.emit({ routeKey, verse: { surah, ayah } });
       const readingPosition = { mode, ...placeOf({ surah, ayah }) };
-      if (isAside) readAside.emit({ routeKey, verse: { surah, ayah } });
-      else afterFrame(() => void saveSettings({ readingPosition }));
+      afterFrame(async () => {
+        const isSaved = await saveQuietly({ readingPosition });
+        if (!isSaved && !hasFailed.current) reportFailedSave();
+        hasFailed.current = !isSaved;
+      });
     }, [isAside, routeKey, mode, surah, ayah]),
   );
 
