@@ -16,6 +16,7 @@ export const search: ArabicOf<typeof english.search> = {
     juz: 'الأجزاء من {{first}} إلى {{last}}.',
     hizb: 'الأحزاب من {{first}} إلى {{last}}.',
   },
+  madinahDivision: 'على تقسيم مصحف المدينة',
   passages: {
     kursi: 'آية الكرسي',
     debt: 'آية الدَّين',

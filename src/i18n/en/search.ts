@@ -13,6 +13,7 @@ export const search = {
     juz: 'Juz run from {{first}} to {{last}}.',
     hizb: 'Hizbs run from {{first}} to {{last}}.',
   },
+  madinahDivision: 'Madinah division',
   passages: {
     kursi: 'Ayat al-Kursi',
     debt: 'The Verse of Debt',

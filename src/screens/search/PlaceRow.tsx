@@ -28,7 +28,10 @@ export function describePlace({ t, format }: Locale, place: MushafPlace) {
     case 'page':
       return { title: page, hint: verse };
     case 'juz':
-      return { title: t('common.juz', { juz: place.number }), hint: verse };
+      return {
+        title: t('common.juz', { juz: place.number }),
+        hint: format.facts(verse, t('search.madinahDivision')),
+      };
     case 'hizb':
       return { title: t('reader.page.hizb', { hizb: place.number }), hint: verse };
   }
