@@ -1,4 +1,6 @@
+import type { CityTable } from '../../features/place/cityTable';
 import type { Place } from '../../features/place/settings';
+import type { Language } from '../../features/values';
 import type { Locale } from '../locale';
 
 /** With hemispheres as words or letters, since a minus sign changes sides in Arabic. */
@@ -17,3 +19,6 @@ export const placeName = (place: Place, locale: Locale): string =>
   place.cityName?.[locale.language] ?? coordinatesLabel(place, locale);
 
 export const zoneTitle = (name: string) => name.replaceAll('_', ' ');
+
+export const zoneLabel = (table: CityTable, zone: string, language: Language) =>
+  (language === 'ar' && table.arabicZones[zone]) || zoneTitle(zone);

@@ -12,8 +12,9 @@ import { PlaceFinder } from '../../components/organisms/place/PlaceFinder';
 import { Screen } from '../../components/organisms/Screen';
 import type { Place } from '../../features/place/settings';
 import { useChoosePlace } from '../../hooks/useChoosePlace';
+import { useCities } from '../../hooks/useCities';
 import { useLocale } from '../../hooks/useLocale';
-import { coordinatesLabel, placeName, zoneTitle } from '../../i18n/labels/placeName';
+import { coordinatesLabel, placeName, zoneLabel } from '../../i18n/labels/placeName';
 import type { LocatorProblem } from '../../services/locator';
 import { goBack } from '../../store/navigator';
 import { useSetting } from '../../store/settingsStore';
@@ -21,7 +22,8 @@ import { useTheme } from '../../theme/useTheme';
 
 function PresentPlace({ place }: { place: Place }) {
   const locale = useLocale();
-  const { t } = locale;
+  const { t, language } = locale;
+  const cities = useCities().data;
   return (
     <Card tone="panel" testID="present-place">
       <AppText variant="overline" ink="accent">
@@ -34,7 +36,7 @@ function PresentPlace({ place }: { place: Place }) {
         {place.cityName && <AppText ink="muted">{coordinatesLabel(place, locale)}</AppText>}
       </Column>
       <Row wrap gap="sm">
-        <Tag icon={Globe} text={zoneTitle(place.timezone)} />
+        {cities && <Tag icon={Globe} text={zoneLabel(cities, place.timezone, language)} />}
         <Tag
           icon={Mountain}
           text={t(place.elevation < 0 ? 'place.belowSea' : 'place.aboveSea', {

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import type { Place } from '../../../features/place/settings';
-import { useContent } from '../../../hooks/useContent';
+import { useCities } from '../../../hooks/useCities';
 import { useLocale } from '../../../hooks/useLocale';
-import { loadCities } from '../../../services/content/cities';
 import { useSetting } from '../../../store/settingsStore';
 import { Column } from '../../atoms/Flex';
 import { Segmented } from '../../molecules/Choices';
@@ -17,7 +16,7 @@ const WAYS = ['city', 'coordinates'] as const;
 export function PlaceFinder({ onChoose }: { onChoose: (place: Place) => unknown }) {
   const { t } = useLocale();
   const present = useSetting('place');
-  const cities = useContent(['cities'], loadCities);
+  const cities = useCities();
   const [way, setWay] = useState<(typeof WAYS)[number]>('city');
   const [query, setQuery] = useState('');
   const [coordinates, setCoordinates] = useState(present ? `${present.lat}, ${present.lng}` : '');

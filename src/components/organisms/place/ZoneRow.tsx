@@ -3,11 +3,10 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import type { CityTable } from '../../../features/place/cityTable';
 import { searchZones } from '../../../features/place/zoneSearch';
 import { bundledZone, isZoneName } from '../../../features/time';
-import type { Language } from '../../../features/values';
 import { useLocale } from '../../../hooks/useLocale';
 import { useServices } from '../../../hooks/useServices';
 import { useSheet } from '../../../hooks/useSheet';
-import { zoneTitle } from '../../../i18n/labels/placeName';
+import { zoneLabel } from '../../../i18n/labels/placeName';
 import { ChoiceList } from '../../molecules/ChoiceList';
 import { ListRow } from '../../molecules/ListRow';
 import { NoMatches } from '../../molecules/NoMatches';
@@ -15,9 +14,6 @@ import { SearchField } from '../../molecules/SearchField';
 import { Sheet } from '../Sheet';
 
 type Props = { table: CityTable; value: string; onChange: (zone: string) => void };
-
-const zoneLabel = (table: CityTable, zone: string, language: Language) =>
-  (language === 'ar' && table.arabicZones[zone]) || zoneTitle(zone);
 
 function ZoneChoices({ table, value, onChange }: Props) {
   const { t, format, language } = useLocale();
