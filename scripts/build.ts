@@ -6,9 +6,9 @@ import { runScript } from './project';
 runScript(async () => {
   reportMissingDownloads();
   await buildContent();
-  for (const name of process.argv.slice(2)) {
-    const build = BUILDS[name as BuildName];
-    if (!build) throw new Error(`Choose from: ${Object.keys(BUILDS).join(', ')}`);
-    await build();
-  }
+  const names = process.argv.slice(2) as BuildName[];
+  if (!names.every(name => name in BUILDS))
+    throw new Error(`Choose from: ${Object.keys(BUILDS).join(', ')}`);
+  // Side by side, since Metro uses only one of two cores.
+  await Promise.all(names.map(name => BUILDS[name]()));
 });

@@ -4,6 +4,18 @@ import type { LaunchOptions } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const UNWANTED_FEATURES = [
+  // The address bar's pop-ups cost a second of work in each new profile.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, so it repeats the features that would use the network.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const found = NAMES.flatMap(name => folders.map(folder => path.join(folder, name))).find(
@@ -17,6 +29,7 @@ function findChromium(): string {
 export const chromiumOptions = (): LaunchOptions => ({
   executablePath: process.env.CHROMIUM ?? findChromium(),
   args: [
+    `--disable-features=${UNWANTED_FEATURES}`,
     '--disable-gpu',
     '--disable-quic',
     '--no-proxy-server',
