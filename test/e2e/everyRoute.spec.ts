@@ -3,12 +3,9 @@ import { SAMPLE_PATHS } from '../../dev/samplePaths';
 import { expect, test } from '../support/browser';
 import { pageFaults } from '../support/pageFaults';
 
-const LOOKS = ['en', 'ar'].flatMap(lang => [
-  ...['light', 'dark'].flatMap(theme =>
-    [320, 390, 1280].map(width => ({ lang, theme, width, textSize: 100 })),
-  ),
-  { lang, theme: 'light', width: 320, textSize: 200 },
-]);
+const LOOKS = ['en', 'ar'].flatMap(lang => ['light', 'dark'].map(theme => ({ lang, theme })));
+const WINDOWS = [320, 390, 1280].map(width => ({ width, textSize: 100 }));
+const LARGEST_TEXT = { width: 320, textSize: 200 };
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
@@ -24,20 +21,21 @@ async function eachRoute({ app, page }, visit = async _path => {}) {
   }
 }
 
-for (const { lang, theme, width, textSize } of LOOKS) {
-  test(`every route is sound: ${lang}, ${theme}, ${width} wide, text at ${textSize}%`, async ({
-    app,
-    page,
-  }) => {
-    test.slow();
-    await page.setViewportSize({ width, height: 800 });
-    await app.launch('/', { seed: 'week', lang, theme, settings: { textSize } });
+for (const { lang, theme } of LOOKS) {
+  test(`every route is sound at each width: ${lang}, ${theme}`, async ({ app, page }) => {
+    test.setTimeout(600_000);
+    await app.launch('/', { seed: 'week', lang, theme });
     await page.evaluate(axe.source);
 
     const faults = [];
-    await eachRoute({ app, page }, async path => {
-      faults.push(...(await page.evaluate(pageFaults)).map(fault => `${path} ${fault}`));
-    });
+    for (const { width, textSize } of theme === 'light' ? [...WINDOWS, LARGEST_TEXT] : WINDOWS) {
+      await page.setViewportSize({ width, height: 800 });
+      await page.evaluate(changes => munisDev.app.saveSettings(changes), { textSize });
+      await eachRoute({ app, page }, async path => {
+        const where = `${path}, ${width} wide, text at ${textSize}%`;
+        faults.push(...(await page.evaluate(pageFaults)).map(fault => `${where}: ${fault}`));
+      });
+    }
     expect(faults).toEqual([]);
   });
 }
