@@ -91,11 +91,7 @@ export function compileTexts(authored: Authored, quran: string[]): CompiledTexts
     collection: {
       topics: topics.map(({ id, title }) => ({ id, title })),
       duas: topics.flatMap(topic =>
-        topic.texts.map(text => ({
-          ...remembrance(text),
-          topic: topic.id,
-          suitsAnyTime: text.timing === 'any',
-        })),
+        topic.texts.map(text => ({ ...remembrance(text), topic: topic.id })),
       ),
     },
     programs: authored.programs.map(program => ({

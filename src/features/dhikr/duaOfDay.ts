@@ -7,11 +7,9 @@ const commonDivisor = (a: number, b: number): number => (b === 0 ? a : commonDiv
 
 /**
  * Each day strides a good way on through the deck, so that topics vary. The stride shares no factor
- * with the deck's size, so every card comes up before any comes again. Those for an occasion, such as
- * a burial, are left out.
+ * with the deck's size, so every card comes up before any comes again.
  */
-export function duaOfDay(duas: Dua[], day: Day): Dua {
-  const deck = duas.filter(dua => dua.suitsAnyTime);
+export function duaOfDay(deck: Dua[], day: Day): Dua {
   let stride = Math.ceil(deck.length * GOLDEN_SECTION);
   while (commonDivisor(stride, deck.length) > 1) stride++;
   return deck.at((dayNumber(day) * stride) % deck.length)!;

@@ -42,7 +42,7 @@ export type AzkarSet = { id: AzkarSetId; title: Bilingual; timing: Bilingual; it
 
 export type DuaTopic = { id: string; title: Bilingual };
 
-export type Dua = Remembrance & { topic: DuaTopic['id']; suitsAnyTime: boolean };
+export type Dua = Remembrance & { topic: DuaTopic['id'] };
 
 /** The du'as are in the order of their topics. */
 export type DuaCollection = { topics: DuaTopic[]; duas: Dua[] };

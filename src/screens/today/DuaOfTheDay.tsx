@@ -21,9 +21,17 @@ export function DuaOfTheDay() {
             <AppText variant="overline" ink="accent" align="center">
               {t('dhikr.duas.ofTheDay')}
             </AppText>
+            <AppText variant="label" ink="heading" align="center">
+              {dua.title[language]}
+            </AppText>
             <RecitedText text={dua} numberOfLines={4} />
-            <AppText ink="muted" align="center" numberOfLines={4}>
-              {language === 'en' ? dua.english : dua.title.ar}
+            {language === 'en' && (
+              <AppText ink="muted" align="center" numberOfLines={4}>
+                {dua.english}
+              </AppText>
+            )}
+            <AppText variant="small" ink="accent" align="center">
+              {dua.timing[language]}
             </AppText>
             <SourceNote sources={[dua.source]} align="center" />
           </Card>
