@@ -10,6 +10,7 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { QuranText } from '../../components/organisms/script/QuranText';
 import { verseIndex, wordsOf, type VerseRef } from '../../features/quran';
 import { versePath } from '../../features/reader/position';
+import { openingLength } from '../../features/reflections/opening';
 import { useLocale } from '../../hooks/useLocale';
 import { useTranslated } from '../../hooks/useMeaning';
 import { useQuranText } from '../../hooks/useTexts';
@@ -26,9 +27,10 @@ export function VersePanel({ verse }: { verse: VerseRef }) {
   const translation = useTranslated(isTranslated);
   const text = useQuranText().data?.[verseIndex(verse)];
   const [isOpened, setOpened] = useState(false);
-  const isLong = !isWide && wordsOf(text ?? '').length > WORDS.mostUnfolded / textScale;
+  const words = wordsOf(text ?? '');
+  const opening = { from: 1, to: openingLength(words, WORDS.opening / textScale ** 2) };
+  const isLong = !isWide && words.length > Math.max(opening.to, WORDS.mostUnfolded / textScale);
   const isFolded = isLong && !isOpened;
-  const opening = { from: 1, to: Math.round(WORDS.opening / textScale ** 2) };
 
   return (
     <Card tone="panel" padding="lg" gap="xs">

@@ -1,5 +1,8 @@
+import { verseIndex, wordsOf } from '../../../src/features/quran';
 import { limitPassed, writtenOf } from '../../../src/features/reflections/draft';
+import { openingLength } from '../../../src/features/reflections/opening';
 import { suggestedThemes, withThemes } from '../../../src/features/reflections/themes';
+import { loadQuranText } from '../../../src/services/content/quranText';
 import { REFLECTIONS } from '../../../src/services/database/tables';
 import {
   readInGroup,
@@ -80,4 +83,13 @@ test('a reflection on no verse is refused', async () => {
     records.put(REFLECTIONS, { ...STORED[0], surah: 1 }),
   );
   await expect(write).rejects.toThrow();
+});
+
+test('a long verse is folded only at one of its stops', async () => {
+  const text = await loadQuranText(testServices().content);
+  const wordsAt = (surah, ayah) => wordsOf(text[verseIndex({ surah, ayah })]);
+  // The stops after al-Qayyum and nawm.
+  expect(openingLength(wordsAt(2, 255), 4)).toBe(7);
+  expect(openingLength(wordsAt(2, 255), 16)).toBe(12);
+  expect(openingLength(wordsAt(1, 7), 4)).toBe(9);
 });
