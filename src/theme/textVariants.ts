@@ -52,10 +52,12 @@ export function textStyle(name: TextVariant, language: Language, scale: number):
     const { face, size, leading, mostScale = 2 }: Variant = VARIANTS[name];
     const isArabic = language === 'ar';
     const fontSize = (isArabic && size < 14 ? size + 1 : size) * Math.min(scale, mostScale);
+    // Digits need no room for the marks above and below letters.
+    const least = isArabic && name !== 'counter' ? LEAST_ARABIC_LEADING : 0;
     style = {
       fontFamily: FACES[face][language],
       fontSize,
-      lineHeight: Math.round(fontSize * Math.max(leading, isArabic ? LEAST_ARABIC_LEADING : 0)),
+      lineHeight: Math.round(fontSize * Math.max(leading, least)),
       ...(!isArabic && name === 'overline' && { letterSpacing: 1.2, textTransform: 'uppercase' }),
       ...(!isArabic && face === 'display' && { letterSpacing: -0.02 * fontSize }),
     };

@@ -20,7 +20,7 @@ import { SCROLLER } from './scrolling';
 export function DialogHost() {
   const dialog = useDialogs(({ waiting, openSheets }) => (openSheets ? undefined : waiting[0]));
   const { t, language } = useLocale();
-  const { scrim } = useTheme();
+  const { scrim, isCramped } = useTheme();
   const messageId = useId();
   if (!dialog) return null;
 
@@ -39,18 +39,20 @@ export function DialogHost() {
       <ScrollView
         {...SCROLLER}
         style={{ backgroundColor: scrim }}
-        contentContainerStyle={styles.centre}
+        contentContainerStyle={[styles.centre, isCramped && styles.tight]}
       >
         <Directed language={language} style={styles.box}>
           <Card radius="hero">
-            <Row justify="center">
-              <Disc size={80} tone={isDanger ? 'danger' : 'gold'}>
-                <Icon
-                  icon={{ info: Info, success: Check, danger: TriangleAlert }[tone]}
-                  size={34}
-                />
-              </Disc>
-            </Row>
+            {!isCramped && (
+              <Row justify="center">
+                <Disc size={80} tone={isDanger ? 'danger' : 'gold'}>
+                  <Icon
+                    icon={{ info: Info, success: Check, danger: TriangleAlert }[tone]}
+                    size={34}
+                  />
+                </Disc>
+              </Row>
+            )}
             <AppText variant="section" ink="heading" align="center" role="heading" aria-level={2}>
               {title}
             </AppText>
@@ -74,5 +76,6 @@ export function DialogHost() {
 
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xl },
+  tight: { padding: SPACE.md },
   box: { width: '100%', maxWidth: WIDTH.dialog },
 });

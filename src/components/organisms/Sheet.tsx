@@ -82,19 +82,19 @@ function PresentedSheet({
       <ScrollView {...SCROLLER} ref={scroller} nestedScrollEnabled>
         <ToneContext value={tone}>
           <Directed language={language} style={styles.content}>
-            <Row>
-              <Column grow>
-                <AppText variant="section" ink="heading" role="heading" aria-level={2}>
+            <Column>
+              <Row>
+                <AppText grow variant="section" ink="heading" role="heading" aria-level={2}>
                   {title}
                 </AppText>
-                {!!caption && (
-                  <AppText variant="small" ink="muted">
-                    {caption}
-                  </AppText>
-                )}
-              </Column>
-              <IconButton icon={X} tone="soft" label={t('common.close')} onPress={onClose} />
-            </Row>
+                <IconButton icon={X} tone="soft" label={t('common.close')} onPress={onClose} />
+              </Row>
+              {!!caption && (
+                <AppText variant="small" ink="muted">
+                  {caption}
+                </AppText>
+              )}
+            </Column>
             {children}
           </Directed>
         </ToneContext>

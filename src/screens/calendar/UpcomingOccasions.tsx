@@ -10,6 +10,7 @@ import { Section } from '../../components/molecules/Section';
 import { upcomingOccasions, type Occasion } from '../../features/calendar';
 import { daysBetween, type Day } from '../../features/time';
 import { useLocale } from '../../hooks/useLocale';
+import { useTheme } from '../../theme/useTheme';
 
 const SHOWN_AT_FIRST = 4;
 
@@ -17,6 +18,7 @@ type Props = { today: Day; offset: number; onChoose: (day: Day) => void };
 
 export function UpcomingOccasions({ today, offset, onChoose }: Props) {
   const { t, format } = useLocale();
+  const { isCramped } = useTheme();
   const [showsAll, setShowsAll] = useState(false);
   const [next, ...later] = upcomingOccasions(today, offset) as [Occasion, ...Occasion[]];
 
@@ -55,11 +57,13 @@ export function UpcomingOccasions({ today, offset, onChoose }: Props) {
             key={occasion.id}
             tone="panel"
             leading={
-              <Disc tone="gold">
-                <AppText variant="cellFigure" ink="accent">
-                  {format.digits(occasion.date.day)}
-                </AppText>
-              </Disc>
+              !isCramped && (
+                <Disc tone="gold">
+                  <AppText variant="cellFigure" ink="accent">
+                    {format.digits(occasion.date.day)}
+                  </AppText>
+                </Disc>
+              )
             }
             title={t(`calendar.occasions.${occasion.id}.title`)}
             hint={dayOf(occasion)}

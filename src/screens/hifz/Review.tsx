@@ -125,12 +125,12 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
           around={hasFooter ? AROUND_PAGE.withFooter : AROUND_PAGE.header}
         />
         <Column gap="lg">
+          {!hasFooter && controls}
           {(!hasFooter || parts.length === 1) && (
             <AppText variant="small" ink="muted">
               {t('hifz.review.tip')}
             </AppText>
           )}
-          {!hasFooter && controls}
         </Column>
       </Grid>
     </Screen>

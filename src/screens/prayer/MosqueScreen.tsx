@@ -1,5 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Grid } from '../../components/molecules/Grid';
@@ -21,12 +22,19 @@ function Mosque({ timetable, place }: Located) {
   const table = useSetting('mosqueTable');
   const days = useMemo(() => (table ? mosqueDays(table) : []), [table]);
   const { draft, refusal, pick, discard } = useMosqueImport(today);
+  const scroller = useRef<ScrollView>(null);
+
+  async function choose() {
+    await pick();
+    // With large text, a refusal would stand out of sight above the button.
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }
   if (draft) return <MosqueDraft draft={draft} place={place} today={today} onDone={discard} />;
 
   const remove = () => saveWithUndo({ mosqueTable: null }, t('prayer.mosque.removed'));
 
   return (
-    <Screen title={t('prayer.mosque.title')} narrow={days.length === 0}>
+    <Screen title={t('prayer.mosque.title')} narrow={days.length === 0} scrollRef={scroller}>
       {refusal && <Notice tone="danger" title={t('prayer.mosque.refused')} message={refusal} />}
       {table && days.length > 0 ? (
         <>
@@ -42,7 +50,7 @@ function Mosque({ timetable, place }: Located) {
           )}
           {days.at(-1)!.day < today && <Notice message={t('prayer.mosque.expired')} />}
           <Grid>
-            <Button title={t('prayer.mosque.add')} onPress={pick} />
+            <Button title={t('prayer.mosque.add')} onPress={choose} />
             <Button kind="danger" title={t('prayer.mosque.remove')} onPress={remove} />
           </Grid>
           <MosquePreview key={days.length} days={days} today={today} />
@@ -52,7 +60,7 @@ function Mosque({ timetable, place }: Located) {
           icon={FileSpreadsheet}
           title={t('prayer.mosque.emptyTitle')}
           message={t('prayer.mosque.emptyMessage')}
-          action={{ title: t('prayer.mosque.choose'), onPress: pick }}
+          action={{ title: t('prayer.mosque.choose'), onPress: choose }}
         />
       )}
       <Notice

@@ -32,7 +32,7 @@ export function RamadanTable({ timetable, days, firstNumber, today }: Props) {
         testID={`ramadan-${firstNumber + index}`}
         tone={isToday ? 'gold' : 'panel'}
         radius="row"
-        padding="sm"
+        padding={isCramped ? 'md' : 'sm'}
       >
         <Line gap="xs" role="row">
           <Row gap="sm" role="rowheader" style={!isCramped && DAY_CELL}>

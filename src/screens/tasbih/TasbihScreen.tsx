@@ -12,6 +12,7 @@ import { FREE_COUNT, type Program } from '../../features/dhikr/tasbih';
 import { useLocale } from '../../hooks/useLocale';
 import { useParams, useSetParams } from '../../hooks/useParams';
 import { usePrograms } from '../../hooks/usePrograms';
+import { useNowPlaying } from '../../store/audio/nowPlayingStore';
 import { openPath } from '../../store/navigator';
 import { saveSettings, useSetting } from '../../store/settingsStore';
 import { SPACE, TARGET } from '../../theme/metrics';
@@ -23,11 +24,12 @@ import { StepWords } from './StepWords';
 
 /** The height that the rest of the screen needs, with the words beside the orb or above it. */
 const AROUND_ORB = { beside: 260, stacked: 570 };
+const LEAST_ROOMY_HEIGHT = 640;
 
-function ProgramPanel({ program }: { program: Program }) {
+function ProgramPanel({ program, wordsFirst }: { program: Program; wordsFirst: boolean }) {
   const { t } = useLocale();
   return (
-    <Column gap="md">
+    <Column gap="md" style={wordsFirst && { flexDirection: 'column-reverse' }}>
       <Button
         compact
         kind="soft"
@@ -49,6 +51,9 @@ export function TasbihScreen() {
   const room = isSideBySide
     ? Math.min(height - AROUND_ORB.beside, width / 3.2)
     : Math.min(height - AROUND_ORB.stacked, width - 2 * (TARGET + SPACE.xl));
+  const isShort = !isSideBySide && height < LEAST_ROOMY_HEIGHT;
+  // Between the orb and a player bar, a short window would have no room left for the words.
+  const scrollsWhole = useNowPlaying(({ playing }) => isShort && !!playing);
   const orbSize = clamp(Math.round(room), 136, 360);
   const { program: linked } = useParams();
   const setParams = useSetParams();
@@ -71,12 +76,16 @@ export function TasbihScreen() {
 
   // On a phone the orb is in the footer, so that longer words never move it from under the thumb.
   const counter = program && <BeadCounter key={program.id} program={program} size={orbSize} />;
-  const panel = <Loaded query={programs}>{() => <ProgramPanel program={program!} />}</Loaded>;
+  const panel = (
+    <Loaded query={programs}>
+      {() => <ProgramPanel program={program!} wordsFirst={isShort} />}
+    </Loaded>
+  );
   return (
     <Screen
       title={t('worship.tools.tasbih.title')}
       actions={<HapticsSwitch />}
-      footer={!isSideBySide && counter}
+      footer={!isSideBySide && !scrollsWhole && counter}
     >
       {isSideBySide ? (
         <Row gap="xxl" align="stretch">
@@ -88,6 +97,7 @@ export function TasbihScreen() {
       ) : (
         panel
       )}
+      {scrollsWhole && counter}
     </Screen>
   );
 }
