@@ -20,20 +20,27 @@ export type EnglishHits = Hits & {
   passageOf: (verse: number) => { edition: Translation; text: string; spans: Span[] };
 };
 
-/** For each verse, the editions that hold one entry of every list; and the verses that have any. */
-function holding({ postings }: EnglishIndex, lists: number[][]) {
-  const sizeOf = (entries: number[]) => entries.reduce((sum, at) => sum + postings[at]!.length, 0);
-  let editions = new Uint8Array(VERSE_COUNT).fill(0xff);
+type Word = ReturnType<typeof readingsOf>;
+
+/** How far above an edition's bit is the one that says that it has the very words. */
+const EXACT = 8;
+
+/** For each verse, the editions that hold a reading of every word; and the verses that have any. */
+function holding({ postings }: EnglishIndex, words: Word[]) {
+  const sizeOf = ({ all }: Word) => all.reduce((sum, at) => sum + postings[at]!.length, 0);
+  let editions = new Uint16Array(VERSE_COUNT).fill(0xffff);
   let verses: number[] = [];
-  for (const entries of [...lists].sort((a, b) => sizeOf(a) - sizeOf(b))) {
+  for (const { all, exact } of [...words].sort((a, b) => sizeOf(a) - sizeOf(b))) {
     const soFar = editions;
-    editions = new Uint8Array(VERSE_COUNT);
+    editions = new Uint16Array(VERSE_COUNT);
     verses = [];
-    for (const entry of entries) {
+    for (const entry of all) {
       const posting = postings[entry]!;
+      const copies = entry === exact ? (1 << EXACT) + 1 : 1;
       for (let at = 0, verse = 0, end = posting.length; at < end; at += 2) {
         verse += posting.charCodeAt(at) - POSTING_BASE;
-        const bits = soFar[verse] && soFar[verse]! & (posting.charCodeAt(at + 1) - POSTING_BASE);
+        const bits =
+          soFar[verse] && soFar[verse]! & ((posting.charCodeAt(at + 1) - POSTING_BASE) * copies);
         if (!bits) continue;
         if (!editions[verse]) verses.push(verse);
         editions[verse]! |= bits;
@@ -59,9 +66,7 @@ export function searchEnglish(
   const words = typed.map((word, at) =>
     readingsOf(index.vocabulary, word, at === typed.length - 1),
   );
-  const listsOf = (kind: 'all' | 'exact') => words.map(word => word[kind]);
-  const any = holding(index, listsOf('all'));
-  const exact = holding(index, listsOf('exact')).editions;
+  const { editions, verses } = holding(index, words);
   const sources = words.map(word => word.source);
   const phrase = new RegExp(`\\b${sources.join('[^a-z]+')}\\b`, 'i');
   const asTyped = ` ${typed.join(' ')} `;
@@ -71,12 +76,14 @@ export function searchEnglish(
 
   const [together, apart] = [createRanking(), createRanking()];
   const shownIn = new Uint8Array(VERSE_COUNT);
-  for (const verse of new Uint16Array(any.verses).sort()) {
+  for (const verse of new Uint16Array(verses).sort()) {
+    const held = editions[verse]!;
     let best = Infinity;
     for (let at = 0; at < order.length && best > 1; at++) {
       const edition = order[at]!;
-      let rank = (exact[verse]! & (1 << edition) ? 0 : 2) + (at === 0 ? 0 : 1);
-      if (rank >= best || !(any.editions[verse]! & (1 << edition))) continue;
+      if (!(held & (1 << edition))) continue;
+      let rank = (held & (1 << (edition + EXACT)) ? 0 : 2) + (at === 0 ? 0 : 1);
+      if (rank >= best) continue;
       if (words.length > 1 && !hasPhrase(texts[edition]![verse]!)) rank += APART;
       if (rank >= best) continue;
       best = rank;

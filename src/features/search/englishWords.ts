@@ -43,7 +43,7 @@ export function readingsOf(vocabulary: string[], word: string, isUnfinished: boo
   const printed = whole.map(at => asPrinted(vocabulary[at]!));
   if (longer.length > 0) printed.unshift(`${asPrinted(word)}[a-z]*`);
   return {
-    exact: whole.filter(at => vocabulary[at] === word),
+    exact: whole.find(at => vocabulary[at] === word),
     all: [...new Set([...whole, ...longer])],
     source: `(?:${printed.join('|')})`,
     isGuess,
