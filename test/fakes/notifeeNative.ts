@@ -3,6 +3,8 @@ import { AppRegistry, DeviceEventEmitter, NativeModules, Platform } from 'react-
 const EVENT = 'app.notifee.notification-event';
 const DISPLAYED = 1;
 const INEXACT_TYPES = [0, 1];
+/** Android drops what an app posts beyond its limit, and notifee still reports a delivery. */
+const MOST_DISPLAYED = Platform.OS === 'android' ? 24 : Infinity;
 
 export const EVENTS = { dismissed: 0, press: 1, delivered: 3, triggerCreated: 7 };
 
@@ -32,7 +34,7 @@ export const phone = {
     for (const [id, { notification, trigger, isArmed }] of phone.stored) {
       if (!isArmed || trigger.timestamp > Date.now()) continue;
       phone.stored.delete(id);
-      phone.displayed.push(notification);
+      if (phone.displayed.length < MOST_DISPLAYED) phone.displayed.push(notification);
       await phone.send(EVENTS.delivered, notification);
     }
   },
@@ -71,6 +73,7 @@ NativeModules.NotifeeApiModule = {
   // Cancelling everything resolves before it is done.
   cancelTriggerNotifications: async () => void setTimeout(() => phone.stored.clear(), 50),
   cancelTriggerNotificationsWithIds: cancelTriggers,
+  getDisplayedNotifications: async () => phone.displayed.map(({ id }) => ({ id })),
   cancelDisplayedNotification: cancelDisplayed,
   cancelAllNotificationsWithIds: (ids, type) =>
     (type === DISPLAYED ? cancelDisplayed : cancelTriggers)(ids),

@@ -103,6 +103,28 @@ if (isAndroid) {
     expect([phone.stored.size, phone.displayed.length]).toEqual([0, 0]);
   });
 
+  test('alerts that nobody clears never fill Android’s limit', async () => {
+    const { schedule, pass } = driven(launch());
+    Object.assign(phone, { isInForeground: false, displayed: [{ id: '1', title: 'the player' }] });
+    await schedule(alertIn(1, 'fasting:1', { kind: 'fasting' }));
+    await pass(1);
+    for (let count = 1; count <= 30; count++) {
+      await schedule(alertIn(200, `adhan:${count}`));
+      await pass(200);
+    }
+    expect(phone.displayed.map(({ title }) => title)).toEqual([
+      'the player',
+      'fasting:1',
+      'adhan:30',
+    ]);
+  });
+
+  test('a silent alert does not fall back on Android 7’s own sound', async () => {
+    const [, , { notification }] = await storedForEachSound();
+    expect(notification.android.sound).toBeUndefined();
+    expect(notification.android.defaults).toEqual([library.AndroidDefaults.LIGHTS]);
+  });
+
   test('the tap that launched the app is passed on', async () => {
     [{ notification: phone.launchedBy }] = await storedForEachSound();
     const { pass, events } = driven(launch());

@@ -55,8 +55,9 @@ export function notifeeScheduler(library: typeof Notifee, system: System): Sched
           pressAction: { id: 'default' },
           timestamp: alert.at,
           showTimestamp: true,
-          // Android 7 has no channels, and takes these two from the notification.
+          // Android 7 has no channels, and takes these three from the notification.
           importance: library.AndroidImportance.HIGH,
+          defaults: [library.AndroidDefaults.LIGHTS],
           ...(alert.sound !== 'silent' && { sound: alert.sound }),
         },
         ios: {
@@ -81,6 +82,14 @@ export function notifeeScheduler(library: typeof Notifee, system: System): Sched
     if (unwanted.length > 0) await notifee.cancelTriggerNotifications(unwanted);
   }
 
+  /** Android drops an app's new notifications while 24 to 50 of its old ones are on the screen. */
+  async function clearEarlier({ kind, at }: Alert) {
+    const shown = (await notifee.getDisplayedNotifications()).map(({ id = '' }) => id);
+    await notifee.cancelDisplayedNotifications(
+      shown.filter(id => id.startsWith(kind) && dueTimeOf(id) < at),
+    );
+  }
+
   async function relay({ type, detail }: Notifee.Event, tell: AlertListener, isAppOpen: boolean) {
     if (type === EventType.APP_BLOCKED) return tell({ type: 'outdated' });
     const { success, output: alert } = v.safeParse(storedSchema, detail.notification?.data?.alert);
@@ -94,6 +103,7 @@ export function notifeeScheduler(library: typeof Notifee, system: System): Sched
     const givesWay = system.isAndroid && isAppOpen && alert.inFull;
     if (isStale || givesWay) await notifee.cancelDisplayedNotification(systemId(alert));
     await tell(isStale ? { type: 'outdated' } : { type: 'delivered', alert, isAppOpen });
+    if (system.isAndroid) await clearEarlier(alert);
   }
 
   return {
