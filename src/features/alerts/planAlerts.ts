@@ -22,6 +22,8 @@ const MOST_DAYS = 90;
 const RENEW_AFTER_MS = 10 * MINUTE_MS;
 /** The most that refinement moves a time, and more than a fresh position in one town does. */
 const SAME_ADHAN_WITHIN_MS = 5 * MINUTE_MS;
+/** Longer than a notification's sound can be. */
+const AFTER_ADHAN_MS = 30_000;
 
 /** Who gets a slot first. Within a claim, and after the last, the sooner alert wins. */
 const CLAIMS: { days: number; holds: (kind: Occurrence['kind']) => boolean }[] = [
@@ -40,15 +42,26 @@ function claimOf({ kind, at }: Occurrence, now: Instant): number {
   return claim < 0 ? CLAIMS.length : claim;
 }
 
+/** A phone plays one notification's sound at a time, and of two that are due it may choose either. */
+function clearOfAdhans(occurrences: Occurrence[]): Occurrence[] {
+  const taken = new Set(occurrences.map(({ kind, at }) => kind === 'adhan' && at));
+  return occurrences.map(alert =>
+    alert.kind !== 'adhan' && taken.has(alert.at)
+      ? { ...alert, at: alert.at + AFTER_ADHAN_MS }
+      : alert,
+  );
+}
+
 /** The place's day may be a day from the phone's, and an Isha can fall after its midnight. */
 function gather(input: PlanInput, enough: number): Occurrence[] {
   const today = dayAt(input.now, input.phoneZone);
+  const since = input.now - AFTER_ADHAN_MS;
   const found: Occurrence[] = [];
   for (let ahead = -2; ahead <= MOST_DAYS && wantsAlerts(input.wishes); ahead++) {
     if (ahead > CLAIMED_DAYS + 1 && found.length > 2 * enough) break;
-    found.push(...occurrencesOn(addDays(today, ahead), input).filter(({ at }) => at > input.now));
+    found.push(...occurrencesOn(addDays(today, ahead), input).filter(({ at }) => at > since));
   }
-  return found;
+  return clearOfAdhans(found).filter(({ at }) => at > input.now);
 }
 
 /** Every alert that should be pending at `now`, in order. The last asks the user to open the app. */

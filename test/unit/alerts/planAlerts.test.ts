@@ -134,6 +134,15 @@ test('an adhan that has sounded is not repeated when its time is refined', () =>
   expect(firstWith(17, armed)).toBe('asr');
 });
 
+test.each(['15:59:00', '16:00:02'])('at %s, a reminder due with the adhan waits for it', time => {
+  const evening = { on: true, time: '16:00' };
+  const wishes = { ...ALL_ADHANS, dailyReminders: { ...INITIAL_SETTINGS.dailyReminders, evening } };
+  const dueWith = more =>
+    ofKind(plan({ ...wishes, ...more }, { now: `2027-01-07T${time}Z` }), 'evening')[0]?.at;
+  expect(dueWith({})).toBe(Date.parse('2027-01-07T16:00:30Z'));
+  expect(dueWith({ prayerAlerts: INITIAL_SETTINGS.prayerAlerts }) % MINUTE_MS).toBe(0);
+});
+
 describe('fasting reminders', () => {
   const fasting = (switches, now, hijriOffset = 0) => {
     const fastingReminders = { ...INITIAL_SETTINGS.fastingReminders, time: '20:30', ...switches };
