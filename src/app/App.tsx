@@ -10,7 +10,6 @@ import { bindAudio } from '../store/audio/nowPlayingStore';
 import { useSettings } from '../store/settingsStore';
 import { Appearance } from './Appearance';
 import { boot } from './boot';
-import { Running } from './Running';
 import { startShell } from './tasks/shell';
 
 type Stage = ComponentType<{ onPainted: () => void }>;
