@@ -9,6 +9,10 @@ import { SHORTCUTS } from '../../../src/features/shortcuts';
 import { FONTS } from '../../../src/theme/fonts';
 
 const read = file => readFileSync(file, 'utf8');
+const readXml = file =>
+  new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '', removeNSPrefix: true }).parse(
+    read(file),
+  );
 const filesIn = folder =>
   readdirSync(folder, { recursive: true })
     .filter(name => path.extname(name))
@@ -24,11 +28,7 @@ describe('Android', () => {
   const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
   const gradle = read('android/app/build.gradle');
   const generated = kind => new RegExp(`${kind}.srcDir "\\$projectRoot/(.+)"`).exec(gradle)[1];
-  const { manifest } = new XMLParser({
-    ignoreAttributes: false,
-    attributeNamePrefix: '',
-    removeNSPrefix: true,
-  }).parse(read(MANIFEST));
+  const { manifest } = readXml(MANIFEST);
 
   test('every resource that the XML or the code names exists', () => {
     const files = ['android/app/src/main/res', generated('res')].flatMap(filesIn);
@@ -77,6 +77,17 @@ describe('Android', () => {
     expect(asked).toMatch(/ACCESS_COARSE_LOCATION.*POST_NOTIFICATIONS.*SCHEDULE_EXACT_ALARM/);
     expect(asked).not.toMatch(/READ_|SYSTEM_ALERT|FINE_LOCATION|USE_EXACT_ALARM/);
   });
+
+  test('a release allows plain HTTP for Radiojar alone', () => {
+    const { application } = readXml('android/app/src/release/AndroidManifest.xml').manifest;
+    const file = `android/app/src/release/res/${application.networkSecurityConfig.slice(1)}.xml`;
+    expect(readXml(file)['network-security-config']).toEqual({
+      'domain-config': {
+        cleartextTrafficPermitted: 'true',
+        domain: { '#text': 'radiojar.com', includeSubdomains: 'true' },
+      },
+    });
+  });
 });
 
 describe('iOS', () => {
@@ -123,6 +134,16 @@ describe('iOS', () => {
         JSON.parse(read(`${folder}/Contents.json`)).images[0].filename,
       );
     }
+  });
+
+  test('it allows plain HTTP for Radiojar alone', () => {
+    expect(info.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+      NSExceptionDomains: {
+        'radiojar.com': { NSExceptionAllowsInsecureHTTPLoads: true, NSIncludesSubdomains: true },
+      },
+    });
   });
 
   test('it has scenes, background audio, our links, and each reason in Arabic', () => {
