@@ -1,5 +1,6 @@
 import type * as Picker from '@react-native-documents/picker';
 import type * as FileSystem from 'react-native-fs';
+import type QuickCrypto from 'react-native-quick-crypto';
 import type { Files } from '../files';
 
 type PickerLibrary = Pick<typeof Picker, 'pick' | 'keepLocalCopy' | 'saveDocuments'>;
@@ -13,7 +14,11 @@ function nullIfDismissed(error: { code?: string }): null {
   throw error;
 }
 
-export function phoneFiles(picker: PickerLibrary, fs: FileLibrary): Files {
+export function phoneFiles(
+  picker: PickerLibrary,
+  fs: FileLibrary,
+  Buffer: typeof QuickCrypto.Buffer,
+): Files {
   async function thenDelete<T>(path: string, work: () => Promise<T>): Promise<T> {
     try {
       return await work();
@@ -29,7 +34,9 @@ export function phoneFiles(picker: PickerLibrary, fs: FileLibrary): Files {
     });
     if (copy.status === 'error') throw new Error(copy.copyError);
     const path = decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
-    return thenDelete(path, () => fs.readFile(path, 'utf8'));
+    // Asked for text, the library refuses a whole file for one byte that is not UTF-8.
+    const base64 = await thenDelete(path, () => fs.readFile(path, 'base64'));
+    return Buffer.from(base64, 'base64').toString('utf8');
   }
 
   return {

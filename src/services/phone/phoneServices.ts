@@ -63,7 +63,7 @@ export const phoneServices = (): Services => ({
     reload: reloadAppAsync,
   }),
   haptics: phoneHaptics(HapticFeedback),
-  files: phoneFiles(picker, fs),
+  files: phoneFiles(picker, fs, QuickCrypto.Buffer),
   NativeSheet: TrueSheet,
   scheduler: notifeeScheduler(notifee, {
     isAndroid: Platform.OS === 'android',

@@ -13,15 +13,19 @@ const settle = () => new Promise(setImmediate);
 describe('files', () => {
   const dismissed = () => Promise.reject({ code: 'OPERATION_CANCELED' });
 
-  function setUp(picker) {
-    const disk = new Map([['/my cache/picked', 'نص']]);
+  function setUp(picker, picked = Buffer.from('')) {
+    const disk = new Map([['/my cache/picked', picked]]);
     const fs = {
       CachesDirectoryPath: '/my cache',
-      readFile: async path => disk.get(path),
+      // As text, the library throws at the first byte that is not UTF-8.
+      readFile: async (path, encoding) =>
+        encoding === 'base64'
+          ? disk.get(path).toString('base64')
+          : new TextDecoder('utf-8', { fatal: true }).decode(disk.get(path)),
       writeFile: async (path, text) => void disk.set(path, text),
       unlink: async path => disk.delete(path) || Promise.reject(new Error('File does not exist')),
     };
-    return { disk, files: phoneFiles(picker, fs) };
+    return { disk, files: phoneFiles(picker, fs, Buffer) };
   }
 
   test('dismissing a picker is no fault', async () => {
@@ -33,12 +37,16 @@ describe('files', () => {
     expect([...disk.values()]).not.toContain('private');
   });
 
-  test('a picked file is read from a copy, which is then deleted', async () => {
-    const { files, disk } = setUp({
+  test.each([
+    ['UTF-8', Buffer.from('نص'), 'نص'],
+    ['Excel’s own CSV', Buffer.from('Fajr,Jama\x92ah', 'latin1'), 'Fajr,Jama\ufffdah'],
+  ])('%s is read from a copy, which is then deleted', async (_, bytes, text) => {
+    const picker = {
       pick: async () => [{ uri: 'content://7', name: 'a.csv', size: 4 }],
       keepLocalCopy: async () => [{ status: 'success', localUri: 'file:///my%20cache/picked' }],
-    });
-    expect(await (await files.pick()).text()).toBe('نص');
+    };
+    const { files, disk } = setUp(picker, bytes);
+    expect(await (await files.pick()).text()).toBe(text);
     expect(disk.size).toBe(0);
   });
 
