@@ -15,6 +15,10 @@ test('a screen reader bookmarks a verse of the mushaf, and the screen stays awak
   await layOut();
 
   const verse = await screen.findByTestId('verse-112:1', {}, { timeout: 30_000 });
+  expect(screen.getByRole('heading', { name: 'Page 604' })).toHaveProp(
+    'accessibilityLiveRegion',
+    'polite',
+  );
   expect(screen.getAllByRole('button', { name: /، الآية \d$/ })).toHaveLength(15);
   fireEvent(verse, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
   fireEvent.press(await screen.findByRole('button', { name: 'Bookmark' }));

@@ -42,6 +42,8 @@ export function AppText({
     <Text
       allowFontScaling={false}
       accessibilityLanguage={language}
+      // On a phone, only a View knows `aria-live`.
+      accessibilityLiveRegion={rest['aria-live'] && 'polite'}
       // The page declares the app's language. Naming it again makes an `Intl.Locale` at each render.
       {...{ lang: language === appLanguage ? undefined : language, ...flow.props }}
       {...rest}

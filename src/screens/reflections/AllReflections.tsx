@@ -12,6 +12,7 @@ import { ListScreen } from '../../components/organisms/ListScreen';
 import type { Reflection } from '../../features/reflections/reflection';
 import type { ThemeGroup } from '../../features/reflections/themes';
 import { useLocale } from '../../hooks/useLocale';
+import { useSpoken } from '../../hooks/useSpoken';
 import { readReflectionSearch, readThemeGroups } from '../../services/records/reflectionRecords';
 import { openPath } from '../../store/navigator';
 import { ReflectionCard } from './ReflectionCard';
@@ -32,6 +33,8 @@ export function AllReflections() {
   }));
   const { groups = [], search } = query.data ?? {};
   const found = useMemo(() => (sought ? search?.(sought) : undefined), [search, sought]);
+  const count = !!found?.length && t('reflections.count', { count: found.length });
+  useSpoken(count);
   const none = (
     <EmptyState
       icon={PenLine}
@@ -76,9 +79,9 @@ export function AllReflections() {
       {(groups.length > 0 || !!typed) && (
         <SearchField label={t('reflections.search')} value={typed} onChangeText={setTyped} />
       )}
-      {!!found?.length && (
-        <AppText variant="label" ink="accent" aria-live="polite">
-          {t('reflections.count', { count: found.length })}
+      {!!count && (
+        <AppText variant="label" ink="accent">
+          {count}
         </AppText>
       )}
     </ListScreen>

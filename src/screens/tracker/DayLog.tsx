@@ -45,7 +45,6 @@ function PrayerCell({ date, prayer, log, timetable }: Props & Slot) {
       hint={format.time(timetable.on(date)[prayer], timetable.zone)}
       value={state}
       label={label}
-
       trailing={<OutcomeMark size={36} state={isExcused ? 'excused' : outcome} />}
       disabled={isExcused || !isDue}
       onPress={step}
