@@ -8,6 +8,7 @@ const ownNames = new Proxy({}, { get: (_, name) => name });
 /**
  * react-native-track-player, with its habits: it refuses calls before set-up and a second set-up,
  * answers late, sends one more progress event from before a seek, and only reports remote buttons.
+ * On iOS a seek in a file that never loads is kept for the next file.
  */
 export function trackPlayerNative(lengthOf) {
   const events = new EventEmitter();
@@ -17,6 +18,7 @@ export function trackPlayerNative(lengthOf) {
     queue: [],
     index: 0,
     position: 0,
+    waitingSeek: 0,
     rate: 1,
     wantsToPlay: false,
     state: State.None,
@@ -42,13 +44,14 @@ export function trackPlayerNative(lengthOf) {
     updateOptions: options => (now.options = options),
     setQueue(tracks) {
       now.queue = tracks;
-      moveTo(0);
+      moveTo(0, now.waitingSeek);
     },
     add: track => now.queue.push(track) - 1,
     removeUpcomingTracks: () => now.queue.splice(now.index + 1),
     skip: moveTo,
     seekTo(position) {
       if (now.state === State.Playing) tellProgress();
+      if (now.state === State.Loading) now.waitingSeek = position;
       now.position = position;
     },
     setRate: rate => (now.rate = rate),
@@ -86,6 +89,7 @@ export function trackPlayerNative(lengthOf) {
       Event,
       State,
       AppKilledPlaybackBehavior,
+      AndroidAudioContentType: ownNames,
       Capability: ownNames,
       PitchAlgorithm: ownNames,
     },
@@ -99,6 +103,7 @@ export function trackPlayerNative(lengthOf) {
         setState(State.Error);
         return events.emit(Event.PlaybackError, { error: 'Failed to load' });
       }
+      now.waitingSeek = 0;
       setState(State.Playing);
       now.position += seconds * now.rate;
       if (now.position < lengthOf(track.url)) return tellProgress();

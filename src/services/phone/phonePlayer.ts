@@ -65,7 +65,8 @@ export function phonePlayer(
       await native.updateOptions(optionsFor(library, track));
       // Not `reset`, which on Android waits 300 ms.
       await native.setQueue([described(track, track.url)]);
-      if (track.start > 0) await native.seekTo(track.start);
+      // Also to 0: iOS would otherwise apply the seek of an earlier file that never loaded.
+      await native.seekTo(track.start);
       await native.setRate(speedOf(track, speed));
       if (!isWanted()) return;
       front = { track, index: 0 };

@@ -4,7 +4,13 @@ import { isRecited, type PlayerEvent, type PlayerState, type Track } from '../au
 
 export type TrackLibrary = Pick<
   typeof Library,
-  'default' | 'AppKilledPlaybackBehavior' | 'Capability' | 'Event' | 'PitchAlgorithm' | 'State'
+  | 'default'
+  | 'AndroidAudioContentType'
+  | 'AppKilledPlaybackBehavior'
+  | 'Capability'
+  | 'Event'
+  | 'PitchAlgorithm'
+  | 'State'
 >;
 
 /** Lock-screen and headset buttons do nothing until the playback service passes them on. */
@@ -34,8 +40,13 @@ export function registerRemote(library: TrackLibrary, emit: (event: PlayerEvent)
   native.registerPlaybackService(() => () => (serving ??= serve()));
 }
 
-export async function setUp({ default: native }: TrackLibrary) {
-  await native.setupPlayer({ autoHandleInterruptions: true }).catch((error: { code?: string }) => {
+export async function setUp({ default: native, AndroidAudioContentType }: TrackLibrary) {
+  // Android pauses speech for a notification's adhan, where music would play on under it.
+  const options = {
+    autoHandleInterruptions: true,
+    androidAudioContentType: AndroidAudioContentType.Speech,
+  };
+  await native.setupPlayer(options).catch((error: { code?: string }) => {
     if (error.code !== 'player_already_initialized') throw error;
   });
 }
@@ -71,7 +82,6 @@ export function optionsFor(library: TrackLibrary, track: Track): Library.UpdateO
     progressUpdateEventInterval: isRecited(track) ? 0.05 : 1,
     android: {
       appKilledPlaybackBehavior: library.AppKilledPlaybackBehavior.PausePlayback,
-      alwaysPauseOnInterruption: true,
       stopForegroundGracePeriod: 30,
     },
   };

@@ -71,6 +71,7 @@ describe('AudioPlayer', () => {
     await tick();
     expect(native.now).toMatchObject({
       autoHandleInterruptions: true,
+      androidAudioContentType: 'Speech',
       queue: [{ title: '60s', artist: 'Reciter' }],
     });
     void native.now.startService();
@@ -99,6 +100,15 @@ describe('AudioPlayer', () => {
     player.play(track('50s'));
     await tick();
     expect(native.now.rate).toBe(1.5);
+  });
+
+  test('the adhan starts at its beginning after a talk that could not be resumed', async () => {
+    const { player, heard, tick } = onPhone();
+    player.play({ ...track('missing', 'talk'), start: 1200 });
+    await tick();
+    player.play(track('200s', 'adhan'));
+    await tick();
+    expect(heard).toContainEqual({ type: 'progress', position: 0.05, duration: 200 });
   });
 
   test('a set-up refused in the background is an error, and is tried again', async () => {
