@@ -23,6 +23,9 @@ export async function pageFaults(): Promise<string[]> {
     const isText = element.childElementCount === 0 && element.dir && width > 1;
     const isOutside = (left < -1 || right > innerWidth + 1) && !scrollsSideways(element);
     if (isOutside) faults.push(`overflows sideways: ${text}`);
+    const { fontFamily, webkitLineClamp, textOverflow } = getComputedStyle(element);
+    const mayBeCut = isText && (webkitLineClamp !== 'none' || textOverflow === 'ellipsis');
+    if (mayBeCut && /HAFS|Amiri/.test(fontFamily)) faults.push(`scripture may be cut: ${text}`);
     if (isText && /^[a-z]+(\.[a-zA-Z]+){2,}$|\{\{|undefined|NaN/.test(text))
       faults.push(`no string: ${text}`);
   }

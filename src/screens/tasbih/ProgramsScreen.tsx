@@ -81,7 +81,12 @@ export function ProgramsScreen() {
         beads={roundLength(program)}
       >
         {program.steps.length > 1 && (
-          <AppText variant="caption" ink="accent" language="auto" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            ink="accent"
+            language="auto"
+            numberOfLines={program.guide ? undefined : 2}
+          >
             {program.steps.map(({ phrase }) => phrase).join(t('common.separator'))}
           </AppText>
         )}

@@ -24,9 +24,9 @@ export function DuaOfTheDay() {
             <AppText variant="label" ink="heading" align="center">
               {dua.title[language]}
             </AppText>
-            <RecitedText text={dua} numberOfLines={4} />
+            <RecitedText text={dua} />
             {language === 'en' && (
-              <AppText ink="muted" align="center" numberOfLines={4}>
+              <AppText ink="muted" align="center">
                 {dua.english}
               </AppText>
             )}

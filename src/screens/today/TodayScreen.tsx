@@ -16,8 +16,8 @@ export function TodayScreen() {
           <AzkarSuggestion />
           <WirdProgress />
           <KhatmaProgress />
-          <DuaOfTheDay />
           <PrayerTiles />
+          <DuaOfTheDay />
         </Column>
       )}
     </TodayTimes>

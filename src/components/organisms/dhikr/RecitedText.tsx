@@ -6,25 +6,18 @@ type Props = {
   text: Quotation;
   variant?: 'scripture' | 'scriptureTitle';
   align?: 'start' | 'center';
-  numberOfLines?: number;
 };
 
 const HAFS = { fontFamily: FONTS.hafs };
 
-/** A text's Arabic. The Quran is always set in the Hafs font, which alone has all its marks. */
-export function RecitedText({
-  text,
-  variant = 'scripture',
-  align = 'center',
-  numberOfLines,
-}: Props) {
+/** A text's Arabic, never cut short. The Quran is set in Hafs, which alone has all its marks. */
+export function RecitedText({ text, variant = 'scripture', align = 'center' }: Props) {
   return (
     <AppText
       variant={variant}
       language="ar"
       ink="heading"
       align={align}
-      numberOfLines={numberOfLines}
       style={citesQuran(text.source) && HAFS}
       testID="recited-text"
     >
