@@ -16,8 +16,8 @@ export function TodayScreen() {
           <AzkarSuggestion />
           <WirdProgress />
           <KhatmaProgress />
-          <PrayerTiles />
           <DuaOfTheDay />
+          <PrayerTiles />
         </Column>
       )}
     </TodayTimes>
