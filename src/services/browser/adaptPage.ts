@@ -10,4 +10,6 @@ export function adaptPage(): void {
   tabToUndo();
   moveAmongChoices();
   dropStrayPresses();
+  // A finger on the seek bar, or past the last page, would otherwise be the browser's own Back.
+  if (navigator.maxTouchPoints > 0) document.documentElement.style.overscrollBehavior = 'none';
 }
