@@ -62,6 +62,9 @@ test('the dial uses true north, is not mirrored in Arabic, and gives way at the 
   await app.steer('Magnetic heading', '50.2');
   await expect(page.getByTestId('qibla-hint')).toHaveText('أنت باتجاه القبلة');
 
+  await page.setViewportSize({ width: 667, height: 375 });
+  await expect(page.getByTestId('qibla-hint')).toBeInViewport({ ratio: 1 });
+
   await app.setClock('2032-06-01T12:00:00Z');
   await expect(page.getByText('الشمال الحقيقي تقديري')).toBeVisible();
   await expect(page.getByTestId('qibla-hint')).toHaveText('أنت باتجاه القبلة');

@@ -67,16 +67,24 @@ function DistanceCard({ km }: { km: number }) {
 
 export function QiblaCompass({ place }: { place: Place }) {
   const { t } = useLocale();
-  const { isWide } = useTheme();
+  const { isWide, isLow } = useTheme();
   const { width, height } = useWindowDimensions();
   const { bearing, distanceKm } = qiblaFrom(place);
   const year = decimalYearOf(useToday());
   const declination = useMemo(() => declinationAt(place, year), [place, year]);
   const { heading, state, guidance, retry } = useCompass(bearing, declination);
   const room = isWide ? Math.min(width * 0.37, height * 0.62) : Math.min(width - 40, height * 0.4);
+  // On a phone held sideways there is no room under the dial.
+  const isBeside = isLow && width >= 2 * DIAL_SIZE.min;
+  const hint = (
+    <TurnHint
+      guidance={guidance}
+      otherwise={t(state === 'missing' || state === 'silent' ? 'qibla.northUp' : 'qibla.starting')}
+    />
+  );
 
   return (
-    <Grid gap="lg">
+    <Grid gap="lg" phone={isBeside ? 2 : 1}>
       <Column gap="lg" align="center">
         <Dial
           heading={heading}
@@ -84,14 +92,10 @@ export function QiblaCompass({ place }: { place: Place }) {
           size={clamp(Math.floor(room), DIAL_SIZE.min, DIAL_SIZE.max)}
           isAligned={guidance === 'aligned'}
         />
-        <TurnHint
-          guidance={guidance}
-          otherwise={t(
-            state === 'missing' || state === 'silent' ? 'qibla.northUp' : 'qibla.starting',
-          )}
-        />
+        {!isBeside && hint}
       </Column>
-      <Column gap="lg" grow={isWide} justify="center">
+      <Column gap="lg" grow={isWide && !isBeside} justify="center">
+        {isBeside && hint}
         <CompassTrouble state={state} retry={retry} />
         <DistanceCard km={distanceKm} />
         {(state === 'starting' || state === 'reliable') && <Notice message={t('qibla.tip')} />}
