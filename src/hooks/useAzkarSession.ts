@@ -21,7 +21,8 @@ export function useAzkarStatus(set: AzkarSet) {
   if (done > 0 && done < total) return { isDone: false, text: t('dhikr.doneOf', { done, total }) };
   // The azkar after prayer are due again five times a day.
   if (done === total || (isTicked && set.id !== 'after-prayer')) {
-    return { isDone: true, text: t('dhikr.azkar.doneToday') };
+    // A session that ended just before midnight is still shown, but was not today's.
+    return { isDone: true, text: t(isTicked ? 'dhikr.azkar.doneToday' : 'common.done') };
   }
   return { isDone: false, text: t('dhikr.azkar.size', { count: total }) };
 }

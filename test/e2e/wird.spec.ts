@@ -83,10 +83,17 @@ test('suggested azkar move on, resume after a restart, and tick the wird', async
   await press(page, 'Count: 2 of 3');
   await expect(page.getByTestId('dhikr-al-falaq')).toBeVisible();
   await press(page, 'Next');
+  await app.setClock('2027-01-07T23:50:00Z');
   await tapOrb(page, 200);
   await expect(page.getByRole('heading', { name: 'Azkar complete' })).toBeVisible();
   await press(page, /Daily wird.*1 of 3 done/);
   await expect(page.getByRole('checkbox', { name: 'Morning azkar' })).toBeChecked();
+
+  await app.open('/azkar');
+  await expect(page.getByTestId('azkar-morning')).toHaveText(/Done today$/);
+  await app.setClock('2027-01-08T00:01:00Z');
+  await expect(page.getByTestId('azkar-morning')).toHaveText(/Done$/);
+  await press(page, 'Back');
 
   await app.setClock('2027-01-08T09:00:00Z');
   await press(page, /^Morning azkar/);
