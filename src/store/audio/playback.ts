@@ -173,5 +173,7 @@ export function playAdhan({ url, title }: { url: string; title: string }): void 
     track: () => ({ kind: 'adhan', url, start: 0, title, artist }),
     onProgress: showPlayedTime,
     onEnded: stopPlayback,
+    // A sleep timer that was set for what it interrupted must not cut it short.
+    onSleepDue() {},
   });
 }
