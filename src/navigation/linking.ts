@@ -17,7 +17,7 @@ const FLAT = {
   ),
 };
 
-export function routeOfPath(path: string): { name: string; params?: object } {
+export function routeOfPath(path: string): { name: string; params?: Record<string, string> } {
   // The app starts here, and need not wait for every pattern to be compiled.
   if (path === '/') return { name: path };
   try {
@@ -39,6 +39,9 @@ export function stateOfPath(path: string) {
   if (route.name === '/onboarding') return { routes: [route] };
   const tab = ROUTES[route.name]?.tab ?? 'today';
   const routes = route.name === rootOfTab(tab) ? [route] : [{ name: rootOfTab(tab) }, route];
+  // The khatma's screen keeps the page that its reader reaches, so it lies under it.
+  if (route.params?.aside === 'khatma' && ROUTES[route.name]?.onPaper)
+    routes.splice(1, 0, { name: '/khatma' });
   const stack = { routes, index: routes.length - 1 };
   return { routes: [{ name: 'tabs', state: { routes: [{ name: tab, state: stack }] } }] };
 }

@@ -95,6 +95,30 @@ for (const lang of ['en', 'ar']) {
   });
 }
 
+test('a swipe past the end stays in the app, and one cut by a rotation skips no page', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.launch('/quran/page/604');
+  await showsPage(page, 604);
+  const session = await context.newCDPSession(page);
+  const swipeEnds = () => page.waitForTimeout(700);
+  await swipe(session, 280);
+  await swipeEnds();
+  await showsPage(page, 604);
+
+  await app.open('/quran/page/307');
+  await showsPage(page, 307);
+  await swipe(session, 280);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await swipeEnds();
+  await expect(page).toHaveURL(/page\/30[78]$/);
+
+  await app.open('/quran/page/3?verse=2:16');
+  await expect(page.getByTestId('marked').first()).toBeInViewport();
+});
+
 test('pages turn by keys, mouse and number, and Continue survives a restart', async ({
   app,
   page,
@@ -199,6 +223,8 @@ test('verse mode holds its place as text grows, and Continue returns to it', asy
   await page.getByTestId('verse-11:57').waitFor();
   await page.waitForFunction(() => /"ayah":58/.test(localStorage['munis.setting.readingPosition']));
   await standsAtTop(page, '11:58');
+  await page.reload();
+  await standsAtTop(page, '11:58');
   await page.goto('/quran');
   await button(page, 'Continue').click();
   await standsAtTop(page, '11:58');
@@ -245,6 +271,10 @@ test('a tap recites, and both modes follow unless the reader has moved away', as
       })
       .toBe(true);
   const underline = page.getByTestId('recited-word');
+  const reciteAWord = async () => {
+    const last = await underline.getAttribute('style');
+    await reciteUntil(async () => (await underline.getAttribute('style')) !== last);
+  };
   const isUnderlinedIn = id => async () =>
     (await page.getByTestId(id).getByTestId('recited-word').count()) > 0;
   await app.launch('/quran/page/2');
@@ -258,8 +288,7 @@ test('a tap recites, and both modes follow unless the reader has moved away', as
 
   await button(page, 'Next page').click();
   await showsPage(page, 4);
-  const before = await underline.getAttribute('style');
-  await reciteUntil(async () => (await underline.getAttribute('style')) !== before);
+  await reciteAWord();
   await showsPage(page, 4);
 
   await button(page, 'Previous page').click();
@@ -270,4 +299,17 @@ test('a tap recites, and both modes follow unless the reader has moved away', as
   await page.getByTestId('verse-2:10').waitFor();
   await reciteUntil(isUnderlinedIn('verse-2:10'));
   await expect(underline).toBeInViewport();
+
+  const translation = page.getByTestId('verse-2:10').getByTestId('translation');
+  await translation.evaluate(text => text.scrollIntoView());
+  await expect(underline).not.toBeInViewport();
+  await reciteAWord();
+  await expect(underline).not.toBeInViewport();
+
+  await button(page, 'Mushaf mode').click();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.open('/audio/player');
+  await page.getByRole('slider').press('End');
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('mushaf-page-49').getByTestId('recited-word')).toBeInViewport();
 });

@@ -44,8 +44,13 @@ test('acceptance 4: two missed days are spread over those that remain', async ({
 
   await button(page, 'Read from page 31').click();
   await expect(page.getByTestId('mushaf-page-31')).toBeInViewport();
+  await button(page, 'Previous page').click();
+  await expect(page).toHaveURL('/quran/page/30?aside=khatma');
+  await page.reload();
+  await pages.waitFor({ state: 'attached' });
   await button(page, 'Next page').click();
-  await expect(page).toHaveURL('/quran/page/32?aside=1');
+  await button(page, 'Next page').click();
+  await expect(page).toHaveURL('/quran/page/32?aside=khatma');
   await page.goBack();
   await expect(button(page, 'Read from page 32')).toBeVisible();
   await page.reload();
@@ -117,6 +122,13 @@ test('a page of hifz is hidden, returns by word and by verse, and plays on repea
   await button(page, 'Next verse').click();
   await button(page, 'Next verse').click();
   await expect.poll(() => Promise.all(['78:1', '78:2', '78:3'].map(wordsShown))).toEqual([2, 3, 0]);
+
+  await page.setViewportSize({ width: 667, height: 375 });
+  await expect(page.getByTestId('verse-78:20')).not.toBeInViewport();
+  await button(page, 'Next verse').focus();
+  for (let ayah = 3; ayah <= 20; ayah++) await page.keyboard.press('Enter');
+  await expect(page.getByTestId('verse-78:20')).toBeInViewport({ ratio: 0.99 });
+  await expect(button(page, 'Next verse')).toBeInViewport();
 
   await page.getByRole('button', { name: /^Listen on repeat/ }).click();
   await button(page, '3 times').click();

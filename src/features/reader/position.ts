@@ -26,11 +26,18 @@ export const readingPositionSchema = v.pipe(
 export const lastReadingMode = (settings: { readingPosition: { mode: ReadingMode } | null }) =>
   settings.readingPosition?.mode ?? 'mushaf';
 
-/** Opens a verse, marked. Reading `aside` leaves the reading position where it is. */
-export function versePath(mode: ReadingMode, verse: VerseRef, aside = false): AppPath {
+/** A link's `aside` leaves the reading position where it is. A khatma keeps a place of its own. */
+export const ASIDES = ['1', 'khatma'] as const;
+
+/** Opens a verse, marked. */
+export function versePath(
+  mode: ReadingMode,
+  verse: VerseRef,
+  aside?: (typeof ASIDES)[number],
+): AppPath {
   return mode === 'mushaf'
-    ? `/quran/page/${PAGES.of(verse)}?verse=${verseKey(verse)}${aside ? '&aside=1' : ''}`
-    : `/quran/verse/${verse.surah}/${verse.ayah}${aside ? '?aside=1' : ''}`;
+    ? `/quran/page/${PAGES.of(verse)}?verse=${verseKey(verse)}${aside ? `&aside=${aside}` : ''}`
+    : `/quran/verse/${verse.surah}/${verse.ayah}${aside ? `?aside=${aside}` : ''}`;
 }
 
 /** As `versePath`, but a page that is read from its top needs no mark. */

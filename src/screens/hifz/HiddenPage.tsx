@@ -1,13 +1,12 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { MushafPage } from '../../components/organisms/script/MushafPage';
+import { ScrollToWords } from '../../components/organisms/script/PageScroller';
 import { ScriptMarks } from '../../components/organisms/script/ScriptMarks';
 import { isStillHidden, shownAfterVerse, type WordPlace } from '../../features/hifz/pages';
 import { PAGE_PROPORTION } from '../../features/mushaf';
 import { verseIndex, type VerseRef } from '../../features/quran';
 import { useBox } from '../../hooks/useBox';
-import { SPACE } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
 
 type Props = {
   page: number;
@@ -23,15 +22,14 @@ const LEAST_WIDTH = 340;
 /** A page on which all but the first `shown` of `words` are blanks. */
 export function HiddenPage({ page, words, shown, onShow, around }: Props) {
   const { width, onLayout } = useBox();
-  const { isWide } = useTheme();
   const window = useWindowDimensions();
   const fitting = Math.max(LEAST_WIDTH, (window.height - around) / PAGE_PROPORTION);
-  // The page has margins of its own, so on a phone it may reach into the gutters.
-  const room = {
-    width: isWide ? '100%' : window.width - SPACE.lg,
-    maxWidth: fitting,
-    alignSelf: 'center',
-  } as const;
+  const room = { width: '100%', maxWidth: fitting, alignSelf: 'center' } as const;
+  const [[from, to], setUncovered] = useState<[number, number]>([0, 0]);
+  if (shown !== to) setUncovered([Math.min(to, shown), shown]);
+  /** What was last uncovered, or else the first blank. */
+  const isNewest = (place: WordPlace) =>
+    isStillHidden(words, from, place) && !isStillHidden(words, to || 1, place);
   const isHidden = useCallback(
     (verse: VerseRef, word: number) =>
       isStillHidden(words, shown, { verse: verseIndex(verse), word }),
@@ -46,11 +44,14 @@ export function HiddenPage({ page, words, shown, onShow, around }: Props) {
           height={width * PAGE_PROPORTION}
           isHidden={isHidden}
           underlay={lines => (
-            <ScriptMarks
-              lines={lines}
-              testID="blank"
-              covers={token => isStillHidden(words, shown, token)}
-            />
+            <>
+              <ScriptMarks
+                lines={lines}
+                testID="blank"
+                covers={token => isStillHidden(words, shown, token)}
+              />
+              <ScrollToWords key={page} lines={lines} covers={isNewest} />
+            </>
           )}
           onWordPress={(_, word) => onShow(word === 0 ? shownAfterVerse(words, shown) : shown + 1)}
         />

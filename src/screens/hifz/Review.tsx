@@ -1,14 +1,15 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { useEffect, useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Column, Row } from '../../components/atoms/Flex';
 import { IconButton } from '../../components/atoms/IconButton';
-import { Grid } from '../../components/molecules/Grid';
 import { Pager } from '../../components/molecules/Pager';
-import { Screen } from '../../components/organisms/Screen';
+import { ScreenFrame, usePageColumn } from '../../components/organisms/ScreenFrame';
+import { PageScroller } from '../../components/organisms/script/PageScroller';
+import { SCROLLER } from '../../components/organisms/scrolling';
 import { byPage, shownAfterVerse, wordPlaces } from '../../features/hifz/pages';
 import { versesOf, type Portion } from '../../features/hifz/portion';
 import { PAGES, wordsOf } from '../../features/quran';
@@ -17,6 +18,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { versesLabel } from '../../i18n/labels/rangeLabel';
 import { hideToast } from '../../store/toastStore';
+import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { HiddenPage } from './HiddenPage';
 import { ListenButton } from './ListenButton';
@@ -25,15 +27,22 @@ import { Ratings } from './Ratings';
 const AROUND_PAGE = { header: 112, withFooter: 330 };
 const GROWING = { flexGrow: 1 };
 
+/** The page has margins of its own, so it may reach into the gutters. */
+const PANE = {
+  ...SCROLLER,
+  style: { flex: 1 },
+  contentContainerStyle: { gap: SPACE.sm, padding: SPACE.sm, paddingBottom: SPACE.xxl },
+};
+
 export function Review({ portion, text }: { portion: Portion; text: string[] }) {
   const locale = useLocale();
   const { t } = locale;
   const { isWide, isLow, textScale } = useTheme();
+  const { paddingHorizontal, ...column } = usePageColumn();
   const { device } = useServices();
   useKeepAwake();
   // The last portion's toast would cover this one's ratings.
   useEffect(hideToast, []);
-  const scroller = useRef<ScrollView>(null);
   const [at, setAt] = useState(0);
   const [shown, setShown] = useState(0);
   const [parts] = useState(() => byPage(versesOf(portion)));
@@ -51,7 +60,6 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
   function turn(by: number) {
     setAt(at + by);
     setShown(0);
-    scroller.current?.scrollTo({ y: 0, animated: false });
   }
 
   const controls = (
@@ -105,34 +113,40 @@ export function Review({ portion, text }: { portion: Portion; text: string[] }) 
       <Ratings portion={portion} />
     </Column>
   );
+  const isBeside = isWide || isLow;
   // Enlarged, the controls would leave no room for the page.
-  const hasFooter = !isWide && !isLow && textScale === 1;
+  const hasFooter = !isBeside && textScale === 1;
+  const rest = (
+    <Column gap="lg" style={{ paddingHorizontal: paddingHorizontal - SPACE.sm }}>
+      {!hasFooter && controls}
+      {(!hasFooter || parts.length === 1) && (
+        <AppText variant="small" ink="muted">
+          {t('hifz.review.tip')}
+        </AppText>
+      )}
+    </Column>
+  );
 
   return (
-    <Screen
+    <ScreenFrame
       title={t('hifz.review.title')}
       caption={versesLabel(locale, versesOf(portion))}
       actions={<ListenButton verses={versesOf(portion)} />}
-      scrollRef={scroller}
       footer={hasFooter && controls}
     >
-      <Grid gap={isWide ? 'xxl' : 'sm'}>
-        <HiddenPage
-          page={page}
-          words={words}
-          shown={shown}
-          onShow={reveal}
-          around={hasFooter ? AROUND_PAGE.withFooter : AROUND_PAGE.header}
-        />
-        <Column gap="lg">
-          {!hasFooter && controls}
-          {(!hasFooter || parts.length === 1) && (
-            <AppText variant="small" ink="muted">
-              {t('hifz.review.tip')}
-            </AppText>
-          )}
-        </Column>
-      </Grid>
-    </Screen>
+      <Row grow gap="none" align="stretch" style={column}>
+        <PageScroller {...PANE} above={SPACE.sm}>
+          <HiddenPage
+            page={page}
+            words={words}
+            shown={shown}
+            onShow={reveal}
+            around={hasFooter ? AROUND_PAGE.withFooter : AROUND_PAGE.header}
+          />
+          {!isBeside && rest}
+        </PageScroller>
+        {isBeside && <ScrollView {...PANE}>{rest}</ScrollView>}
+      </Row>
+    </ScreenFrame>
   );
 }

@@ -52,7 +52,7 @@ export function ShareHero({ khatma, share }: { khatma: Khatma; share: Share }) {
           </AppText>
           <OnwardButton
             title={t('khatma.readFrom', { page: readFrom })}
-            onPress={() => openPath(`/quran/page/${readFrom}?aside=1`)}
+            onPress={() => openPath(`/quran/page/${readFrom}?aside=khatma`)}
           />
           {phase !== 'met' && (
             <Button

@@ -24,6 +24,9 @@ import { usePageKeys } from './pages/usePageKeys';
 import { useReading } from './useReading';
 import { useVerseSheet } from './useVerseSheet';
 
+const indexOnPage = (verse: VerseRef | null, page: number) =>
+  verse && PAGES.of(verse) === page ? verseIndex(verse) : undefined;
+
 function OpenMushaf({ page, linked }: { page: number; linked: VerseRef | null }) {
   const { t } = useLocale();
   const { faintLine } = useTheme();
@@ -37,7 +40,6 @@ function OpenMushaf({ page, linked }: { page: number; linked: VerseRef | null })
   const spread = spreads.of(page);
   const isInView = (verse: VerseRef) => spreads.of(PAGES.of(verse)) === spread;
   const verse = linked && isInView(linked) ? linked : PAGES.range(page).from;
-  const marked = held ?? linked;
 
   const goTo = (wanted: number) => setParams({ page: String(wanted), verse: undefined });
   const turnTo = (wanted: number) => wanted !== spread && goTo(spreads.pages(wanted)[0]!);
@@ -55,7 +57,8 @@ function OpenMushaf({ page, linked }: { page: number; linked: VerseRef | null })
       page={number}
       width={width / across}
       height={height}
-      marked={marked && PAGES.of(marked) === number ? verseIndex(marked) : undefined}
+      linked={indexOnPage(linked, number)}
+      marked={indexOnPage(held ?? linked, number)}
       onHold={hold}
     />
   );
@@ -78,7 +81,14 @@ function OpenMushaf({ page, linked }: { page: number; linked: VerseRef | null })
       </Unhurried>
       <View testID="reading-area" onLayout={onLayout} style={styles.pages}>
         {width > 0 && (
-          <LeafPager count={spreads.count} current={spread} onTurn={turnTo} {...{ width, height }}>
+          // A swipe that is still gliding would run on to its old offset, which is now another page's.
+          <LeafPager
+            key={width}
+            count={spreads.count}
+            current={spread}
+            onTurn={turnTo}
+            {...{ width, height }}
+          >
             {shown => {
               const [right, left] = spreads.pages(shown);
               return (
@@ -98,7 +108,7 @@ function OpenMushaf({ page, linked }: { page: number; linked: VerseRef | null })
   );
 }
 
-/** The mushaf, page for page. `verse` marks a verse, and `aside=1` leaves Continue alone. */
+/** The mushaf, page for page. `verse` marks a verse, and `aside` leaves Continue alone. */
 export function PrintedScreen() {
   const { t } = useLocale();
   const params = useParams();

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Loaded } from '../../components/molecules/Loaded';
 import { BadLink } from '../../components/organisms/BadLink';
@@ -16,7 +16,7 @@ import { useReading, type Following } from './useReading';
 import { useVerseSheet } from './useVerseSheet';
 import { SurahVerses } from './verses/SurahVerses';
 
-function OpenSurah({ linked }: { linked: VerseRef }) {
+function OpenSurah({ linked, at }: { linked: VerseRef; at: number }) {
   const locale = useLocale();
   const query = useScript();
   const isMeaningLoading = useIsMeaningLoading();
@@ -26,17 +26,23 @@ function OpenSurah({ linked }: { linked: VerseRef }) {
   const { hold, sheet } = useVerseSheet();
   const setParams = useSetParams();
   const verses = useRef<Following>(null);
-  const [ayah, setAyah] = useState(linked.ayah);
+  const [ayah, setAyah] = useState(at);
   const verse = { surah: linked.surah, ayah };
 
+  // The address keeps the place, so that a reload neither loses it nor takes Continue back.
+  useEffect(() => {
+    if (ayah !== at) setParams({ at: ayah === linked.ayah ? undefined : String(ayah) });
+  }, [ayah, at, linked.ayah, setParams]);
+
   const open = useCallback(
-    (next: VerseRef) => setParams({ surah: String(next.surah), ayah: String(next.ayah) }),
+    (next: VerseRef) =>
+      setParams({ surah: String(next.surah), ayah: String(next.ayah), at: undefined }),
     [setParams],
   );
   const { switchMode } = useReading({
     mode: 'verse',
     verse,
-    isInView: recited => !!verses.current?.isInView(recited),
+    isInView: (recited, word) => !!verses.current?.isInView(recited, word),
     bringIntoView: (recited, word) => verses.current?.bringIntoView(recited, word),
   });
 
@@ -53,6 +59,7 @@ function OpenSurah({ linked }: { linked: VerseRef }) {
               <SurahVerses
                 ref={verses}
                 {...{ ...linked, script, width, height }}
+                topAyah={ayah}
                 onHold={hold}
                 onOpen={open}
                 onReach={setAyah}
@@ -66,15 +73,16 @@ function OpenSurah({ linked }: { linked: VerseRef }) {
   );
 }
 
-/** A surah verse by verse, with its translation and tafsir. `aside=1` leaves Continue alone. */
+/** A surah verse by verse, with its translation and tafsir. `at` is the verse scrolled to. */
 export function VersesScreen() {
   const { t, format } = useLocale();
   const params = useParams();
   const linked = verseOfKey(`${params.surah}:${params.ayah}`);
   if (linked) {
+    const { ayah } = verseOfKey(`${linked.surah}:${params.at}`) ?? linked;
     return (
       <ReadingRoom>
-        <OpenSurah key={verseKey(linked)} linked={linked} />
+        <OpenSurah key={verseKey(linked)} linked={linked} at={ayah} />
       </ReadingRoom>
     );
   }

@@ -42,7 +42,7 @@ export function VersePanel({ verse }: { verse: VerseRef }) {
           icon={BookOpen}
           tone="soft"
           label={t('reflections.openVerse')}
-          onPress={() => openPath(versePath('verse', verse, true))}
+          onPress={() => openPath(versePath('verse', verse, '1'))}
         />
       </Row>
       {!!text && (

@@ -40,7 +40,7 @@ export function useActivities() {
         refId: String(number),
         title: t('common.surah', { name: name[language] }),
         hint: t('common.verses', { count: verses }),
-        path: versePath(mode, { surah: number, ayah: 1 }, true),
+        path: versePath(mode, { surah: number, ayah: 1 }, '1'),
       })),
       ...programs.data.map<NamedActivity>(program => ({
         type: 'tasbih',

@@ -11,20 +11,23 @@ import { useNowPlaying } from './nowPlayingStore';
 import { startProgramme } from './playback';
 import { recitationProgramme, type RecitationProgramme } from './recitationProgramme';
 
-/**
- * The verse being recited, which is one object for as long as it lasts, and its word, counted from
- * 1. The word is null during the basmala, and wherever the timings name none.
- */
-export const useRecited = create<{ verse: VerseRef | null; word: number | null }>(() => ({
-  verse: null,
-  word: null,
-}));
+type Recited = {
+  /** One object for as long as the verse lasts. */
+  verse: VerseRef | null;
+  /** From 1. Null during the basmala, and wherever the timings name none. */
+  word: number | null;
+  /** The verse's last word that the timings named, or its first. */
+  wordReached: number;
+};
+
+export const useRecited = create<Recited>(() => ({ verse: null, word: null, wordReached: 1 }));
 
 function mark(verse: VerseRef | null, word: number | null) {
   const shown = useRecited.getState();
   const isSameVerse = shown.verse?.surah === verse?.surah && shown.verse?.ayah === verse?.ayah;
-  if (!isSameVerse) useRecited.setState({ verse, word });
-  else if (shown.word !== word) useRecited.setState({ word });
+  if (!isSameVerse) useRecited.setState({ verse, word, wordReached: word ?? 1 });
+  else if (shown.word !== word)
+    useRecited.setState({ word, wordReached: word ?? shown.wordReached });
 }
 
 let programme: RecitationProgramme;

@@ -146,7 +146,7 @@ test('changing reciter keeps the verse, and stays paused if it was', async () =>
   await hear(1);
   expect([file(), recited()]).toEqual([
     'khalefa_al_tunaiji_64kbps/002255.mp3',
-    { verse: verse('2:255'), word: null },
+    { verse: verse('2:255'), word: null, wordReached: 3 },
   ]);
   togglePlayback();
   await saveSettings({ reciterId: 'husary' });
@@ -217,6 +217,31 @@ test('a build with no timings still has 40 people, and marks verses', async () =
   playFromVerse(verse('2:255'));
   await hear(1);
   expect([file(), recited().word]).toEqual(['Alafasy_128kbps/002255.mp3', null]);
+});
+
+test('the sleep timer lets an adhan finish', async () => {
+  const { hear, player } = await listening();
+  jest.useFakeTimers();
+  playFromVerse(verse('2:255'));
+  setSleepTimer(5);
+  playAdhan({ url: 'file:///adhan.mp3', title: 'Isha' });
+  await hear(1);
+  jest.advanceTimersByTime(5 * 60_000);
+  expect([player.now.track.title, player.now.isPlaying]).toEqual(['Isha', true]);
+  player.finish();
+  expect([status(), useNowPlaying.getState().sleep]).toEqual(['paused', null]);
+});
+
+test('while no word is underlined, the verse keeps the word that it reached', async () => {
+  const { hear, player } = await listening();
+  playFromVerse(verse('2:282'));
+  await hear(2.25);
+  const { word } = recited();
+  player.emit({ type: 'progress', position: 0, duration: 0 });
+  expect(word).toBeGreaterThan(1);
+  expect(recited()).toMatchObject({ word: null, wordReached: word });
+  skip(1);
+  expect(recited()).toEqual({ verse: verse('2:283'), word: null, wordReached: 1 });
 });
 
 test('after the adhan, the recitation is back where it was, paused', async () => {

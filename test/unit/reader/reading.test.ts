@@ -9,6 +9,7 @@ import {
 } from '../../../src/features/reader/position';
 import { quarterOnPage, spreadsOf } from '../../../src/features/reader/spreads';
 import { TAFSIRS, tafsirToShow } from '../../../src/features/reader/tafsir';
+import { rowHeights } from '../../../src/utils/rowHeights';
 import { bundledTafsirs, loadTafsir } from '../../../src/services/content/tafsir';
 import {
   putBookmark,
@@ -30,7 +31,7 @@ describe('places', () => {
 
   test('a verse opens in either mode, and the top of a page needs no mark', () => {
     expect(versePath('mushaf', DEBT)).toBe('/quran/page/48?verse=2:282');
-    expect(versePath('verse', DEBT, true)).toBe('/quran/verse/2/282?aside=1');
+    expect(versePath('verse', DEBT, '1')).toBe('/quran/verse/2/282?aside=1');
     expect(resumePath('mushaf', DEBT)).toBe('/quran/page/48');
     expect(resumePath('mushaf', { surah: 2, ayah: 255 })).toBe('/quran/page/42?verse=2:255');
   });
@@ -122,4 +123,11 @@ describe('bookmarks', () => {
     await database.write(records => putBookmark(records, taken));
     expect(await latest()).toEqual(before);
   });
+});
+
+test('a verse that flows anew keeps the same part of itself at the top', () => {
+  const heights = rowHeights([100, 500, 100]);
+  expect(heights.slideAt(350, 1, 2000)).toBe(0);
+  heights.measure(1, 2000);
+  expect([50, 101, 1600].map(y => heights.slideAt(y, 1, 1200))).toEqual([0, 0, -600]);
 });

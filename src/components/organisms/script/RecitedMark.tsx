@@ -1,6 +1,7 @@
 import type { SetLine } from '../../../features/mushaf';
 import { verseIndex } from '../../../features/quran';
 import { useRecited } from '../../../store/audio/recitationStore';
+import { ScrollToWords } from './PageScroller';
 import { ScriptMarks } from './ScriptMarks';
 
 /** Underlines the word being recited, or marks its verse where the word is not known. */
@@ -11,13 +12,19 @@ export function RecitedMark({ lines }: { lines: SetLine[] }) {
   });
   if (!recited?.verse) return null;
   const verse = verseIndex(recited.verse);
-  const { word } = recited;
+  const { word, wordReached } = recited;
   return (
-    <ScriptMarks
-      lines={lines}
-      kind={word ? 'underline' : 'wash'}
-      testID={word ? 'recited-word' : 'recited-verse'}
-      covers={token => token.verse === verse && (!word || token.word === word)}
-    />
+    <>
+      <ScriptMarks
+        lines={lines}
+        kind={word ? 'underline' : 'wash'}
+        testID={word ? 'recited-word' : 'recited-verse'}
+        covers={token => token.verse === verse && (!word || token.word === word)}
+      />
+      <ScrollToWords
+        lines={lines}
+        covers={token => token.verse === verse && token.word === wordReached}
+      />
+    </>
   );
 }

@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AfterFirstFrame } from '../../../components/atoms/AfterFirstFrame';
 import { AppText } from '../../../components/atoms/AppText';
 import { Row } from '../../../components/atoms/Flex';
+import { PageScroller, ScrollToWords } from '../../../components/organisms/script/PageScroller';
 import { RecitedMark } from '../../../components/organisms/script/RecitedMark';
 import { ScriptMarks } from '../../../components/organisms/script/ScriptMarks';
 import { MushafPage } from '../../../components/organisms/script/MushafPage';
@@ -21,6 +22,8 @@ type Props = {
   height: number;
   /** The `verseIndex` of a verse to mark. */
   marked?: number;
+  /** That of a verse to open at, where the page scrolls. */
+  linked?: number;
   onHold: (verse: VerseRef) => void;
 };
 
@@ -31,7 +34,7 @@ const FOOT = TARGET;
 export const isTooLow = (width: number, height: number) => height < 440 && width > height;
 
 /** A page with what the print has around it: surah and juz above, its number below. */
-export const Leaf = memo(function Leaf({ page, marked, onHold, ...box }: Props) {
+export const Leaf = memo(function Leaf({ page, marked, linked, onHold, ...box }: Props) {
   const { t, format } = useLocale();
   const { from, to } = PAGES.range(page);
   const quarter = quarterOnPage(page);
@@ -64,6 +67,7 @@ export const Leaf = memo(function Leaf({ page, marked, onHold, ...box }: Props) 
         underlay={lines => (
           <>
             <ScriptMarks lines={lines} covers={token => token.verse === marked} />
+            {scrolls && <ScrollToWords lines={lines} covers={token => token.verse === linked} />}
             <RecitedMark lines={lines} />
             <AfterFirstFrame>
               <VerseBadges page={page} lines={lines} />
@@ -79,9 +83,9 @@ export const Leaf = memo(function Leaf({ page, marked, onHold, ...box }: Props) 
     </View>
   );
   return scrolls ? (
-    <ScrollView nestedScrollEnabled contentContainerStyle={styles.centred}>
+    <PageScroller above={HEAD} contentContainerStyle={styles.centred}>
       {leaf}
-    </ScrollView>
+    </PageScroller>
   ) : (
     leaf
   );

@@ -13,10 +13,14 @@ import { Platform, ScrollView, View } from 'react-native';
 import { SCROLLER } from '../../../components/organisms/scrolling';
 import { rowHeights } from '../../../utils/rowHeights';
 
+type Part = { top: number; height: number };
+
 export type AnchoredListHandle = {
   isInView: (row: number) => boolean;
+  /** Whether all of a part of a row is in view. */
+  shows: (row: number, part: Part) => boolean;
   /** Scrolls a part of a row to the top, unless it is in view already. */
-  reveal: (row: number, part: { top: number; height: number }) => void;
+  reveal: (row: number, part: Part) => void;
 };
 
 type Props = {
@@ -116,9 +120,12 @@ export function AnchoredList({ ref, guesses, initialRow, height, renderRow, onTo
       // A browser measures a covered screen as empty.
       if (measured === 0) return;
       const shift = row < place.top ? measured - heights.of(row) : 0;
+      const slide = row === place.top ? heights.slideAt(place.offset, row, measured) : 0;
       heights.measure(row, measured);
-      place.offset += shift;
+      place.offset += shift + slide;
       place.owed += shift;
+      if (slide !== 0)
+        scroller.current?.scrollTo({ y: place.offset - place.owed, animated: false });
       if (shift !== 0) resizeSlots();
       fill();
     },
@@ -136,14 +143,19 @@ export function AnchoredList({ ref, guesses, initialRow, height, renderRow, onTo
     place.owed = 0;
   });
 
+  function shows(row: number, part: Part) {
+    const y = heights.topOf(row) + part.top + NUDGE;
+    return y >= place.offset && y + part.height <= place.offset + height;
+  }
+
   useImperativeHandle(ref, () => ({
+    shows,
     isInView: row =>
       row >= heights.rowAt(place.offset) && row <= heights.rowAt(place.offset + height),
     reveal(row, part) {
-      const y = heights.topOf(row) + part.top + NUDGE;
-      if (y >= place.offset && y + part.height <= place.offset + height) return;
-      scroller.current?.scrollTo({ y, animated: false });
-      place.offset = y;
+      if (shows(row, part)) return;
+      place.offset = heights.topOf(row) + part.top + NUDGE;
+      scroller.current?.scrollTo({ y: place.offset, animated: false });
       fill();
     },
   }));

@@ -24,6 +24,8 @@ import { ROW_INSET, VerseRow } from './VerseRow';
 type Props = VerseRef & {
   ref: React.Ref<Following>;
   script: Script;
+  /** The verse that stands at the top at first. */
+  topAyah: number;
   width: number;
   height: number;
   onHold: (verse: VerseRef) => void;
@@ -40,12 +42,13 @@ const SCRIPT_SHARE = 0.56;
 /** The room that a word takes with its translation, in square ems. */
 const WORD_AREA = 7;
 
-/** A surah verse by verse, opened at `ayah`, which is marked. */
+/** A surah verse by verse, with `ayah` marked. */
 export function SurahVerses({
   ref,
   script,
   surah,
   ayah,
+  topAyah,
   width: room,
   height,
   onHold,
@@ -63,6 +66,7 @@ export function SurahVerses({
   const column = Math.min(room, WIDTH.content) - 2 * (around.isWide ? SPACE.xl : SPACE.sm);
   const width = (column - 2 * ROW_INSET.side) * (isSideBySide ? SCRIPT_SHARE : 1);
   const size = SCRIPT_SIZE[around.isWide ? 'wide' : 'phone'] * textScale;
+  const lineHeight = Math.min(size * FLOW_PITCH, height - SPACE.sm);
   const { verses } = surahOf(surah);
 
   const guesses = useMemo(
@@ -74,17 +78,26 @@ export function SurahVerses({
     [script, surah, verses, size, column],
   );
 
+  /** How far below its row's script a word's line starts, and what stands above that script. */
+  function lineOf(verse: VerseRef, word: number) {
+    const lines = flowVerse(script, verseIndex(verse), { width, size });
+    const top = lines.find(({ tokens }) => tokens.some(token => token.word === word))?.top ?? 0;
+    const hasBasmala = verse.ayah === 1 && opensWithBasmala(surah);
+    return { top, lead: ROW_INSET.top + (hasBasmala ? BASMALA_HEIGHT : 0) };
+  }
+
   useImperativeHandle(ref, () => ({
-    isInView: verse => verse.surah === surah && !!list.current?.isInView(verse.ayah - 1),
+    isInView(verse, word) {
+      if (verse.surah !== surah || !list.current) return false;
+      if (!word) return list.current.isInView(verse.ayah - 1);
+      const { top, lead } = lineOf(verse, word);
+      return list.current.shows(verse.ayah - 1, { top: lead + top, height: lineHeight });
+    },
     bringIntoView(verse, word) {
       if (verse.surah !== surah) return onOpen(verse);
-      const lines = flowVerse(script, verseIndex(verse), { width, size });
-      const line = lines.find(({ tokens }) => tokens.some(token => token.word === word));
-      const lead = ROW_INSET.top + (verse.ayah === 1 ? BASMALA_HEIGHT : 0);
-      list.current?.reveal(verse.ayah - 1, {
-        top: line?.top ?? 0,
-        height: lead + 2 * size * FLOW_PITCH,
-      });
+      const { top, lead } = lineOf(verse, word);
+      const lacking = Math.max(0, lead + lineHeight + SPACE.xs - height);
+      list.current?.reveal(verse.ayah - 1, { top: top + lacking, height: lead + 2 * lineHeight });
     },
   }));
 
@@ -112,7 +125,7 @@ export function SurahVerses({
     <ThemeContext value={theme}>
       <AnchoredList
         ref={list}
-        initialRow={ayah - 1}
+        initialRow={topAyah - 1}
         {...{ guesses, height, renderRow, onTopRow }}
       />
     </ThemeContext>
