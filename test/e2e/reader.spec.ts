@@ -308,8 +308,10 @@ test('a tap recites, and both modes follow unless the reader has moved away', as
 
   await button(page, 'Mushaf mode').click();
   await page.setViewportSize({ width: 844, height: 390 });
-  await app.open('/audio/player');
-  await page.getByRole('slider').press('End');
-  await button(page, 'Back').click();
-  await expect(page.getByTestId('mushaf-page-49').getByTestId('recited-word')).toBeInViewport();
+  for (const key of ['End', 'ArrowLeft']) {
+    await app.open('/audio/player');
+    await page.getByRole('slider').press(key);
+    await button(page, 'Back').click();
+    await expect(page.getByTestId('mushaf-page-49').getByTestId('recited-word')).toBeInViewport();
+  }
 });

@@ -1,7 +1,8 @@
-import { createContext, use, useEffect, useEffectEvent, useRef } from 'react';
+import { createContext, use, useEffect, useRef } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 import { framesOf, type SetLine, type Token } from '../../../features/mushaf';
 import { useBox } from '../../../hooks/useBox';
+import { useIsInFront } from '../../../hooks/useIsInFront';
 import { SPACE } from '../../../theme/metrics';
 
 type Reveal = (top: number, bottom: number) => void;
@@ -38,12 +39,17 @@ type Props = { lines: SetLine[]; covers: (token: Token) => boolean };
 /** Brings words into a `PageScroller`'s view, at first and whenever they move to other lines. */
 export function ScrollToWords({ lines, covers }: Props) {
   const reveal = use(RevealContext);
-  const frames = reveal ? framesOf(lines, covers) : [];
-  const top = frames[0]?.top ?? 0;
-  const bottom = Math.max(0, ...frames.map(frame => frame.top + frame.height));
-  const scroll = useEffectEvent<Reveal>((...span) => reveal?.(...span));
+  // A browser cannot scroll a covered screen.
+  const isInFront = useIsInFront();
+  const revealed = useRef({ top: 0, bottom: 0 });
   useEffect(() => {
-    if (bottom > 0) scroll(top, bottom);
-  }, [top, bottom]);
+    if (!reveal || !isInFront) return;
+    const frames = framesOf(lines, covers);
+    const last = frames.at(-1);
+    if (!last) return;
+    const [top, bottom] = [frames[0]!.top, last.top + last.height];
+    if (top !== revealed.current.top || bottom !== revealed.current.bottom) reveal(top, bottom);
+    revealed.current = { top, bottom };
+  });
   return null;
 }
