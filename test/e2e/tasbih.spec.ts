@@ -93,7 +93,7 @@ test('a program is built, run step by step, edited, and deleted with a warning',
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
-  test('each tap counts once, also when the finger slides', async ({ app, page }) => {
+  test('each finger counts once, unless it slides off the orb', async ({ app, page }) => {
     await app.launch('/tasbih');
     const orb = page.getByTestId('count-orb');
     await orb.tap();
@@ -101,11 +101,21 @@ test.describe('on a touch screen', () => {
 
     const { x, y, width, height } = await orb.boundingBox();
     const session = await page.context().newCDPSession(page);
-    const finger = slid => [{ x: x + width / 2, y: y + height / 2 + slid }];
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: finger(0) });
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: finger(25) });
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await expect(orb).toHaveAccessibleName('Count: 3 of 33');
-    expect(await pulsesOf(page)).toEqual(['light', 'light', 'light']);
+    const touch = (type, ...heights) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: heights.map((up, id) => ({ id, x: x + width / 2, y: y + height / 2 - up })),
+      });
+    for (const slid of [25, height]) {
+      await touch('touchStart', 0);
+      await touch('touchMove', slid);
+      await touch('touchEnd');
+      await expect(page.getByTestId('tasbih-count')).toHaveText('3');
+    }
+    await touch('touchStart', 0);
+    await touch('touchStart', 0, 60);
+    await touch('touchEnd');
+    await expect(orb).toHaveAccessibleName('Count: 5 of 33');
+    expect(await pulsesOf(page)).toHaveLength(5);
   });
 });

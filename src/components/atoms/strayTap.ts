@@ -12,13 +12,13 @@ export function isStrayTap(event?: GestureResponderEvent): boolean {
   // A key or a screen reader presses at no point, and a browser's Enter comes as a bare DOM event.
   if (!event?.nativeEvent?.pageX) return false;
   const { currentTarget: control, nativeEvent } = event;
-  const { timestamp, pageX, pageY } = nativeEvent;
+  const { timestamp = event.timeStamp, pageX, pageY } = nativeEvent;
   const first = last;
   last = { control, timestamp, pageX, pageY };
   if (!first || first.control === control) return false;
 
-  // A browser counts the taps itself.
-  if ('detail' in nativeEvent) return nativeEvent.detail === 2;
+  // A browser counts its clicks itself.
+  if ('detail' in nativeEvent && nativeEvent.detail) return nativeEvent.detail === 2;
   const distance = Math.hypot(pageX - first.pageX, pageY - first.pageY);
   return timestamp - first.timestamp < DOUBLE_TAP.ms && distance < DOUBLE_TAP.reach;
 }

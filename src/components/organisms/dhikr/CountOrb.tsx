@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { MOTION, RADIUS } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { Disc } from '../../atoms/Disc';
-import { isStrayTap } from '../../atoms/strayTap';
 import { Touch } from '../../atoms/Touch';
+import { countAtLift } from './countAtLift';
 
 type Props = {
   size: number;
@@ -26,19 +26,6 @@ const RING_GAP = 12;
 const RIPPLE = css.keyframes({
   from: { opacity: 0.5, transform: [{ scale: 0.85 }] },
   to: { opacity: 0, transform: [{ scale: 1.1 }] },
-});
-
-/**
- * A browser clicks a moment after the finger lifts, and not at all if it slid a little. So the lift
- * counts, as it does on a phone, and the click is called off.
- */
-const atLift = (onPress: () => void) => ({
-  onTouchEnd: (event: GestureResponderEvent) => event.cancelable && event.preventDefault(),
-  onPressOut(event: GestureResponderEvent) {
-    // A key's release comes with no native event.
-    const { type } = { ...event.nativeEvent } as { type?: string };
-    if (type === 'touchend' && !isStrayTap(event)) onPress();
-  },
 });
 
 /** The round target of a counter, in a ring that fills. */
@@ -61,7 +48,7 @@ export function CountOrb({ size, count, fraction, isAtTarget, label, onPress, ch
       testID="count-orb"
       label={label}
       onPress={onPress}
-      {...(Platform.OS === 'web' && atLift(onPress))}
+      {...countAtLift(onPress)}
       dims={isStill}
       style={[styles.orb, { width: size, height: size }]}
     >
