@@ -56,6 +56,7 @@ export function MyDuasScreen() {
       items={mine.data ?? []}
       keyOf={dua => dua.id}
       renderItem={cardOf}
+      firstRows={5}
       onEndReached={() => growPast(mine.data?.length ?? 0)}
       empty={
         <Loaded query={mine}>

@@ -1,9 +1,9 @@
-import { Asset } from 'expo-asset';
 import { ASSET_MODULES } from '../../generated/assetModules';
 import { FONT_MODULES } from '../../generated/fontModules';
 import type { ContentSource } from '../content/contentSource';
 
-const url = async (file: string) => Asset.fromModule(ASSET_MODULES[file]!()).uri;
+/** In a browser, the module of a file that is not a picture is its address. */
+const url = async (file: string) => String(ASSET_MODULES[file]!());
 
 async function request(file: string): Promise<Response> {
   const reply = await fetch(await url(file));
@@ -23,9 +23,8 @@ export function declareFonts(): void {
   const style = document.createElement('style');
   style.textContent = Object.entries(FONT_MODULES)
     .map(([file, module]) => {
-      const source = Asset.fromModule(module()).uri;
       const family = file.replace('.ttf', '');
-      return `@font-face { font-family: "${family}"; src: url("${source}"); font-display: block }`;
+      return `@font-face { font-family: "${family}"; src: url("${module()}"); font-display: block }`;
     })
     .join('\n');
   document.head.append(style);

@@ -1,3 +1,4 @@
+import { afterFrame } from '../../utils/async';
 import { withMark } from '../pageMarks';
 import { allIn, isShown, openDialog, screenHeading } from './page';
 
@@ -42,7 +43,7 @@ export function keepFocus(onNewPlace: () => void): void {
   let added = new WeakSet<Node>();
   let place: HTMLElement | undefined;
   let holder: HTMLElement | undefined;
-  let frame = 0;
+  let isDue = false;
 
   const isNew = (node: Node | null): boolean =>
     !!node && (added.has(node) || isNew(node.parentNode));
@@ -97,8 +98,10 @@ export function keepFocus(onNewPlace: () => void): void {
   new MutationObserver(changes => {
     for (const { addedNodes } of changes) addedNodes.forEach(node => added.add(node));
     if (holder?.hasAttribute('disabled')) focusOn(holder);
-    cancelAnimationFrame(frame);
-    frame = requestAnimationFrame(() => {
+    if (isDue) return;
+    isDue = true;
+    afterFrame(() => {
+      isDue = false;
       follow();
       added = new WeakSet();
     });
