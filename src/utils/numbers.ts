@@ -2,8 +2,11 @@ export const clamp = (value: number, min: number, max: number) =>
   Math.min(max, Math.max(min, value));
 
 /** The whole numbers from `first` to `last`, both included. */
-export const range = (first: number, last: number): number[] =>
-  Array.from({ length: Math.max(0, last - first + 1) }, (_, at) => first + at);
+export function range(first: number, last: number): number[] {
+  const numbers = [];
+  for (let number = first; number <= last; number++) numbers.push(number);
+  return numbers;
+}
 
 /** In an ascending list, the position of the last entry not above `value`, or -1. */
 export function lastAtOrBelow(ascending: ArrayLike<number>, value: number): number {

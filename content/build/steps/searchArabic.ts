@@ -1,6 +1,11 @@
 import { wordsOf } from '../../../src/features/quran/words';
 import type { ArabicIndex } from '../../../src/features/search/arabicSearch';
-import { JOINER, plainArabic, skeletonOf } from '../../../src/features/search/arabicSpelling';
+import {
+  inPairs,
+  JOINER,
+  plainArabic,
+  skeletonOf,
+} from '../../../src/features/search/arabicSpelling';
 import { expectEqual } from '../expectations';
 import { hafsText } from '../quranSources';
 import { packageJson, type ContentStep } from '../step';
@@ -51,7 +56,7 @@ export const step: ContentStep = {
       lastLetter = bones.at(-1)!;
     });
     index.starts.push(index.skeleton.length);
-    out.pack('search_arabic', index);
+    out.pack('search_arabic', { ...index, skeleton: inPairs(index.skeleton) });
     return `${hafs.length} verses in two spellings`;
   },
 };

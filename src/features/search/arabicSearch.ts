@@ -1,13 +1,13 @@
 import { lastAtOrBelow, range } from '../../utils/numbers';
 import { arabicPattern, NO_MATCH, type ArabicPattern } from './arabicPattern';
-import { plainArabic, skeletonOf } from './arabicSpelling';
+import { inPairs, plainArabic, skeletonOf } from './arabicSpelling';
 import { createRanking, type Hits, type Span } from './hits';
 
 export type ArabicIndex = {
   /** Each verse in two spellings, with a space wherever the mushaf starts a word. */
   everyday: string[];
   uthmani: string[];
-  /** The skeletons of all verses, run together, and where each starts. One more start ends it. */
+  /** The skeletons of all verses, run together `inPairs`, and where each starts. One more ends it. */
   skeleton: string;
   starts: number[];
 };
@@ -26,7 +26,8 @@ const MARKS = /\p{M}|ٱ/u;
 type Spelling = 'everyday' | 'either' | 'loose';
 
 /** The verses in which a text with this skeleton could start. Only they meet the slower pattern. */
-function candidates({ skeleton, starts }: ArabicIndex, sought: string): number[] {
+function candidates({ skeleton, starts }: ArabicIndex, bones: string): number[] {
+  const sought = inPairs(bones);
   if (!sought) return range(0, starts.length - 2);
   const verses = [];
   let verse = 0;
@@ -50,10 +51,11 @@ function candidatesForAll(index: ArabicIndex, words: string[]): number[] {
   const { skeleton, starts } = index;
   const [longest, ...others] = words.map(skeletonOf).sort((a, b) => b.length - a.length);
   return others
-    .filter(bones => bones.length > 1)
+    .map(inPairs)
+    .filter(Boolean)
     .reduce(
-      (verses, bones) =>
-        verses.filter(at => skeleton.slice(starts[at], starts[at + 1]! + 1).includes(bones)),
+      (verses, pairs) =>
+        verses.filter(at => skeleton.slice(starts[at], starts[at + 1]! + 1).includes(pairs)),
       candidates(index, longest!),
     );
 }

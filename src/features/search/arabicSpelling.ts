@@ -42,3 +42,12 @@ export const skeletonOf = (plain: string): string =>
     .replace(/[ _اأإآءؤئويى]|\u0670/g, '')
     .replace(/[ةت]/g, 'ه')
     .replace(/(.)\1+/g, '$1');
+
+/** One character for each two neighbouring letters. A pair is far rarer, so it is quicker to find. */
+export function inPairs(skeleton: string): string {
+  const bitsAt = (at: number) => skeleton.charCodeAt(at) % 32;
+  let pairs = '';
+  for (let at = 1; at < skeleton.length; at++)
+    pairs += String.fromCharCode(256 + bitsAt(at - 1) * 32 + bitsAt(at));
+  return pairs;
+}
