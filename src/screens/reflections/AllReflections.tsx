@@ -74,6 +74,8 @@ export function AllReflections() {
           />
         )
       }
+      // A theme is two cards high, and makes a read of its own.
+      firstRows={found ? undefined : 2}
       empty={<Loaded query={query}>{() => (groups.length > 0 ? <NoMatches /> : none)}</Loaded>}
     >
       {(groups.length > 0 || !!typed) && (
